@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { emptySchema, type Endpoint } from '../endpoint';
+
+export const DISPLAY_NAME_MIN_LENGTH = 2;
+export const DISPLAY_NAME_MAX_LENGTH = 30;
+export const BOAT_NAME_MAX_LENGTH = 30;
+
+function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+export const profileFormSchema = z.object({
+  displayName: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(DISPLAY_NAME_MIN_LENGTH, `Use at least ${DISPLAY_NAME_MIN_LENGTH} characters.`)
+    .max(DISPLAY_NAME_MAX_LENGTH, `Use ${DISPLAY_NAME_MAX_LENGTH} characters or fewer.`),
+  boatName: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .max(BOAT_NAME_MAX_LENGTH, `Use ${BOAT_NAME_MAX_LENGTH} characters or fewer.`)
+    .transform(boatName => boatName || null),
+});
+export type ProfileNames = z.output<typeof profileFormSchema>;
+
+export const visibilitySchema = z.enum(['visible', 'crew', 'hidden']);
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+/** The part of a private profile that other documents copy for their readers. */
+export interface PublicProfile extends ProfileNames {
+  boatPhotoUrl: string | null;
+}
+
+/** `users/{uid}`. The Firebase uid is both `id` and `authSubject`. */
+export interface User extends PublicProfile {
+  id: string;
+  authSubject: string;
+  plan: 'free' | 'plus';
+  planExpiresAt: number | null;
+  visibility: Visibility;
+  safetyAckAt: number;
+  createdAt: number;
+}
+
+/** Returns a new user on the free plan. */
+export function createUser(
+  fields: Pick<User, 'id' | 'displayName' | 'boatName' | 'visibility' | 'safetyAckAt'>,
+  now: number,
+): User {
+  return {
+    ...fields,
+    authSubject: fields.id,
+    boatPhotoUrl: null,
+    plan: 'free',
+    planExpiresAt: null,
+    createdAt: now,
+  };
+}
+
+export function getPublicProfile({ displayName, boatName, boatPhotoUrl }: User): PublicProfile {
+  return { displayName, boatName, boatPhotoUrl };
+}
+
+/** Returns false from `planExpiresAt` on, even before a job has changed `plan`. */
+export function hasPlus(user: Pick<User, 'plan' | 'planExpiresAt'>, now: number): boolean {
+  return user.plan === 'plus' && user.planExpiresAt !== null && now < user.planExpiresAt;
+}
+
+export const setVisibilityEndpoint = {
+  name: 'setVisibility',
+  inputSchema: z.object({ visibility: visibilitySchema }),
+  outputSchema: emptySchema,
+} satisfies Endpoint;
