@@ -1,0 +1,166 @@
+rules_version = '2';
+
+// A path without an `allow` is denied. The Admin SDK bypasses these rules, so a collection
+// without `allow write` is written only by the server. Times are epoch milliseconds.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isOwner(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isInRange(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function hasValidNames(data) {
+      return isText(data.displayName, 2, 30) && (data.boatName == null || isText(data.boatName, 1, 30));
+    }
+
+    function getUser(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
+    // An ID token stays valid for up to an hour after its account is deleted.
+    function isActiveOwner(userId) {
+      return isOwner(userId) && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
+    }
+
+    match /users/{userId} {
+      function isValidNewUser(user) {
+        return hasExactKeys(user, ['id', 'authSubject', 'displayName', 'boatName', 'boatPhotoUrl',
+            'plan', 'planExpiresAt', 'visibility', 'safetyAckAt', 'createdAt'])
+          && user.id == userId && user.authSubject == userId && hasValidNames(user)
+          && user.plan == 'free' && user.planExpiresAt == null && user.boatPhotoUrl == null
+          && user.visibility in ['visible', 'crew', 'hidden']
+          && user.safetyAckAt is int && user.createdAt is int;
+      }
+
+      allow get: if isOwner(userId);
+      allow create: if isActiveOwner(userId) && isValidNewUser(request.resource.data);
+      // `visibility` changes through `setVisibility`, together with the stored position.
+      allow update: if isOwner(userId) && hasValidNames(request.resource.data)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName', 'boatName']);
+
+      match /trips/{tripId} {
+        allow read, delete: if isOwner(userId);
+
+        match /trackChunks/{chunkIndex} {
+          allow read, delete: if isOwner(userId);
+        }
+      }
+
+      match /incomingSosAlerts/{alertId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /pushDevices/{deviceToken} {
+        function isValidDevice(device) {
+          return hasExactKeys(device, ['userId', 'platform', 'deviceToken', 'endpointId'])
+            && device.userId == userId && device.platform in ['ios', 'android']
+            && isText(device.endpointId, 1, 64) && device.deviceToken == deviceToken
+            && deviceToken == userId + '.' + device.endpointId;
+        }
+
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isActiveOwner(userId) && isValidDevice(request.resource.data);
+
+        match /pushMessages/{eventId} {
+          allow read: if isOwner(userId);
+        }
+      }
+    }
+
+    match /positions/{userId} {
+      function isSharedWithCaller() {
+        let memberPath = /databases/$(database)/documents/crews/$(request.auth.uid)/members/$(userId);
+        return exists(memberPath) && get(memberPath).data.isSharingWithOwner == true;
+      }
+
+      // Allows only a limited query of named cells, for visible boats, with a cutoff at most
+      // 20 minutes old: the 10-minute nearby window plus time to resubscribe.
+      function isNearbyQuery() {
+        return resource.data.geohashCell.size() == 5 && request.query.limit <= 50
+          && resource.data.visibility == 'visible'
+          && resource.data.recordedAt >= request.time.toMillis() - 20 * 60 * 1000;
+      }
+
+      function isValidPosition(position) {
+        return hasExactKeys(position, ['userId', 'displayName', 'boatName', 'visibility', 'lat', 'lon',
+            'speedMph', 'headingDeg', 'accuracyM', 'recordedAt', 'tripId', 'geohash', 'geohashCell'])
+          && position.userId == userId && hasValidNames(position)
+          && position.visibility == getUser(userId).visibility
+          && isInRange(position.lat, -90, 90) && isInRange(position.lon, -180, 180)
+          && isInRange(position.speedMph, 0, 1000) && isInRange(position.accuracyM, 0, 100000)
+          && (position.headingDeg == null || isInRange(position.headingDeg, 0, 360))
+          && (position.tripId == null || isText(position.tripId, 1, 128))
+          && isText(position.geohash, 9, 9) && position.geohashCell == position.geohash[0:5]
+          && position.recordedAt is int
+          && position.recordedAt <= request.time.toMillis() + 2 * 60 * 1000;
+      }
+
+      allow get: if isOwner(userId) || (isSignedIn() && isSharedWithCaller());
+      allow list: if isSignedIn() && isNearbyQuery();
+      allow create: if isOwner(userId) && isValidPosition(request.resource.data);
+      allow update: if isOwner(userId) && isValidPosition(request.resource.data)
+        && request.resource.data.recordedAt >= resource.data.recordedAt;
+      allow delete: if isOwner(userId);
+    }
+
+    match /crews/{ownerId} {
+      allow get: if isOwner(ownerId);
+
+      match /members/{memberId} {
+        allow read: if isOwner(ownerId);
+      }
+    }
+
+    match /sosAlerts/{alertId} {
+      allow read: if isOwner(resource.data.senderId);
+      allow get: if isSignedIn()
+        && exists(/databases/$(database)/documents/users/$(request.auth.uid)/incomingSosAlerts/$(alertId));
+
+      match /acks/{userId} {
+        allow get: if isOwner(userId);
+        allow read: if isOwner(get(/databases/$(database)/documents/sosAlerts/$(alertId)).data.senderId);
+      }
+    }
+
+    match /floatPlans/{planId} {
+      allow read: if isOwner(resource.data.userId);
+      // `watcherIds` is empty in a draft, and a copy of `notifyUserIds` from activation on.
+      allow read: if isSignedIn() && request.auth.uid in resource.data.watcherIds;
+    }
+
+    match /shareLinks/{linkId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /safetyAlerts/{alertId} {
+      allow read: if isSignedIn();
+    }
+
+    match /weatherObservations/{stationId} {
+      allow read: if isSignedIn();
+    }
+
+    match /weatherImports/{feedName} {
+      allow read: if isSignedIn();
+    }
+
+    match /hazardReports/{alertId} {
+      allow read: if isOwner(resource.data.reporterId);
+    }
+  }
+}

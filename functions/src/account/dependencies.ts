@@ -1,0 +1,5 @@
+export interface AccountDependencies {}
+
+export function createAccountDependencies(): AccountDependencies {
+  return {};
+}

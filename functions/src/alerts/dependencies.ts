@@ -1,0 +1,5 @@
+export interface AlertsDependencies {}
+
+export function createAlertsDependencies(): AlertsDependencies {
+  return {};
+}

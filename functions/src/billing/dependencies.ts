@@ -1,0 +1,5 @@
+export interface BillingDependencies {}
+
+export function createBillingDependencies(): BillingDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+export interface PlacesDependencies {}
+
+export function createPlacesDependencies(): PlacesDependencies {
+  return {};
+}

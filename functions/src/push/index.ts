@@ -1,0 +1,5 @@
+import type { ServerContext, ServerFeature } from '../core/context';
+
+export function createPushFeature(_context: ServerContext): ServerFeature {
+  return { functions: {}, jobs: [] };
+}

@@ -1,0 +1,5 @@
+export interface ShareLinksDependencies {}
+
+export function createShareLinksDependencies(): ShareLinksDependencies {
+  return {};
+}

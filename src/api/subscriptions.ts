@@ -1,0 +1,79 @@
+import {
+  disableNetwork,
+  enableNetwork,
+  onSnapshot,
+  type DocumentReference,
+  type FirestoreError,
+  type Query,
+} from 'firebase/firestore';
+
+import { SECOND_MS } from '../../domain/time';
+import { logWarning } from '../utils/log';
+import type { Unsubscribe } from '../utils/subscription';
+import type { FirebaseServices } from './firebase';
+
+const RESUBSCRIBE_DELAY_MS = 10 * SECOND_MS;
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+export interface Observer<Data> {
+  /** Receives only data that the server confirmed: an empty offline snapshot is not "no data". */
+  onData: (data: Data) => void;
+  /** The listener lost the server or was refused, so the last data may be out of date. */
+  onStale?: () => void;
+}
+
+/** Firestore ends a listener after an error. This opens it again until it is unsubscribed. */
+function subscribeWithRetry(
+  listen: (onError: (error: FirestoreError) => void) => Unsubscribe,
+  onStale?: () => void,
+): Unsubscribe {
+  let unsubscribe = listen(handleError);
+
+  function handleError(error: FirestoreError): void {
+    logWarning(`Firestore listener failed with code ${error.code}`);
+    const timeoutId = setTimeout(() => {
+      unsubscribe = listen(handleError);
+    }, RESUBSCRIBE_DELAY_MS);
+    unsubscribe = () => clearTimeout(timeoutId);
+    onStale?.();
+  }
+
+  return () => unsubscribe();
+}
+
+/** `onData` receives null when the document does not exist. */
+export function subscribeToDocument<Data>(
+  reference: DocumentReference,
+  { onData, onStale }: Observer<Data | null>,
+): Unsubscribe {
+  return subscribeWithRetry(
+    onError =>
+      onSnapshot(reference, LISTEN_OPTIONS, {
+        next: snapshot =>
+          snapshot.metadata.fromCache ? onStale?.() : onData((snapshot.data() as Data) ?? null),
+        error: onError,
+      }),
+    onStale,
+  );
+}
+
+export function subscribeToQuery<Data>(
+  query: Query,
+  { onData, onStale }: Observer<Data[]>,
+): Unsubscribe {
+  return subscribeWithRetry(
+    onError =>
+      onSnapshot(query, LISTEN_OPTIONS, {
+        next: ({ metadata, docs }) =>
+          metadata.fromCache ? onStale?.() : onData(docs.map(snapshot => snapshot.data() as Data)),
+        error: onError,
+      }),
+    onStale,
+  );
+}
+
+/** Reconnects every listener now. The SDK resets its backoff only on a browser's `online` event. */
+export async function reconnectListeners({ firestore }: FirebaseServices): Promise<void> {
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}

@@ -1,0 +1,20 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SheetScreen, type SheetScreenProps } from './SheetScreen';
+
+/**
+ * A modal sheet above the tab bar, open while mounted. It hides while its screen is not focused,
+ * so that it never covers an incoming SOS.
+ */
+export function BottomSheet(props: SheetScreenProps): ReactElement | null {
+  if (!useIsFocused()) {
+    return null;
+  }
+  return (
+    <Portal>
+      <SheetScreen {...props} />
+    </Portal>
+  );
+}

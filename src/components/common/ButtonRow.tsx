@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+
+interface ButtonRowProps {
+  children: ReactNode;
+}
+
+/** Lays buttons out side by side with equal widths. */
+export function ButtonRow({ children }: ButtonRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  cell: { flex: 1 },
+});

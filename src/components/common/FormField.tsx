@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` bound to one react-hook-form value and its validation error. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      errorMessage={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii, shadows, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const ENTRY_OFFSET = 240;
+const DISMISS_DRAG_DISTANCE = 80;
+
+export interface SheetPanelProps {
+  children: ReactNode;
+  title?: string;
+  /** Called by a downward drag of the handle, and by the close button beside `title`. */
+  onClose?: () => void;
+  /** Stays visible below the content. */
+  footer?: ReactNode;
+  /** Pass false above the tab bar, which already covers the bottom inset. */
+  hasBottomInset?: boolean;
+  onLayout?: ViewProps['onLayout'];
+  style?: StyleProp<ViewStyle>;
+}
+
+function animateToOrigin(translateY: Animated.Value): void {
+  Animated.timing(translateY, {
+    toValue: 0,
+    duration: 220,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  }).start();
+}
+
+/** The rounded panel that slides up from the bottom. It scrolls when its parent limits its height. */
+export function SheetPanel({
+  children,
+  title,
+  onClose,
+  footer,
+  hasBottomInset = true,
+  onLayout,
+  style,
+}: SheetPanelProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = hasBottomInset ? insets.bottom : 0;
+  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const dragGesture = usePanGesture({
+    enabled: onClose !== undefined,
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => translateY.setValue(Math.max(translationY, 0)),
+    onDeactivate: ({ translationY }) => {
+      animateToOrigin(translateY);
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        onClose?.();
+      }
+    },
+  });
+
+  useEffect(() => animateToOrigin(translateY), [translateY]);
+
+  return (
+    <Animated.View
+      onLayout={onLayout}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, paddingBottom, transform: [{ translateY }] },
+        style,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, onClose && { backgroundColor: colors.outlineStrong }]} />
+          {title !== undefined && (
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+              {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.content}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    ...shadows.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.round,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,3 @@
+export function useAlertBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,7 @@
+import { Stack } from '../stack';
+
+export type AlertsParamList = {
+  AlertDetail: { alertId: string };
+};
+
+export const alertsScreens = <Stack.Group>{null}</Stack.Group>;

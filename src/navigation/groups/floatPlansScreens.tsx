@@ -1,0 +1,8 @@
+import { Stack } from '../stack';
+
+export type FloatPlansParamList = {
+  FloatPlans: undefined;
+  FloatPlanDetail: { planId: string };
+};
+
+export const floatPlansScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/common';
+
+export function AlertsScreen(): ReactElement {
+  return (
+    <Screen title="Alerts" isTab>
+      {null}
+    </Screen>
+  );
+}

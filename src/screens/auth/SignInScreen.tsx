@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/common';
+
+export function SignInScreen(): ReactElement {
+  return (
+    <Screen title="SignIn" isTab>
+      {null}
+    </Screen>
+  );
+}

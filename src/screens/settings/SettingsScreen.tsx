@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/common';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings" isTab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export interface Billing {
+  getStatus(): Promise<unknown>;
+  purchase(): Promise<unknown>;
+  restore(): Promise<unknown>;
+}

@@ -1,0 +1,42 @@
+import { isRefusal } from '../../../domain/refusal';
+import { callFunction } from '../../api/request';
+import type { Unsubscribe } from '../../utils/subscription';
+import {
+  commandConfirmed,
+  commandRefused,
+  selectPendingCommands,
+  type Command,
+} from '../slices/commandsSlice';
+import { showToast } from '../slices/toastSlice';
+import type { ListenerContext } from './context';
+import { trackReachability } from './trackReachability';
+import { startUploadLoop } from './uploadLoop';
+
+/** Sends pending commands in order. A refused command is dropped and shown to the user. */
+export function startCommandsListeners({
+  store,
+  services,
+  flushStorage,
+}: ListenerContext): Unsubscribe {
+  async function sendCommand(command: Command): Promise<void> {
+    await flushStorage();
+    try {
+      await trackReachability(
+        store,
+        callFunction(services.firebase, command.endpointName, command.input),
+      );
+      store.dispatch(commandConfirmed(command));
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      store.dispatch(commandRefused(command));
+      store.dispatch(showToast(`${command.refusalMessage} ${error.message}`, 'error'));
+    }
+  }
+
+  return startUploadLoop(store, {
+    selectNextItem: state => selectPendingCommands(state).at(0) ?? null,
+    uploadItem: sendCommand,
+  });
+}

@@ -1,0 +1,39 @@
+import { subscribeToAccount, type Account } from '../../api/authApi';
+import { subscribeToUser } from '../../api/userApi';
+import type { Unsubscribe } from '../../utils/subscription';
+import { listenerSyncChanged } from '../slices/connectivitySlice';
+import { sessionEnded, sessionStarted, userReceived } from '../slices/sessionSlice';
+import type { AppRuntime } from '../store';
+import { clearAccountData } from '../thunks/sessionThunks';
+import type { ListenerContext } from './context';
+
+/**
+ * Follows Firebase Auth. An expired session keeps its unsent data for the same account's next
+ * sign-in; another account's sign-in clears it.
+ */
+export function startAuthListener({ store, services }: AppRuntime): Unsubscribe {
+  async function handleAccountChange(account: Account | null): Promise<void> {
+    if (account === null) {
+      store.dispatch(sessionEnded());
+      return;
+    }
+    const storedAccount = store.getState().session.account;
+    if (storedAccount !== null && storedAccount.id !== account.id) {
+      await store.dispatch(clearAccountData());
+    }
+    store.dispatch(sessionStarted(account));
+  }
+
+  return subscribeToAccount(services.firebase, handleAccountChange);
+}
+
+/** All listeners share one stream, so this listener's state also reports the others'. */
+export function startProfileListener({ store, services, userId }: ListenerContext): Unsubscribe {
+  return subscribeToUser(services.firebase, userId, {
+    onData: user => {
+      store.dispatch(listenerSyncChanged(true));
+      store.dispatch(userReceived(user));
+    },
+    onStale: () => store.dispatch(listenerSyncChanged(false)),
+  });
+}

@@ -1,0 +1,78 @@
+import { SECOND_MS } from '../../../domain/time';
+import { ConnectionError } from '../../api/errors';
+import { logWarning } from '../../utils/log';
+import type { Unsubscribe } from '../../utils/subscription';
+import type { RootState } from '../rootReducer';
+import { selectReconnectCount } from '../slices/connectivitySlice';
+import type { AppStore } from '../store';
+
+export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
+
+interface UploadPath<Item> {
+  /** Returns the next item to upload, or null. It runs after every action, so it must be cheap. */
+  selectNextItem: (state: RootState) => Item | null;
+  /** Must either change the state so that `item` is no longer selected, or reject to be retried. */
+  uploadItem: (item: Item) => Promise<void>;
+  retryIntervalMs?: number;
+}
+
+/**
+ * Uploads one item at a time until none is left. A failed attempt is repeated `retryIntervalMs`
+ * after it started, or as soon as the connection returns.
+ */
+export function startUploadLoop<Item>(
+  store: AppStore,
+  { selectNextItem, uploadItem, retryIntervalMs = RETRY_INTERVAL_MS }: UploadPath<Item>,
+): Unsubscribe {
+  let isStopped = false;
+  let isUploading = false;
+  let retryDelay: { timeoutId: ReturnType<typeof setTimeout>; reconnectCount: number } | null =
+    null;
+
+  function clearRetryDelay(): void {
+    if (retryDelay !== null) {
+      clearTimeout(retryDelay.timeoutId);
+      retryDelay = null;
+    }
+  }
+
+  function startRetryDelay(reconnectCount: number): void {
+    clearRetryDelay();
+    const timeoutId = setTimeout(() => {
+      retryDelay = null;
+      void uploadNextItem();
+    }, retryIntervalMs);
+    retryDelay = { timeoutId, reconnectCount };
+  }
+
+  async function uploadNextItem(): Promise<void> {
+    const reconnectCount = selectReconnectCount(store.getState());
+    if (isStopped || isUploading || retryDelay?.reconnectCount === reconnectCount) {
+      return;
+    }
+    const item = selectNextItem(store.getState());
+    if (item === null) {
+      return;
+    }
+    isUploading = true;
+    startRetryDelay(reconnectCount);
+    try {
+      await uploadItem(item);
+      clearRetryDelay();
+    } catch (error) {
+      if (!(error instanceof ConnectionError)) {
+        logWarning('Upload failed and will be retried', error);
+      }
+    }
+    isUploading = false;
+    void uploadNextItem();
+  }
+
+  const unsubscribeFromStore = store.subscribe(uploadNextItem);
+  void uploadNextItem();
+  return () => {
+    isStopped = true;
+    clearRetryDelay();
+    unsubscribeFromStore();
+  };
+}

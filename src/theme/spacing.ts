@@ -1,0 +1,5 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { control: 12, card: 16, sheet: 24, round: 999 } as const;
+
+export const sizes = { control: 52, touchTarget: 48, sosButton: 92 } as const;
