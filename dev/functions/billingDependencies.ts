@@ -1,0 +1,5 @@
+import type { BillingDependencies } from '../../functions/src/billing/dependencies';
+
+export function createDevBillingDependencies(): BillingDependencies {
+  return {};
+}
