@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { Endpoint } from '../../../domain/endpoint';
 import { isRefusal } from '../../../domain/refusal';
+import { SECOND_MS } from '../../../domain/time';
 import type { CallRequest } from './context';
 
 /**
@@ -25,7 +26,12 @@ export function createCallable<Context, Schema extends z.ZodType, Output>(
       throw new HttpsError('invalid-argument', message, { reason: 'invalid-input', message });
     }
     try {
-      const request = { userId: auth.uid, input: parsed.data, now: Date.now() };
+      const request = {
+        userId: auth.uid,
+        input: parsed.data,
+        now: Date.now(),
+        authenticatedAt: auth.token.auth_time * SECOND_MS,
+      };
       return (await handler(context, request)) ?? {};
     } catch (error) {
       if (isRefusal(error)) {

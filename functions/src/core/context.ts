@@ -15,6 +15,8 @@ export interface CallRequest<Input = unknown> {
   userId: string;
   input: Input;
   now: number;
+  /** When the caller last presented a credential. */
+  authenticatedAt?: number;
 }
 
 export interface ScheduledJob {

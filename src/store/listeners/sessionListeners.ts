@@ -2,9 +2,14 @@ import { subscribeToAccount, type Account } from '../../api/authApi';
 import { subscribeToUser } from '../../api/userApi';
 import type { Unsubscribe } from '../../utils/subscription';
 import { listenerSyncChanged } from '../slices/connectivitySlice';
-import { sessionEnded, sessionStarted, userReceived } from '../slices/sessionSlice';
+import {
+  selectIsOnboarded,
+  sessionEnded,
+  sessionStarted,
+  userReceived,
+} from '../slices/sessionSlice';
 import type { AppRuntime } from '../store';
-import { clearAccountData } from '../thunks/sessionThunks';
+import { clearAccountData, signOutUser } from '../thunks/sessionThunks';
 import type { ListenerContext } from './context';
 
 /**
@@ -32,7 +37,12 @@ export function startProfileListener({ store, services, userId }: ListenerContex
   return subscribeToUser(services.firebase, userId, {
     onData: user => {
       store.dispatch(listenerSyncChanged(true));
-      store.dispatch(userReceived(user));
+      if (user === null && selectIsOnboarded(store.getState())) {
+        // Only account deletion removes a profile.
+        void store.dispatch(signOutUser());
+      } else {
+        store.dispatch(userReceived(user));
+      }
     },
     onStale: () => store.dispatch(listenerSyncChanged(false)),
   });
