@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/common';
+import { MarineMap, OwnBoatMarker } from '../../components/map';
 
 export function MapScreen(): ReactElement {
   return (
-    <Screen title="Map" isTab>
-      {null}
-    </Screen>
+    <MarineMap initialPoints={[]}>
+      <OwnBoatMarker />
+    </MarineMap>
   );
 }

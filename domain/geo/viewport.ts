@@ -1,0 +1,118 @@
+import { clamp } from 'es-toolkit';
+
+import type { Coordinates } from './coordinates';
+import { wrapLongitude } from './geodesy';
+
+const WORLD_SIZE_AT_ZOOM_0 = 256;
+const EQUATOR_LENGTH_M = 40_075_017;
+const MAX_MERCATOR_LATITUDE = 85.0511;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Screen points from the north-west corner of the Web Mercator world. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** The size of a map view in screen points. The camera is centred inside `padding`. */
+export interface MapFrame {
+  width: number;
+  height: number;
+  padding: Insets;
+}
+
+export interface Camera {
+  center: Coordinates;
+  zoom: number;
+}
+
+/** The area under a whole map view. Across the antimeridian, `west` or `east` exceeds ±180. */
+export interface Viewport {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  zoom: number;
+}
+
+function getWorldSize(zoom: number): number {
+  return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+}
+
+export function projectToWorld({ lat, lon }: Coordinates, zoom: number): WorldPoint {
+  const size = getWorldSize(zoom);
+  const latRad = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) * RADIANS_PER_DEGREE;
+  return {
+    x: (lon / 360 + 0.5) * size,
+    y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * size,
+  };
+}
+
+/** The longitude is not wrapped. */
+export function unprojectFromWorld({ x, y }: WorldPoint, zoom: number): Coordinates {
+  const size = getWorldSize(zoom);
+  return {
+    lat: Math.atan(Math.sinh((0.5 - y / size) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lon: (x / size - 0.5) * 360,
+  };
+}
+
+export function calculateMetersPerPoint({ north, south, zoom }: Viewport): number {
+  const latRad = ((north + south) / 2) * RADIANS_PER_DEGREE;
+  return (EQUATOR_LENGTH_M * Math.cos(latRad)) / getWorldSize(zoom);
+}
+
+export function calculateViewport(
+  { center, zoom }: Camera,
+  { width, height, padding }: MapFrame,
+): Viewport {
+  const { x, y } = projectToWorld(center, zoom);
+  const left = x - (width + padding.left - padding.right) / 2;
+  const top = y - (height + padding.top - padding.bottom) / 2;
+  const { lat: north, lon: west } = unprojectFromWorld({ x: left, y: top }, zoom);
+  const { lat: south, lon: east } = unprojectFromWorld({ x: left + width, y: top + height }, zoom);
+  return { west, south, east, north, zoom };
+}
+
+/** Returns the closest camera, up to `maxZoom`, that keeps `points` `margin` inside the padding. */
+export function fitCamera(
+  points: Coordinates[],
+  { width, height, padding }: MapFrame,
+  margin: Insets,
+  maxZoom: number,
+): Camera {
+  const [origin] = points;
+  let [west, south, east, north] = [origin.lon, origin.lat, origin.lon, origin.lat];
+  for (const point of points) {
+    const lon = origin.lon + wrapLongitude(point.lon - origin.lon);
+    west = Math.min(west, lon);
+    east = Math.max(east, lon);
+    south = Math.min(south, point.lat);
+    north = Math.max(north, point.lat);
+  }
+  const min = projectToWorld({ lat: north, lon: west }, 0);
+  const max = projectToWorld({ lat: south, lon: east }, 0);
+
+  const innerWidth = Math.max(width - padding.left - padding.right, 1);
+  const innerHeight = Math.max(height - padding.top - padding.bottom, 1);
+  // In a small map, the margin takes at most two thirds of each side's length.
+  const freeWidth = Math.max(innerWidth - margin.left - margin.right, innerWidth / 3);
+  const freeHeight = Math.max(innerHeight - margin.top - margin.bottom, innerHeight / 3);
+  const scale = Math.min(freeWidth / (max.x - min.x), freeHeight / (max.y - min.y), 2 ** maxZoom);
+
+  const center = unprojectFromWorld(
+    {
+      x: (min.x + max.x + (margin.right - margin.left) / scale) / 2,
+      y: (min.y + max.y + (margin.bottom - margin.top) / scale) / 2,
+    },
+    0,
+  );
+  return { center: { lat: center.lat, lon: wrapLongitude(center.lon) }, zoom: Math.log2(scale) };
+}

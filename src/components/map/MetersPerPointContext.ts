@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The scale of the enclosing map, rounded to a power of 2 so that a pan does not change it. */
+export const MetersPerPointContext = createContext(1);

@@ -1,0 +1,7 @@
+export * from './EndpointMarker';
+export * from './MapArea';
+export * from './MapLine';
+export * from './MapMarker';
+export * from './MarineMap';
+export * from './OwnBoatMarker';
+export * from './PositionPicker';
