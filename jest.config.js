@@ -3,7 +3,7 @@ const NODE_PROJECT = {
   transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // Jest loads CommonJS, so packages that ship only ES modules are transformed too.
   transformIgnorePatterns: [
-    'node_modules/(?!(@mapbox/(vector-tile|point-geometry)|pbf|supercluster|kdbush|rbush|flatbush|flatqueue|geokdbush|tinyqueue|quickselect|geojson-vt|earcut|polylabel|robust-predicates|d3-[a-z]+|internmap|p-[a-z]+|yocto-queue|nanoid|jose)/)',
+    'node_modules/(?!(@mapbox/(vector-tile|point-geometry)|clipper2-ts|pbf|supercluster|kdbush|rbush|flatbush|flatqueue|geokdbush|tinyqueue|quickselect|geojson-vt|earcut|polylabel|robust-predicates|d3-[a-z]+|internmap|p-[a-z]+|yocto-queue|nanoid|jose)/)',
   ],
   modulePathIgnorePatterns: ['<rootDir>/generated/', '/functions/lib/'],
 };

@@ -1,7 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CrewMember } from '../../domain/crew/crew';
-import { getPublicProfile, hasPlus, type User } from '../../domain/user/user';
+import { createSharingMirror } from '../../domain/crew/sharing';
+import { getPublicProfile, type User } from '../../domain/user/user';
 
 /** One user of a crew pair, with that user's toggles for the other. */
 export interface CrewSide extends Partial<
@@ -19,7 +20,11 @@ function createMemberRow(owner: CrewSide, member: CrewSide, now: number): CrewMe
     shareLocation: owner.shareLocation ?? false,
     shareUntil: owner.shareUntil ?? null,
     trustedContact: owner.trustedContact ?? false,
-    isSharingWithOwner: Boolean(member.shareLocation) && hasPlus(member.user, now),
+    ...createSharingMirror(
+      member.user,
+      { shareLocation: member.shareLocation ?? false, shareUntil: member.shareUntil ?? null },
+      now,
+    ),
     joinedAt: now,
   };
 }

@@ -48,6 +48,7 @@ export function buildCrewMember(overrides: Partial<CrewMember> = {}): CrewMember
     shareUntil: null,
     trustedContact: false,
     isSharingWithOwner: false,
+    sharingEndsAt: null,
     joinedAt: NOW,
     ...overrides,
   };

@@ -26,7 +26,7 @@ async function createClientSecret(
   settings: AppleSignInSettings,
   clientId: string,
 ): Promise<string> {
-  return new SignJWT()
+  return new SignJWT({})
     .setProtectedHeader({ alg: 'ES256', kid: settings.keyId })
     .setIssuer(settings.teamId)
     .setSubject(clientId)
