@@ -3,6 +3,9 @@ import { computeDestinationPoint, getGreatCircleBearing } from 'geolib';
 
 import type { Coordinates } from './coordinates';
 
+/** The mean radius, which `distanceBetween` uses too. */
+const EARTH_RADIUS_M = 6_371_000;
+
 /** Returns the great-circle distance in metres. */
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   return distanceBetween([from.lat, from.lon], [to.lat, to.lon]) * 1000;
@@ -19,7 +22,12 @@ export function calculateDestination(
   distanceM: number,
   bearingDeg: number,
 ): Coordinates {
-  const point = computeDestinationPoint({ lat: from.lat, lon: from.lon }, distanceM, bearingDeg);
+  const point = computeDestinationPoint(
+    { lat: from.lat, lon: from.lon },
+    distanceM,
+    bearingDeg,
+    EARTH_RADIUS_M,
+  );
   return { lat: point.latitude, lon: point.longitude };
 }
 

@@ -13,6 +13,8 @@ interface UploadPath<Item> {
   selectNextItem: (state: RootState) => Item | null;
   /** Must either change the state so that `item` is no longer selected, or reject to be retried. */
   uploadItem: (item: Item) => Promise<void>;
+  /** A change of this value ends the retry delay, as a reconnect does. */
+  selectRetryKey?: (state: RootState) => string;
   retryIntervalMs?: number;
 }
 
@@ -22,12 +24,16 @@ interface UploadPath<Item> {
  */
 export function startUploadLoop<Item>(
   store: AppStore,
-  { selectNextItem, uploadItem, retryIntervalMs = RETRY_INTERVAL_MS }: UploadPath<Item>,
+  {
+    selectNextItem,
+    uploadItem,
+    selectRetryKey,
+    retryIntervalMs = RETRY_INTERVAL_MS,
+  }: UploadPath<Item>,
 ): Unsubscribe {
   let isStopped = false;
   let isUploading = false;
-  let retryDelay: { timeoutId: ReturnType<typeof setTimeout>; reconnectCount: number } | null =
-    null;
+  let retryDelay: { timeoutId: ReturnType<typeof setTimeout>; retryKey: string } | null = null;
 
   function clearRetryDelay(): void {
     if (retryDelay !== null) {
@@ -36,26 +42,27 @@ export function startUploadLoop<Item>(
     }
   }
 
-  function startRetryDelay(reconnectCount: number): void {
+  function startRetryDelay(retryKey: string): void {
     clearRetryDelay();
     const timeoutId = setTimeout(() => {
       retryDelay = null;
       void uploadNextItem();
     }, retryIntervalMs);
-    retryDelay = { timeoutId, reconnectCount };
+    retryDelay = { timeoutId, retryKey };
   }
 
   async function uploadNextItem(): Promise<void> {
-    const reconnectCount = selectReconnectCount(store.getState());
-    if (isStopped || isUploading || retryDelay?.reconnectCount === reconnectCount) {
+    const state = store.getState();
+    const retryKey = `${selectReconnectCount(state)}:${selectRetryKey?.(state)}`;
+    if (isStopped || isUploading || retryDelay?.retryKey === retryKey) {
       return;
     }
-    const item = selectNextItem(store.getState());
+    const item = selectNextItem(state);
     if (item === null) {
       return;
     }
     isUploading = true;
-    startRetryDelay(reconnectCount);
+    startRetryDelay(retryKey);
     try {
       await uploadItem(item);
       clearRetryDelay();
