@@ -54,10 +54,47 @@ service cloud.firestore {
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName', 'boatName']);
 
       match /trips/{tripId} {
+        function isValidTrip(trip) {
+          return hasExactKeys(trip, ['id', 'userId', 'state', 'mode', 'startedAt', 'endedAt',
+              'distanceNm', 'maxSpeedMph', 'pointCount', 'title', 'thumbnailPath'])
+            && trip.id == tripId && trip.userId == userId && trip.startedAt is int
+            && ((trip.state == 'active' && trip.endedAt == null)
+              || (trip.state == 'ended' && trip.endedAt is int && trip.endedAt >= trip.startedAt))
+            && isInRange(trip.distanceNm, 0, 1000000) && isInRange(trip.maxSpeedMph, 0, 1000)
+            && trip.pointCount is int && trip.pointCount >= 0
+            && (trip.title == null || isText(trip.title, 1, 200))
+            && isText(trip.thumbnailPath, 0, 1000);
+        }
+
         allow read, delete: if isOwner(userId);
+        allow create: if isActiveOwner(userId) && isValidTrip(request.resource.data)
+          && request.resource.data.mode == 'foreground';
+        // Only the server changes `mode`, and a late retry cannot reopen an ended trip.
+        allow update: if isOwner(userId) && isValidTrip(request.resource.data)
+          && request.resource.data.mode == resource.data.mode
+          && request.resource.data.state in [resource.data.state, 'ended'];
 
         match /trackChunks/{chunkIndex} {
+          function isValidPoint(point) {
+            return hasExactKeys(point, ['seq', 'lat', 'lon', 'speedMph', 'recordedAt', 'isSegmentStart'])
+              && isInRange(point.lat, -90, 90) && isInRange(point.lon, -180, 180)
+              && isInRange(point.speedMph, 0, 1000)
+              && point.seq is int && point.recordedAt is int && point.isSegmentStart is bool;
+          }
+
+          // Rules have no loops, so they check every key but only two of the points.
+          function isValidChunk(chunk) {
+            let points = chunk.points.values();
+            return hasExactKeys(chunk, ['tripId', 'chunkIndex', 'points']) && chunk.tripId == tripId
+              && chunk.chunkIndex is int && string(chunk.chunkIndex) == chunkIndex
+              && points.size() <= 240 && chunk.points.keys().join(',').matches('[0-9,]+')
+              && isValidPoint(points[0]) && isValidPoint(points[points.size() - 1]);
+          }
+
           allow read, delete: if isOwner(userId);
+          // Queued points of a deleted trip are refused, so that it stays deleted.
+          allow create, update: if isActiveOwner(userId) && isValidChunk(request.resource.data)
+            && exists(/databases/$(database)/documents/users/$(userId)/trips/$(tripId));
         }
       }
 
@@ -83,9 +120,14 @@ service cloud.firestore {
     }
 
     match /positions/{userId} {
+      function isSharingNow(member) {
+        let endsAt = member.get('sharingEndsAt', null);
+        return member.isSharingWithOwner == true && (endsAt == null || request.time.toMillis() < endsAt);
+      }
+
       function isSharedWithCaller() {
         let memberPath = /databases/$(database)/documents/crews/$(request.auth.uid)/members/$(userId);
-        return exists(memberPath) && get(memberPath).data.isSharingWithOwner == true;
+        return exists(memberPath) && isSharingNow(get(memberPath).data);
       }
 
       // Allows only a limited query of named cells, for visible boats, with a cutoff at most

@@ -1,0 +1,72 @@
+import { format, getHours, isSameDay, isSameYear } from 'date-fns';
+
+import type { Measurement } from '../format/measurements';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import type { FallbackReason } from './localTrip';
+import type { Trip } from './trip';
+
+const MAX_TITLE_LENGTH = 200;
+
+const FALLBACK_MESSAGES: Record<FallbackReason, string> = {
+  permissionDenied: 'Sternlight isn’t allowed to use your location in the background.',
+  planLapsed: 'Your Plus plan has ended.',
+  serviceFailed: 'Background tracking couldn’t start.',
+};
+
+/** Explains foreground mode, after the `reason` why a background trip changed to it, if any. */
+export function describeForegroundTrip(reason: FallbackReason | null): string {
+  const message = 'This trip pauses when the app is closed or the screen is locked.';
+  return reason === null ? message : `${FALLBACK_MESSAGES[reason]} ${message}`;
+}
+
+/** Examples: `China Camp to Oyster Point`, `Ayala Cove and back`. */
+export function composeTripTitle(startName: string, endName: string): string {
+  const title = startName === endName ? `${startName} and back` : `${startName} to ${endName}`;
+  return title.slice(0, MAX_TITLE_LENGTH);
+}
+
+function getDayPeriod(timestamp: number): string {
+  const hour = getHours(timestamp);
+  if (hour < 5 || hour >= 21) {
+    return 'Night';
+  }
+  if (hour < 12) {
+    return 'Morning';
+  }
+  return hour < 17 ? 'Afternoon' : 'Evening';
+}
+
+/** Returns the title, or one like `Morning trip` until the place names are known. */
+export function getTripTitle({ title, startedAt }: Trip): string {
+  return title ?? `${getDayPeriod(startedAt)} trip`;
+}
+
+export function formatTripDistance(distanceNm: number): Measurement {
+  return { value: distanceNm.toFixed(distanceNm < 1 ? 2 : 1), unit: 'nm' };
+}
+
+function padTwoDigits(value: number): string {
+  return String(Math.floor(value)).padStart(2, '0');
+}
+
+/** Examples: `12:40 min`, `6:08 h`. A negative `durationMs` gives `0:00 min`. */
+export function formatTripDuration(durationMs: number): Measurement {
+  const elapsedMs = Math.max(durationMs, 0);
+  const minutes = Math.floor((elapsedMs % HOUR_MS) / MINUTE_MS);
+  return elapsedMs < HOUR_MS
+    ? { value: `${minutes}:${padTwoDigits((elapsedMs % MINUTE_MS) / SECOND_MS)}`, unit: 'min' }
+    : { value: `${Math.floor(elapsedMs / HOUR_MS)}:${padTwoDigits(minutes)}`, unit: 'h' };
+}
+
+/** Example: `Sun, Jun 10 · 7:54 AM`. It names the year when that is not the year of `now`. */
+export function formatTripStart({ startedAt }: Trip, now: number): string {
+  const datePattern = isSameYear(startedAt, now) ? 'EEE, MMM d' : 'MMM d, yyyy';
+  return format(startedAt, `${datePattern} · h:mm a`);
+}
+
+/** Example: `Sun, Jun 10 · 7:54 AM to 2:02 PM`. */
+export function formatTripPeriod(trip: Trip, now: number): string {
+  const endedAt = trip.endedAt ?? now;
+  const endPattern = isSameDay(trip.startedAt, endedAt) ? 'h:mm a' : 'MMM d, h:mm a';
+  return `${formatTripStart(trip, now)} to ${format(endedAt, endPattern)}`;
+}

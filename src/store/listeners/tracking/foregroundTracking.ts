@@ -1,0 +1,57 @@
+import { logWarning } from '../../../utils/log';
+import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscription';
+import type { RootState } from '../../rootReducer';
+import { selectHasLocationPermission, selectIsForeground } from '../../slices/deviceSlice';
+import { locationDenied, selectIsLocationDenied } from '../../slices/locationSlice';
+import { recordingPaused, selectActiveTrip } from '../../slices/tripsSlice';
+import type { ListenerContext } from '../context';
+import { observeState } from '../observeState';
+import { selectBackgroundPurpose } from './backgroundTracking';
+import type { FixHandler } from './fixHandler';
+
+function selectShouldWatch(state: RootState): boolean {
+  return selectHasLocationPermission(state) && selectIsForeground(state);
+}
+
+function selectHasFixSource(state: RootState): boolean {
+  return selectShouldWatch(state) || selectBackgroundPurpose(state) !== null;
+}
+
+function selectIsForegroundTripActive(state: RootState): boolean {
+  return selectActiveTrip(state)?.mode === 'foreground';
+}
+
+/** Watches fixes while the app is open, and keeps the screen on during a foreground trip. */
+export function startForegroundTracking(
+  { store, services, flushStorage }: ListenerContext,
+  handleFix: FixHandler,
+): Unsubscribe {
+  function watchFixes(): Unsubscribe {
+    return services.location.watchFixes(handleFix, error =>
+      logWarning('The location watch reported an error', error),
+    );
+  }
+
+  function keepScreenAwake(): Unsubscribe {
+    services.device.setKeepAwake(true);
+    return () => services.device.setKeepAwake(false);
+  }
+
+  return combineSubscriptions([
+    observeState(store, selectShouldWatch, shouldWatch => (shouldWatch ? watchFixes() : undefined)),
+    observeState(store, selectIsForegroundTripActive, isActive =>
+      isActive ? keepScreenAwake() : undefined,
+    ),
+    observeState(store, selectHasFixSource, hasFixSource => {
+      if (!hasFixSource) {
+        store.dispatch(recordingPaused());
+        void flushStorage();
+      }
+    }),
+    observeState(store, selectIsLocationDenied, isDenied => {
+      if (isDenied) {
+        store.dispatch(locationDenied());
+      }
+    }),
+  ]);
+}

@@ -1,0 +1,117 @@
+import {
+  getNextUploadStep,
+  type LocalTrip,
+  type UploadStep,
+} from '../../../../domain/trips/localTrip';
+import { encodeThumbnailPath } from '../../../../domain/trips/thumbnail';
+import { getChunkIndex, POINTS_PER_CHUNK } from '../../../../domain/trips/track';
+import { enableBackgroundTrackingEndpoint } from '../../../../domain/trips/trip';
+import { deleteTrip, storeTrackPoints, storeTripEnd, storeTripStart } from '../../../api/tripsApi';
+import { logWarning } from '../../../utils/log';
+import type { Unsubscribe } from '../../../utils/subscription';
+import type { RootState } from '../../rootReducer';
+import { enqueueCommand, selectIsVisibilityRestrictionPending } from '../../slices/commandsSlice';
+import { selectIsOffline } from '../../slices/connectivitySlice';
+import { showToast } from '../../slices/toastSlice';
+import {
+  pointsDequeued,
+  selectDeletedTripIds,
+  selectLocalTrips,
+  tripCreationAnswered,
+  tripDeletionAnswered,
+  tripRefused,
+  tripUploaded,
+} from '../../slices/tripsSlice';
+import { readLocalChunk, readLocalTrack } from '../../trackArchive';
+import type { ListenerContext } from '../context';
+import { startUploadLoop } from '../uploadLoop';
+import { submitWrite } from './submitWrite';
+
+type TripUpload = { step: UploadStep; localTrip: LocalTrip } | { step: 'delete'; tripId: string };
+
+function selectNextUpload(state: RootState): TripUpload | null {
+  // Offline, the small connectivity probe tests the link, so that no chunk competes with an SOS.
+  if (selectIsOffline(state) || selectIsVisibilityRestrictionPending(state)) {
+    return null;
+  }
+  for (const localTrip of selectLocalTrips(state)) {
+    const step = getNextUploadStep(localTrip);
+    if (step !== null) {
+      return { step, localTrip };
+    }
+  }
+  const tripId = selectDeletedTripIds(state).at(0);
+  return tripId === undefined ? null : { step: 'delete', tripId };
+}
+
+async function uploadStart(context: ListenerContext, { trip }: LocalTrip): Promise<void> {
+  const { store, services } = context;
+  await submitWrite(context, `start of trip ${trip.id}`, storeTripStart(services.firebase, trip));
+  store.dispatch(tripCreationAnswered(trip.id));
+  if (trip.mode === 'background') {
+    // A command has its own upload path, so the track never waits for the plan check.
+    store.dispatch(
+      enqueueCommand(
+        enableBackgroundTrackingEndpoint,
+        { tripId: trip.id },
+        { key: trip.id, refusalMessage: 'Background tracking is locked.' },
+      ),
+    );
+  }
+}
+
+/** Uploads the queued points of the oldest chunk that has any. */
+async function uploadPoints(context: ListenerContext, localTrip: LocalTrip): Promise<void> {
+  const { store, services } = context;
+  const { trip, syncedPointCount: firstSeq } = localTrip;
+  const chunkIndex = getChunkIndex(firstSeq);
+  const endSeq = Math.min(trip.pointCount, (chunkIndex + 1) * POINTS_PER_CHUNK);
+  const description = `points ${firstSeq} to ${endSeq - 1} of trip ${trip.id}`;
+  const chunkPoints = await readLocalChunk(services.storage, localTrip, chunkIndex);
+  const points = chunkPoints.filter(({ seq }) => seq >= firstSeq);
+
+  if (points.length > 0) {
+    await submitWrite(context, description, storeTrackPoints(services.firebase, trip, points));
+  } else {
+    logWarning(`Storage has no value for ${description}`);
+    store.dispatch(showToast('Part of a trip’s track is missing from this phone.', 'error'));
+  }
+  store.dispatch(pointsDequeued({ tripId: trip.id, syncedPointCount: endSeq }));
+}
+
+async function uploadEnd(context: ListenerContext, localTrip: LocalTrip): Promise<void> {
+  const { store, services } = context;
+  const points = await readLocalTrack(services.storage, localTrip);
+  const trip = { ...localTrip.trip, thumbnailPath: encodeThumbnailPath(points) };
+  if (await submitWrite(context, `end of trip ${trip.id}`, storeTripEnd(services.firebase, trip))) {
+    store.dispatch(tripUploaded(trip));
+  } else {
+    store.dispatch(tripRefused(trip.id));
+  }
+}
+
+async function uploadDeletion(context: ListenerContext, tripId: string): Promise<void> {
+  const { store, services } = context;
+  await submitWrite(context, `deletion of trip ${tripId}`, deleteTrip(services.firebase, tripId));
+  store.dispatch(tripDeletionAnswered(tripId));
+}
+
+/** Uploads each trip in order (start, points oldest first, end), and then the deletions. */
+export function startTripUploads(context: ListenerContext): Unsubscribe {
+  async function uploadItem(upload: TripUpload): Promise<void> {
+    // Otherwise a restart could assign the `seq` of an uploaded point to a new one.
+    await context.flushStorage();
+    switch (upload.step) {
+      case 'create':
+        return uploadStart(context, upload.localTrip);
+      case 'points':
+        return uploadPoints(context, upload.localTrip);
+      case 'end':
+        return uploadEnd(context, upload.localTrip);
+      case 'delete':
+        return uploadDeletion(context, upload.tripId);
+    }
+  }
+
+  return startUploadLoop(context.store, { selectNextItem: selectNextUpload, uploadItem });
+}
