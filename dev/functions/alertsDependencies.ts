@@ -1,5 +1,6 @@
 import type { AlertsDependencies } from '../../functions/src/alerts/dependencies';
+import { SAMPLE_ALERTS_URL, SAMPLE_OBSERVATIONS_URL } from '../feeds';
 
 export function createDevAlertsDependencies(): AlertsDependencies {
-  return {};
+  return { weatherAlertsUrl: SAMPLE_ALERTS_URL, weatherObservationsUrl: SAMPLE_OBSERVATIONS_URL };
 }

@@ -1,0 +1,98 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Coordinates } from '../geo/coordinates';
+import { wrapLongitude } from '../geo/geodesy';
+import { projectToWorld, type Viewport, type WorldPoint } from '../geo/viewport';
+import { isInViewport, type AlertArea } from './mapOverlay';
+import { isObservationRecent, type WeatherObservation } from './observation';
+import { decodePolygon, isInsidePolygon } from './outline';
+import type { SafetyAlert } from './safetyAlert';
+
+/** In screen points. */
+interface MarkerSize {
+  width: number;
+  height: number;
+}
+
+export const STATION_MARKER_SIZE: MarkerSize = { width: 80, height: 48 };
+export const ALERT_MARKER_SIZE: MarkerSize = { width: 48, height: 48 };
+
+const MAX_STATION_MARKER_COUNT = 30;
+const MAX_ALERT_MARKER_COUNT = 12;
+/** Candidate marker positions as fractions of the viewport, clear of the map's controls. */
+const CANDIDATE_FRACTIONS = [0.65, 0.35, 0.75, 0.5].flatMap(y =>
+  [0.35, 0.65, 0.15].map(x => ({ x, y })),
+);
+
+interface WeatherMarkers {
+  stations: WeatherObservation[];
+  alerts: { alert: SafetyAlert; coordinates: Coordinates }[];
+}
+
+type ReserveBox = (coordinates: Coordinates, size: MarkerSize) => boolean;
+
+/** Returns a function that reserves a marker's box, or returns false when it overlaps another. */
+function createBoxReserver(zoom: number): ReserveBox {
+  const boxes: (WorldPoint & MarkerSize)[] = [];
+  return (coordinates, size) => {
+    const box = { ...projectToWorld(coordinates, zoom), ...size };
+    const isFree = boxes.every(
+      other =>
+        Math.abs(box.x - other.x) >= (box.width + other.width) / 2 ||
+        Math.abs(box.y - other.y) >= (box.height + other.height) / 2,
+    );
+    if (isFree) {
+      boxes.push(box);
+    }
+    return isFree;
+  };
+}
+
+/** Returns the points in both `area` and `viewport`. The alert's own centre is preferred. */
+function listMarkerPositions({ alert, polygon }: AlertArea, viewport: Viewport): Coordinates[] {
+  const { west, south, east, north } = viewport;
+  const viewportPoints = CANDIDATE_FRACTIONS.map(({ x, y }) => ({
+    lat: south + y * (north - south),
+    lon: wrapLongitude(west + x * (east - west)),
+  }));
+  return [{ lat: alert.lat, lon: alert.lon }, ...viewportPoints].filter(
+    point => isInViewport(point, viewport) && isInsidePolygon(decodePolygon(polygon), point),
+  );
+}
+
+/** Lays out one marker per weather event, then stations with wind or waves, without overlaps. */
+export function layOutWeatherMarkers(
+  areas: AlertArea[],
+  observations: WeatherObservation[],
+  viewport: Viewport,
+  now: number,
+): WeatherMarkers {
+  const reserveBox = createBoxReserver(viewport.zoom);
+  const markers: WeatherMarkers = { stations: [], alerts: [] };
+
+  for (const area of areas) {
+    const hasMarker = markers.alerts.some(({ alert }) => alert.eventKey === area.alert.eventKey);
+    if (!hasMarker && markers.alerts.length < MAX_ALERT_MARKER_COUNT) {
+      const positions = listMarkerPositions(area, viewport);
+      const coordinates = positions.find(point => reserveBox(point, ALERT_MARKER_SIZE));
+      if (coordinates) {
+        markers.alerts.push({ alert: area.alert, coordinates });
+      }
+    }
+  }
+
+  const stations = observations.filter(
+    station =>
+      (station.windSpeedMps !== null || station.waveHeightM !== null) &&
+      isObservationRecent(station, now) &&
+      isInViewport(station, viewport),
+  );
+  // Where stations crowd, the strongest wind stays visible.
+  for (const station of sortBy(stations, [({ windSpeedMps }) => -(windSpeedMps ?? 0)])) {
+    const isBelowLimit = markers.stations.length < MAX_STATION_MARKER_COUNT;
+    if (isBelowLimit && reserveBox(station, STATION_MARKER_SIZE)) {
+      markers.stations.push(station);
+    }
+  }
+  return markers;
+}

@@ -1,0 +1,125 @@
+import { partition } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import pMap from 'p-map';
+
+import { ALERT_IMPORT_PATH, type AlertImport } from '../../../domain/alerts/alertsStatus';
+import type { SafetyAlert } from '../../../domain/alerts/safetyAlert';
+import type { ServerContext } from '../core/context';
+import { fetchAlertFeed } from './fetchAlertFeed';
+import { createAlertGeometry } from './geometry';
+import { listActiveMessages, type ActiveMessage } from './nwsMessage';
+import { resolveZones } from './resolveZones';
+
+const MAX_CONCURRENT_WRITES = 25;
+
+interface WeatherAlert extends SafetyAlert {
+  /** The zones that `outline` lacks. Each poll tries to resolve them. */
+  missingZoneCount: number;
+}
+
+/** What Firestore holds, by alert id. */
+type StoredAlerts = Map<string, Pick<WeatherAlert, 'eventKey' | 'missingZoneCount'>>;
+
+interface Poll {
+  firestore: Firestore;
+  feedUrl: string;
+  now: number;
+  /** Updated after each write. */
+  storedAlerts: StoredAlerts;
+}
+
+async function readStoredAlerts(firestore: Firestore): Promise<StoredAlerts> {
+  const { docs } = await firestore
+    .collection('safetyAlerts')
+    .where('source', '==', 'weather')
+    .select('eventKey', 'missingZoneCount')
+    .get();
+  return new Map(docs.map(snapshot => [snapshot.id, snapshot.data() as WeatherAlert]));
+}
+
+function isFullyStored(message: ActiveMessage, storedAlerts: StoredAlerts): boolean {
+  return storedAlerts.get(message.alertId)?.missingZoneCount === 0;
+}
+
+function getEventKey(message: ActiveMessage, storedAlerts: StoredAlerts): string {
+  const replacedAlert = message.replacedAlertIds.map(id => storedAlerts.get(id)).find(Boolean);
+  return message.vtecEventKey ?? replacedAlert?.eventKey ?? message.alertId;
+}
+
+/** Writes each message that is new, or that has more zones resolved than its stored alert. */
+async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<void> {
+  const { firestore, feedUrl, now, storedAlerts } = poll;
+  const allZoneUrls = messages.flatMap(message => message.zoneUrls);
+  const zones = await resolveZones(firestore, allZoneUrls, feedUrl, now);
+
+  async function storeMessage(message: ActiveMessage): Promise<void> {
+    const { alertId, zoneUrls } = message;
+    const outline = message.outline ?? zoneUrls.flatMap(zoneUrl => zones.get(zoneUrl) ?? []);
+    const missingZoneCount = zoneUrls.filter(zoneUrl => !zones.has(zoneUrl)).length;
+    const storedMissingZoneCount = storedAlerts.get(alertId)?.missingZoneCount ?? Infinity;
+    if (outline.length === 0 || missingZoneCount >= storedMissingZoneCount) {
+      return;
+    }
+    try {
+      const alert: WeatherAlert = {
+        ...message.content,
+        ...createAlertGeometry(outline),
+        id: alertId,
+        eventKey: getEventKey(message, storedAlerts),
+        source: 'weather',
+        missingZoneCount,
+      };
+      await firestore.doc(`safetyAlerts/${alertId}`).set(alert);
+      storedAlerts.set(alertId, alert);
+    } catch (error) {
+      logger.error(`Failed to store alert ${alertId}`, error);
+    }
+  }
+
+  await pMap(messages, storeMessage, { concurrency: MAX_CONCURRENT_WRITES });
+}
+
+/** Deletes the alerts that are no longer active, except one whose update is not fully stored. */
+async function deleteEndedAlerts(poll: Poll, activeMessages: ActiveMessage[]): Promise<void> {
+  const { firestore, storedAlerts } = poll;
+  const retainedIds = new Set([
+    ...activeMessages.map(message => message.alertId),
+    ...activeMessages
+      .filter(message => !isFullyStored(message, storedAlerts))
+      .flatMap(message => message.replacedAlertIds),
+  ]);
+  const endedIds = [...storedAlerts.keys()].filter(alertId => !retainedIds.has(alertId));
+  await pMap(endedIds, alertId => firestore.doc(`safetyAlerts/${alertId}`).delete(), {
+    concurrency: MAX_CONCURRENT_WRITES,
+  });
+}
+
+/** Makes the stored weather alerts match the feed. A failed or partial poll removes nothing. */
+export async function importWeatherAlerts(
+  { firestore }: Pick<ServerContext, 'firestore'>,
+  feedUrl: string,
+  now: number,
+): Promise<void> {
+  const [feed, storedAlerts] = await Promise.all([
+    fetchAlertFeed(feedUrl),
+    readStoredAlerts(firestore),
+  ]);
+  const poll = { firestore, feedUrl, now, storedAlerts };
+  const activeMessages = listActiveMessages(feed.items, now);
+
+  // The most urgent warnings carry their own polygon, and must not wait for zone requests.
+  const [polygonMessages, zoneMessages] = partition(
+    activeMessages.filter(message => !isFullyStored(message, storedAlerts)),
+    message => message.outline !== null,
+  );
+  await storeMessages(poll, polygonMessages);
+  await storeMessages(poll, zoneMessages);
+
+  if (feed.isComplete) {
+    await deleteEndedAlerts(poll, activeMessages);
+  }
+  const isComplete =
+    feed.isComplete && activeMessages.every(message => isFullyStored(message, storedAlerts));
+  await firestore.doc(ALERT_IMPORT_PATH).set({ checkedAt: now, isComplete } satisfies AlertImport);
+}

@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { formatPositionAndAge } from '../../../domain/alerts/alertText';
+import {
+  formatTemperature,
+  formatWaveHeight,
+  formatWavePeriod,
+  formatWind,
+} from '../../../domain/alerts/observation';
+import { useAlertClock } from '../../hooks/useAlertClock';
+import { useAppSelector } from '../../store/hooks';
+import { selectKnownObservations } from '../../store/slices/alertsSelectors';
+import { selectLatestFix } from '../../store/slices/locationSlice';
+import { AppText, Divider, IconButton, ListRow, SheetPanel, StatStrip } from '../common';
+
+interface StationCardProps {
+  stationId: string;
+  /** Also called when the station's observation is no longer on the phone. */
+  onClose: () => void;
+}
+
+export function StationCard({ stationId, onClose }: StationCardProps): ReactElement | null {
+  const now = useAlertClock();
+  const fix = useAppSelector(selectLatestFix);
+  const observation = useAppSelector(state =>
+    selectKnownObservations(state).find(candidate => candidate.stationId === stationId),
+  );
+
+  useEffect(() => {
+    if (!observation) {
+      onClose();
+    }
+  }, [observation, onClose]);
+
+  if (!observation) {
+    return null;
+  }
+  return (
+    <SheetPanel hasBottomInset={false} onClose={onClose}>
+      <ListRow
+        icon="sensors"
+        title={`Station ${stationId}`}
+        subtitle={formatPositionAndAge(fix, observation, observation.observedAt, now)}
+        trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+      />
+      <StatStrip
+        stats={[
+          { label: 'Wind', ...formatWind(observation.windSpeedMps, observation.windFromDeg) },
+          { label: 'Gusts', ...formatWind(observation.gustSpeedMps) },
+          { label: 'Waves', ...formatWaveHeight(observation.waveHeightM) },
+        ]}
+      />
+      <Divider />
+      <StatStrip
+        valueVariant="heading"
+        stats={[
+          { label: 'Air', ...formatTemperature(observation.airTemperatureC) },
+          { label: 'Water', ...formatTemperature(observation.waterTemperatureC) },
+          { label: 'Wave period', ...formatWavePeriod(observation.wavePeriodS) },
+        ]}
+      />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        NOAA National Data Buoy Center
+      </AppText>
+    </SheetPanel>
+  );
+}

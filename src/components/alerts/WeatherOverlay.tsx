@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { listAlertAreas } from '../../../domain/alerts/mapOverlay';
+import { layOutWeatherMarkers } from '../../../domain/alerts/weatherMarkers';
+import { useAlertClock } from '../../hooks/useAlertClock';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectKnownAlerts, selectKnownObservations } from '../../store/slices/alertsSelectors';
+import { mapSelectionChanged, selectMapViewport } from '../../store/slices/mapSlice';
+import { AlertMarker } from './AlertMarker';
+import { AlertPolygon } from './AlertPolygon';
+import { StationMarker } from './StationMarker';
+
+/** Alert outlines, and wind and waves at stations, for the Map screen's viewport. */
+export function WeatherOverlay(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const now = useAlertClock();
+  const viewport = useAppSelector(selectMapViewport);
+  const alerts = useAppSelector(selectKnownAlerts);
+  const observations = useAppSelector(selectKnownObservations);
+  if (viewport === null) {
+    return null;
+  }
+
+  const areas = listAlertAreas(alerts, viewport, now);
+  const markers = layOutWeatherMarkers(areas, observations, viewport, now);
+  return (
+    <>
+      {areas.map(({ key, alert, polygon }) => (
+        <AlertPolygon key={key} polygon={polygon} severity={alert.severity} />
+      ))}
+      {markers.alerts.map(({ alert, coordinates }) => (
+        <AlertMarker
+          key={alert.id}
+          alert={alert}
+          coordinates={coordinates}
+          onPress={() => dispatch(mapSelectionChanged({ type: 'safetyAlert', id: alert.id }))}
+        />
+      ))}
+      {markers.stations.map(station => (
+        <StationMarker
+          key={station.stationId}
+          observation={station}
+          onPress={() => dispatch(mapSelectionChanged({ type: 'station', id: station.stationId }))}
+        />
+      ))}
+    </>
+  );
+}
