@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../store/hooks';
-import { selectIsOnboarded, selectUserId } from '../store/slices/sessionSlice';
-import { authScreens } from './groups/authScreens';
-import { onboardingScreens } from './groups/onboardingScreens';
+import { selectOnboardingStep } from '../store/onboardingStep';
+import { selectUserId } from '../store/slices/sessionSlice';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
-import { Stack, STACK_OPTIONS } from './stack';
+import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function RootNavigator(): ReactElement {
   const userId = useAppSelector(selectUserId);
-  const isOnboarded = useAppSelector(selectIsOnboarded);
-  if (isOnboarded) {
-    return <SignedInNavigator />;
+  const onboardingStep = useAppSelector(selectOnboardingStep);
+  if (userId === null) {
+    return <SignedOutNavigator />;
   }
-  return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {userId === null ? authScreens : onboardingScreens}
-    </Stack.Navigator>
+  return onboardingStep === null ? (
+    <SignedInNavigator />
+  ) : (
+    <OnboardingNavigator step={onboardingStep} />
   );
 }

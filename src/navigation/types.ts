@@ -2,12 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AlertsParamList } from './groups/alertsScreens';
-import type { AuthParamList } from './groups/authScreens';
+import type { AuthParamList } from './SignedOutNavigator';
 import type { BillingParamList } from './groups/billingScreens';
 import type { CrewParamList } from './groups/crewScreens';
 import type { FloatPlansParamList } from './groups/floatPlansScreens';
 import type { MapParamList } from './groups/mapScreens';
-import type { OnboardingParamList } from './groups/onboardingScreens';
+import type { OnboardingParamList } from './OnboardingNavigator';
 import type { SettingsParamList } from './groups/settingsScreens';
 import type { ShareLinksParamList } from './groups/shareLinksScreens';
 import type { SosParamList } from './groups/sosScreens';

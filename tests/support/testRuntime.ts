@@ -32,7 +32,6 @@ export function createTestServices() {
       Marker: renderChildren,
       Polygon: renderChildren,
       Polyline: renderChildren,
-      Circle: renderChildren,
       UrlTile: renderChildren,
     } as unknown as AppServices['map'],
     DateTimePicker: () => null,

@@ -17,6 +17,7 @@ interface ScrimProps {
   label: string;
   onDismiss: () => void;
   children: ReactNode;
+  isClear?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +25,13 @@ interface ScrimProps {
  * Dims its parent behind a sheet or dialog. It is a plain view because a native `Modal` would
  * cover the SOS bar.
  */
-export function Scrim({ label, onDismiss, children, style }: ScrimProps): ReactElement {
+export function Scrim({
+  label,
+  onDismiss,
+  children,
+  isClear = false,
+  style,
+}: ScrimProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
@@ -44,7 +51,7 @@ export function Scrim({ label, onDismiss, children, style }: ScrimProps): ReactE
     >
       <Animated.View
         aria-hidden
-        style={[StyleSheet.absoluteFill, { opacity, backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, !isClear && { opacity, backgroundColor: colors.scrim }]}
       >
         <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       </Animated.View>

@@ -7,12 +7,19 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export interface SheetScreenProps extends SheetPanelProps {
   title: string;
   onClose: () => void;
+  /** Leaves the screen behind the sheet undimmed. */
+  isBackdropClear?: boolean;
 }
 
 /** A modal sheet that fills its parent: the body of a route with `SHEET_OPTIONS`. */
-export function SheetScreen(props: SheetScreenProps): ReactElement {
+export function SheetScreen({ isBackdropClear, ...props }: SheetScreenProps): ReactElement {
   return (
-    <Scrim label={props.title} onDismiss={props.onClose} style={styles.scrim}>
+    <Scrim
+      label={props.title}
+      onDismiss={props.onClose}
+      isClear={isBackdropClear}
+      style={styles.scrim}
+    >
       <SheetPanel {...props} />
     </Scrim>
   );

@@ -15,6 +15,7 @@ export * from './FormField';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './LegalLinks';
 export * from './LightStatusBar';
 export * from './ListRow';
 export * from './LoadingState';

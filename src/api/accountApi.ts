@@ -1,0 +1,30 @@
+import { SECOND_MS } from '../../domain/time';
+import { deleteAccountEndpoint, type AppleAuthorization } from '../../domain/user/accountDeletion';
+import { removeBoatPhotoEndpoint, setBoatPhotoEndpoint } from '../../domain/user/boatPhoto';
+import type { FirebaseServices } from './firebase';
+import { callEndpoint } from './request';
+
+const LONG_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
+
+export async function uploadBoatPhoto(
+  firebase: FirebaseServices,
+  imageBase64: string,
+): Promise<void> {
+  await callEndpoint(firebase, setBoatPhotoEndpoint, { imageBase64 }, LONG_REQUEST_TIMEOUT_MS);
+}
+
+export async function removeBoatPhoto(firebase: FirebaseServices): Promise<void> {
+  await callEndpoint(firebase, removeBoatPhotoEndpoint, {});
+}
+
+export function requestAccountDeletion(
+  firebase: FirebaseServices,
+  appleAuthorization: AppleAuthorization | null,
+): Promise<{ hasAppleRevocationFailed: boolean }> {
+  return callEndpoint(
+    firebase,
+    deleteAccountEndpoint,
+    { appleAuthorization },
+    LONG_REQUEST_TIMEOUT_MS,
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { signInWith } from '../../api/authApi';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { SocialProvider } from '../../services/socialSignIn';
+import { AppText, ErrorNotice } from '../common';
+import { SocialButton } from './SocialButton';
+
+export function SocialSignInButtons(): ReactElement {
+  const { firebase, socialSignIn } = useServices();
+  const { runAction, isPending, errorMessage } = useAsyncAction(
+    async (provider: SocialProvider) => {
+      const credential = await socialSignIn.requestCredential(provider);
+      if (credential !== null) {
+        await signInWith(firebase, credential);
+      }
+    },
+  );
+
+  return (
+    <>
+      <AppText variant="detail" color="textSecondary" isCentered>
+        or
+      </AppText>
+      <ErrorNotice message={errorMessage} />
+      <SocialButton provider="apple" isDisabled={isPending} onPress={runAction} />
+      <SocialButton provider="google" isDisabled={isPending} onPress={runAction} />
+    </>
+  );
+}

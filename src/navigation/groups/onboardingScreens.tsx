@@ -1,8 +1,0 @@
-import { ProfileLoadingScreen } from '../../screens/onboarding/ProfileLoadingScreen';
-import { Stack } from '../stack';
-
-export type OnboardingParamList = { ProfileLoading: undefined };
-
-export const onboardingScreens = (
-  <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
-);

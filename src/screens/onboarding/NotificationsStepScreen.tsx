@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '../../components/common';
+import { OnboardingLayout } from '../../components/onboarding/OnboardingLayout';
+import { PermissionActions } from '../../components/onboarding/PermissionActions';
+
+export function NotificationsStepScreen(): ReactElement {
+  return (
+    <OnboardingLayout
+      icon="notifications-active"
+      title="Hear a call for help"
+      subtitle="Alerts arrive while Sternlight is running."
+      footer={<PermissionActions name="notifications" label="Allow notifications" />}
+    >
+      <ListRow
+        icon="sos"
+        title="SOS alerts"
+        subtitle="From a boater within 5 miles, or from your crew."
+      />
+      <ListRow
+        icon="thunderstorm"
+        title="Weather and hazards"
+        subtitle="One notice for each warning where you are."
+      />
+      <ListRow
+        icon="schedule"
+        title="Float plan reminders"
+        subtitle="When you, or someone you watch, is due back."
+      />
+    </OnboardingLayout>
+  );
+}
