@@ -1,10 +1,12 @@
 import { memoize } from 'es-toolkit';
 import { Suspense, use, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { AppShell } from './components/shell/AppShell';
+import { RenderFailure } from './components/shell/RenderFailure';
 import { ServicesContext } from './contexts/ServicesContext';
 import type { AppServices } from './services/appServices';
 import { startListeners } from './store/listeners';
@@ -37,9 +39,11 @@ export function App({ services }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView style={styles.root}>
-        <Suspense>
-          <RehydratedApp services={services} />
-        </Suspense>
+        <ErrorBoundary FallbackComponent={RenderFailure}>
+          <Suspense>
+            <RehydratedApp services={services} />
+          </Suspense>
+        </ErrorBoundary>
       </GestureHandlerRootView>
     </ServicesContext>
   );

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAppStore } from '../../store/hooks';
+import { selectSignOutWarning } from '../../store/signOutWarning';
+import { unregisterPushDevice } from '../../store/thunks/pushThunks';
+import { signOutUser } from '../../store/thunks/sessionThunks';
+import { Button, ErrorNotice } from '../common';
+
+export function SignOutButton(): ReactElement {
+  const store = useAppStore();
+  const requestConfirmation = useConfirm();
+  const { runAction, isPending, errorMessage } = useAsyncAction(async () => {
+    await store.dispatch(unregisterPushDevice());
+    await store.dispatch(signOutUser());
+  });
+
+  async function handlePress(): Promise<void> {
+    const warning = selectSignOutWarning(store.getState());
+    const isConfirmed = await requestConfirmation({
+      title: 'Sign out?',
+      message: warning ?? 'This phone will stop sharing your position and receiving SOS alerts.',
+      confirmLabel: warning === null ? 'Sign out' : 'Sign out anyway',
+      isDestructive: warning !== null,
+    });
+    if (isConfirmed) {
+      await runAction();
+    }
+  }
+
+  return (
+    <>
+      <ErrorNotice message={errorMessage} />
+      <Button
+        label="Sign out"
+        icon="logout"
+        variant="outline"
+        isLoading={isPending}
+        onPress={handlePress}
+      />
+    </>
+  );
+}
