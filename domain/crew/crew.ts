@@ -17,7 +17,7 @@ export interface CrewMember extends PublicProfile {
   /** Server-maintained mirror: this member shares their position with the owner now. */
   isSharingWithOwner: boolean;
   /** When `isSharingWithOwner` expires: the member's end time or plan expiry, whichever is first. */
-  sharingEndsAt?: number | null;
+  sharingEndsAt: number | null;
   joinedAt: number | null;
 }
 

@@ -12,7 +12,7 @@ export const MAX_BOATS_PER_CELL = 30;
 const MAX_NEARBY_LATITUDE = 82;
 
 /** Returns whether the marker of `position` is greyed. */
-export function isPositionStale(position: Position, now: number): boolean {
+export function isPositionStale(position: Pick<Position, 'recordedAt'>, now: number): boolean {
   return now - position.recordedAt > STALE_POSITION_AGE_MS;
 }
 

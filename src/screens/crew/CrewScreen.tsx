@@ -1,11 +1,94 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Screen } from '../../components/common';
+import { Button, EmptyState, Screen, screenContentStyle } from '../../components/common';
+import { CrewFullCard } from '../../components/crew/CrewFullCard';
+import { CrewLoadState } from '../../components/crew/CrewLoadState';
+import { InviteSheet } from '../../components/crew/InviteSheet';
+import { LocationOffNotice } from '../../components/crew/LocationOffNotice';
+import { MemberCard } from '../../components/crew/MemberCard';
+import { PendingInvites } from '../../components/crew/PendingInvites';
+import { PendingRemovalNotice } from '../../components/crew/PendingRemovalNotice';
+import { useCanAddMember } from '../../components/crew/useCanAddMember';
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveMembers, selectPendingRemovals } from '../../store/slices/crewSlice';
+import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
+import { spacing } from '../../theme';
 
 export function CrewScreen(): ReactElement {
+  const navigation = useNavigation();
+  const members = useAppSelector(selectActiveMembers);
+  const removedMembers = useAppSelector(selectPendingRemovals);
+  const hasLocationPermission = useAppSelector(selectHasLocationPermission);
+  const canAddMember = useCanAddMember();
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
+  const hasLocationNotice = !hasLocationPermission && members.length > 0;
+  const hasRemovalNotice = removedMembers.length > 0;
+
+  function startInvite(): void {
+    if (canAddMember) {
+      setIsInviteSheetOpen(true);
+    } else {
+      navigation.navigate('Upgrade', { feature: 'crewSize' });
+    }
+  }
+
   return (
-    <Screen title="Crew" isTab>
-      {null}
+    <Screen
+      title="Crew"
+      isTab
+      isScrollable={false}
+      actions={
+        <>
+          <Button
+            label="Enter code"
+            variant="outline"
+            isCompact
+            onPress={() => navigation.navigate('JoinCrew')}
+          />
+          <Button label="Invite" icon="person-add" isCompact onPress={startInvite} />
+        </>
+      }
+    >
+      <FlatList
+        data={members}
+        keyExtractor={member => member.userId}
+        renderItem={({ item }) => <MemberCard member={item} />}
+        contentContainerStyle={screenContentStyle}
+        ListHeaderComponentStyle={styles.section}
+        ListHeaderComponent={
+          hasLocationNotice || hasRemovalNotice ? (
+            <>
+              {hasLocationNotice && <LocationOffNotice />}
+              {hasRemovalNotice && <PendingRemovalNotice members={removedMembers} />}
+            </>
+          ) : null
+        }
+        ListEmptyComponent={
+          <CrewLoadState>
+            <EmptyState
+              icon="people"
+              title="No crew yet — invite someone."
+              message="Your crew are the friends and family who can follow you on the water and hear from you first when you need help."
+            >
+              <Button label="Invite someone" icon="person-add" onPress={startInvite} />
+            </EmptyState>
+          </CrewLoadState>
+        }
+        ListFooterComponentStyle={styles.section}
+        ListFooterComponent={
+          <>
+            {!canAddMember && <CrewFullCard />}
+            <PendingInvites />
+          </>
+        }
+      />
+      {isInviteSheetOpen && <InviteSheet onClose={() => setIsInviteSheetOpen(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+});

@@ -7,7 +7,12 @@ import {
   type CellResults,
   type PositionsByUserId,
 } from '../../../domain/nearby/mergeCellResults';
-import { calculateNearbyCutoff, isNearby, MAX_BOATS_PER_CELL } from '../../../domain/nearby/nearby';
+import {
+  calculateNearbyCutoff,
+  isNearby,
+  isPositionStale,
+  MAX_BOATS_PER_CELL,
+} from '../../../domain/nearby/nearby';
 import type { FilteredFix, Position } from '../../../domain/position/position';
 import type { RootState } from '../rootReducer';
 import { selectIsOffline } from './connectivitySlice';
@@ -125,11 +130,25 @@ export function selectHasCrowdedCell(state: RootState): boolean {
   return state.boats.hasCrowdedCell;
 }
 
+export function selectCrewPosition(state: RootState, userId: string): Position | null {
+  return selectCrewPositions(state)[userId] ?? null;
+}
+
+/** Offline, a cached position is not live however recent it is. */
+export function selectIsMemberLive(state: RootState, userId: string): boolean {
+  const position = selectCrewPosition(state, userId);
+  return (
+    position !== null &&
+    !isPositionStale(position, selectBoatsClockTime(state)) &&
+    !selectIsOffline(state)
+  );
+}
+
 export function selectIsCrewBoat(state: RootState, userId: string): boolean {
   return userId in selectCrewPositions(state);
 }
 
 /** Returns null when the boat is not on the map. */
 export function selectBoatPosition(state: RootState, userId: string): Position | null {
-  return selectCrewPositions(state)[userId] ?? selectNearbyPositions(state)[userId] ?? null;
+  return selectCrewPosition(state, userId) ?? selectNearbyPositions(state)[userId] ?? null;
 }

@@ -4,7 +4,7 @@ import { isInvite, type CrewMember } from '../../../domain/crew/crew';
 import type { Crew } from '../../../domain/crew/inviteCode';
 import type { RootState } from '../rootReducer';
 import { commandConfirmed, selectPendingCommands } from './commandsSlice';
-import { applyPendingCommands, getMemberChanges } from './crewCommands';
+import { applyPendingCommands, getMemberChanges, type LocalCrewMember } from './crewCommands';
 
 interface CrewState {
   crew: Crew | null;
@@ -80,3 +80,7 @@ export const selectInvites = createSelector(selectMembers, (members: CrewMember[
 export const selectPendingRemovals = createSelector(selectMembers, members =>
   members.filter(({ status }) => status === 'removed'),
 );
+
+export function selectActiveMember(state: RootState, userId: string): LocalCrewMember | null {
+  return selectActiveMembers(state).find(member => member.userId === userId) ?? null;
+}
