@@ -116,3 +116,13 @@ export function fitCamera(
   );
   return { center: { lat: center.lat, lon: wrapLongitude(center.lon) }, zoom: Math.log2(scale) };
 }
+
+/** Returns the largest distance that an edge has moved, in screen points at the zoom of `to`. */
+export function calculateViewportShift(from: Viewport, to: Viewport): number {
+  const [fromEdges, toEdges] = [from, to].map(({ west, south, east, north }) => {
+    const topLeft = projectToWorld({ lat: north, lon: west }, to.zoom);
+    const bottomRight = projectToWorld({ lat: south, lon: east }, to.zoom);
+    return [topLeft.x, topLeft.y, bottomRight.x, bottomRight.y];
+  });
+  return Math.max(...toEdges.map((edge, index) => Math.abs(edge - fromEdges[index])));
+}

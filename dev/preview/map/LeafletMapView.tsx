@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import type { EdgePadding, MapPressEvent, MapViewProps, Region } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/services/mapPrimitives';
+import { BaseMap } from './BaseMap';
 import { LeafletMapContext } from './leafletLayers';
 import { createPaddedCamera, type PaddedCamera } from './paddedCamera';
 
@@ -100,7 +101,12 @@ export function LeafletMapView({
     <View style={style}>
       <div ref={hostRef} className="map-host" />
       <div className="map-notes" style={mapPadding}>
-        {instance && <LeafletMapContext value={instance.map}>{children}</LeafletMapContext>}
+        {instance && (
+          <LeafletMapContext value={instance.map}>
+            <BaseMap mapType={props.mapType} customMapStyle={props.customMapStyle} />
+            {children}
+          </LeafletMapContext>
+        )}
       </div>
     </View>
   );

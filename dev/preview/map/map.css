@@ -4,7 +4,6 @@
   inset: 0;
   isolation: isolate;
   font: inherit;
-  background: #c6e4f7;
 }
 
 .map-marker {
@@ -26,4 +25,32 @@ button.map-marker {
 .map-notes {
   position: absolute;
   pointer-events: none;
+}
+.map-logo,
+.map-note {
+  position: absolute;
+  padding: 1px 8px;
+  border-radius: 12px;
+  background: rgb(15 23 42 / 68%);
+  color: #fff;
+  font-size: 11px;
+  line-height: 16px;
+  white-space: nowrap;
+}
+/* Where Google Maps draws its logo. */
+.map-logo {
+  bottom: 6px;
+  left: 8px;
+}
+.map-note {
+  top: 72px;
+  left: 50%;
+  translate: -50%;
+  padding: 3px 10px;
+}
+
+.map-place-name {
+  font-size: 12px;
+  font-weight: 500;
+  text-align: center;
 }

@@ -1,13 +1,7 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ChartMarker } from '../../../domain/charts/chartScene';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import {
   calculateMetersPerPoint,
@@ -16,9 +10,19 @@ import {
   type Viewport,
 } from '../../../domain/geo/viewport';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectMapStyle } from '../../store/slices/mapSlice';
+import { ChartLayer } from '../chart/ChartLayer';
+import { findPressedMarker } from '../chart/findPressedMarker';
+import { useChartPalette } from '../chart/useChartPalette';
+import { useChartScene } from '../chart/useChartScene';
+import { getBaseMapProps } from './baseMapStyle';
+import { MapCredits } from './MapCredits';
 import { convertToCoordinates } from './mapGeometry';
 import { MetersPerPointContext } from './MetersPerPointContext';
+import { SeamarkTiles } from './SeamarkTiles';
 import { useMapCamera, type MarineMapHandle } from './useMapCamera';
+import { useSettledViewport } from './useSettledViewport';
 
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 18;
@@ -29,6 +33,8 @@ export interface MapCanvasProps {
   initialPoints: Coordinates[];
   isInteractive?: boolean;
   onPress?: (coordinates: Coordinates) => void;
+  /** Makes aids and hazards pressable. A new function identity re-renders every chart marker. */
+  onChartMarkerPress?: (marker: ChartMarker) => void;
   /** Called when the user starts to pan or zoom. */
   onGestureStart?: () => void;
   /** Called with the first centre, then after each movement. */
@@ -44,6 +50,7 @@ export function MapCanvas({
   initialPoints,
   isInteractive = true,
   onPress,
+  onChartMarkerPress,
   onGestureStart,
   onCenterChange,
   onViewportChange,
@@ -52,8 +59,13 @@ export function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { MapView } = useServices().map;
   const { camera, mapViewProps } = useMapCamera(initialPoints, frame, ref);
-  const viewport = useMemo(() => calculateViewport(camera, frame), [camera, frame]);
-  const roundedMetersPerPoint = 2 ** Math.round(Math.log2(calculateMetersPerPoint(viewport)));
+  const viewport = useSettledViewport(calculateViewport(camera, frame));
+  const metersPerPoint = calculateMetersPerPoint(viewport);
+  const mapStyle = useAppSelector(selectMapStyle);
+  const palette = useChartPalette(mapStyle);
+  const scene = useChartScene(viewport);
+  const isOutsideChart = scene?.coverage === 'none';
+  const hasSeamarkTiles = mapStyle === 'seamarks';
 
   const reportCenter = useEffectEvent((center: Coordinates) => onCenterChange?.(center));
   const reportViewport = useEffectEvent((value: Viewport) => onViewportChange?.(value));
@@ -64,11 +76,23 @@ export function MapCanvas({
     reportViewport(viewport);
   }, [viewport]);
 
+  function handlePress(coordinates: Coordinates): void {
+    const marker = findPressedMarker(scene?.markers ?? [], coordinates, metersPerPoint);
+    if (marker && onChartMarkerPress) {
+      onChartMarkerPress(marker);
+    } else {
+      onPress?.(coordinates);
+    }
+  }
+
   return (
-    <MetersPerPointContext value={roundedMetersPerPoint}>
+    <MetersPerPointContext value={2 ** Math.round(Math.log2(metersPerPoint))}>
       <MapView
         {...mapViewProps}
+        {...getBaseMapProps(mapStyle, palette, !isOutsideChart)}
         provider="google"
+        // The style rules supply the dark form: Android cannot change this prop on a live map.
+        userInterfaceStyle="light"
         style={StyleSheet.absoluteFill}
         mapPadding={frame.padding}
         paddingAdjustmentBehavior="never"
@@ -81,11 +105,20 @@ export function MapCanvas({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onPress={({ nativeEvent }) => onPress?.(convertToCoordinates(nativeEvent.coordinate))}
+        onPress={({ nativeEvent }) => handlePress(convertToCoordinates(nativeEvent.coordinate))}
         onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart?.()}
       >
+        {scene && (
+          <ChartLayer scene={scene} mapStyle={mapStyle} onMarkerPress={onChartMarkerPress} />
+        )}
+        {hasSeamarkTiles && <SeamarkTiles />}
         {children}
       </MapView>
+      <MapCredits
+        padding={frame.padding}
+        isOutsideChart={isOutsideChart}
+        hasSeamarkTiles={hasSeamarkTiles}
+      />
     </MetersPerPointContext>
   );
 }

@@ -13,6 +13,9 @@ import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 
 export type { MarineMapHandle } from './useMapCamera';
 
+/** The camera needs an area to centre in, even when a sheet covers the whole map. */
+const MIN_UNPADDED_HEIGHT = 16;
+
 interface MarineMapProps extends Omit<MapCanvasProps, 'frame'> {
   /** The edges that other views cover. The camera and Google's logo stay inside them. */
   padding?: Partial<Insets>;
@@ -28,10 +31,13 @@ export function MarineMap({
 }: MarineMapProps): ReactElement {
   const { colors } = useTheme();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-  const frame = useMemo(
-    () => size && { ...size, padding: { top, right, bottom, left } },
-    [size, top, right, bottom, left],
-  );
+  const frame = useMemo(() => {
+    if (size === null) {
+      return null;
+    }
+    const maxBottom = Math.max(Math.floor(size.height - top - MIN_UNPADDED_HEIGHT), 0);
+    return { ...size, padding: { top, right, bottom: Math.min(bottom, maxBottom), left } };
+  }, [size, top, right, bottom, left]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;

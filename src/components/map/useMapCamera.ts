@@ -5,14 +5,13 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import { fitCamera, type Camera, type Insets, type MapFrame } from '../../../domain/geo/viewport';
 import type { MapViewHandle } from '../../services/mapPrimitives';
 import { convertToCamera, convertToLatLng } from './mapGeometry';
+import { DEFAULT_CENTER } from './overviewPoints';
 
-/** Shows about 5 miles across a phone. */
-const SINGLE_POINT_ZOOM = 12.5;
+const SINGLE_POINT_ZOOM = 13;
+/** Nearby boats no longer cluster at this zoom, so framing a cluster separates it. */
 const MAX_FRAMING_ZOOM = 15;
 /** Leaves room for a marker and its label. */
-const DEFAULT_MARGIN: Insets = { top: 40, right: 64, bottom: 52, left: 64 };
-/** San Francisco Bay, which the default chart covers. */
-const DEFAULT_CENTER: Coordinates = { lat: 37.835, lon: -122.42 };
+const DEFAULT_MARGIN: Insets = { top: 48, right: 52, bottom: 48, left: 52 };
 
 export interface MarineMapHandle {
   /** Pans and zooms until all `points` are at least `margin` inside the padding. */

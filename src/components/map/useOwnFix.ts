@@ -2,8 +2,7 @@ import type { FilteredFix } from '../../../domain/position/position';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
-import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
-import { selectLatestFix } from '../../store/slices/locationSlice';
+import { selectOwnFix } from '../../store/slices/boatsSlice';
 
 const MAX_CURRENT_FIX_AGE_MS = 2 * MINUTE_MS;
 
@@ -12,12 +11,11 @@ interface OwnFix {
   fix: FilteredFix | null;
   /** False when `fix` is only the last known position. */
   isCurrent: boolean;
+  now: number;
 }
 
 export function useOwnFix(): OwnFix {
   const now = useNow(10 * SECOND_MS);
-  const fix = useAppSelector(state =>
-    selectHasLocationPermission(state) ? selectLatestFix(state) : null,
-  );
-  return { fix, isCurrent: fix !== null && now - fix.recordedAt <= MAX_CURRENT_FIX_AGE_MS };
+  const fix = useAppSelector(selectOwnFix);
+  return { fix, isCurrent: fix !== null && now - fix.recordedAt <= MAX_CURRENT_FIX_AGE_MS, now };
 }

@@ -1,11 +1,109 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MarineMap, OwnBoatMarker } from '../../components/map';
+import type { ChartMarker } from '../../../domain/charts/chartScene';
+import { HazardReportMarkers } from '../../components/alerts/HazardReportMarkers';
+import { WeatherOverlay } from '../../components/alerts/WeatherOverlay';
+import { BoatMarkers } from '../../components/boats/BoatMarkers';
+import { CourseVectors } from '../../components/boats/CourseVectors';
+import { LightStatusBar } from '../../components/common';
+import { MarineMap, OwnBoatMarker, type MarineMapHandle } from '../../components/map';
+import { CameraController } from '../../components/map/CameraController';
+import { LayersSheet } from '../../components/map/LayersSheet';
+import { MapBottomControls } from '../../components/map/MapBottomControls';
+import { MapTopControls, STATS_ROW_HEIGHT } from '../../components/map/MapTopControls';
+import { DEFAULT_CENTER, getSurroundingPoints } from '../../components/map/overviewPoints';
+import { SelectionCard } from '../../components/map/SelectionCard';
+import { SelectionRing } from '../../components/map/SelectionRing';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { selectOwnFix } from '../../store/slices/boatsSlice';
+import {
+  followTargetChanged,
+  mapScreenFocusChanged,
+  mapSelectionChanged,
+  mapViewportChanged,
+  selectMapSelection,
+  selectMapStyle,
+  selectOverlays,
+} from '../../store/slices/mapSlice';
 
 export function MapScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const insets = useSafeAreaInsets();
+  const mapStyle = useAppSelector(selectMapStyle);
+  const overlays = useAppSelector(selectOverlays);
+  const selection = useAppSelector(selectMapSelection);
+  const mapRef = useRef<MarineMapHandle>(null);
+  const [initialPoints] = useState(() =>
+    getSurroundingPoints(selectOwnFix(store.getState()) ?? DEFAULT_CENTER),
+  );
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const [cardHeight, setCardHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const isCardOpen = cardHeight > 0;
+  const coveredHeight = isLayersSheetOpen ? Math.max(sheetHeight - tabBarHeight, 0) : cardHeight;
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(mapScreenFocusChanged(true));
+      return () => dispatch(mapScreenFocusChanged(false));
+    }, [dispatch]),
+  );
+
+  const openChartCard = useCallback(
+    (marker: ChartMarker) =>
+      dispatch(mapSelectionChanged({ type: 'chartMarker', id: marker.id, marker })),
+    [dispatch],
+  );
+  const closeCard = useCallback(() => dispatch(mapSelectionChanged(null)), [dispatch]);
+
   return (
-    <MarineMap initialPoints={[]}>
-      <OwnBoatMarker />
-    </MarineMap>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {mapStyle === 'satellite' && <LightStatusBar />}
+      <MarineMap
+        ref={mapRef}
+        initialPoints={initialPoints}
+        padding={{ top: insets.top + STATS_ROW_HEIGHT, bottom: coveredHeight }}
+        onPress={closeCard}
+        onChartMarkerPress={openChartCard}
+        onGestureStart={() => dispatch(followTargetChanged(null))}
+        onViewportChange={viewport => dispatch(mapViewportChanged(viewport))}
+        style={StyleSheet.absoluteFill}
+      >
+        {overlays.weather && <WeatherOverlay />}
+        {overlays.hazards && <HazardReportMarkers />}
+        {overlays.traffic && <CourseVectors />}
+        {selection?.type === 'chartMarker' && <SelectionRing marker={selection.marker} />}
+        <BoatMarkers />
+        <OwnBoatMarker />
+      </MarineMap>
+      <CameraController mapRef={mapRef} />
+      <MapTopControls
+        isCompact={isCardOpen || isLayersSheetOpen}
+        onOpenLayers={() => setIsLayersSheetOpen(true)}
+      />
+      <MapBottomControls isCompact={isCardOpen} />
+      <View
+        onLayout={({ nativeEvent }) => setCardHeight(Math.round(nativeEvent.layout.height))}
+        style={styles.card}
+      >
+        {selection && (
+          <SelectionCard key={selection.id} selection={selection} onClose={closeCard} />
+        )}
+      </View>
+      {isLayersSheetOpen && (
+        <LayersSheet onHeightChange={setSheetHeight} onClose={() => setIsLayersSheetOpen(false)} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  card: { maxHeight: '55%' },
+});

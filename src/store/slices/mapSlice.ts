@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ChartMarker } from '../../../domain/charts/chartScene';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Viewport } from '../../../domain/geo/viewport';
 import type { RootState } from '../rootReducer';
@@ -8,10 +9,9 @@ export type MapStyle = 'ocean' | 'nautical' | 'satellite' | 'road' | 'seamarks';
 export type MapOverlay = 'depth' | 'aids' | 'hazards' | 'weather' | 'traffic';
 
 /** The map object whose card is open. */
-export interface MapSelection {
-  type: 'boat' | 'safetyAlert' | 'station';
-  id: string;
-}
+export type MapSelection =
+  | { type: 'boat' | 'safetyAlert' | 'station'; id: string }
+  | { type: 'chartMarker'; id: string; marker: ChartMarker };
 
 /** The boat that the camera keeps centred. */
 export type FollowTarget = { type: 'self' } | { type: 'boat'; userId: string };
@@ -45,6 +45,9 @@ export const mapSlice = createSlice({
   reducers: {
     mapStyleChanged(state, { payload: style }: PayloadAction<MapStyle>) {
       state.style = style;
+      // These two styles are defined by an overlay, which the user can turn off again.
+      state.overlays.depth ||= style === 'nautical';
+      state.overlays.aids ||= style === 'seamarks';
     },
     overlayToggled(state, { payload }: PayloadAction<{ overlay: MapOverlay; isOn: boolean }>) {
       state.overlays[payload.overlay] = payload.isOn;

@@ -1,0 +1,103 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCoordinates } from '../../../domain/format/coordinates';
+import { formatRelativePosition } from '../../../domain/format/measurements';
+import type { Coordinates } from '../../../domain/geo/coordinates';
+import { useAppSelector } from '../../store/hooks';
+import { selectMapStyle } from '../../store/slices/mapSlice';
+import { radii, sizes, spacing } from '../../theme';
+import { AppText, IconButton, SheetPanel } from '../common';
+import { useOwnFix } from '../map/useOwnFix';
+import { formatChartCredit } from './chartCredit';
+import { ChartSymbol } from './ChartSymbol';
+import {
+  formatFeatureName,
+  formatFeatureType,
+  listFeatureFacts,
+  type SelectableFeature,
+} from './featureText';
+import { useChartMetadata } from './useChartArchive';
+import { useChartPalette } from './useChartPalette';
+
+interface ChartFeatureCardProps {
+  feature: SelectableFeature;
+  coordinates: Coordinates;
+  onClose: () => void;
+}
+
+export function ChartFeatureCard({
+  feature,
+  coordinates,
+  onClose,
+}: ChartFeatureCardProps): ReactElement {
+  const palette = useChartPalette(useAppSelector(selectMapStyle));
+  const metadata = useChartMetadata();
+  const { fix, isCurrent } = useOwnFix();
+  const subtitle = compact([
+    feature.name !== null && formatFeatureType(feature),
+    fix && isCurrent && `${formatRelativePosition(fix, coordinates)} of you`,
+  ]).join(' · ');
+  const facts = [
+    ...listFeatureFacts(feature),
+    { label: 'Position', value: formatCoordinates(coordinates) },
+  ];
+
+  return (
+    <SheetPanel hasBottomInset={false} onClose={onClose}>
+      <View style={styles.header}>
+        <View style={[styles.symbol, { backgroundColor: palette.water }]}>
+          <ChartSymbol feature={feature} size={34} palette={palette} />
+        </View>
+        <View style={styles.fill}>
+          <AppText role="heading" variant="heading">
+            {formatFeatureName(feature)}
+          </AppText>
+          {subtitle !== '' && (
+            <AppText variant="detail" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
+      </View>
+      {feature.kind !== 'aid' && feature.description !== null && (
+        <AppText>{feature.description}</AppText>
+      )}
+      <View style={styles.facts}>
+        {facts.map(({ label, value }) => (
+          <View key={label} accessible style={styles.fact}>
+            <AppText color="textSecondary" style={styles.factLabel}>
+              {label}
+            </AppText>
+            <AppText variant="subheading" style={styles.fill}>
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {metadata && (
+        <AppText variant="caption" color="textSecondary">
+          {formatChartCredit(metadata)}
+        </AppText>
+      )}
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  symbol: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+  },
+  close: { marginHorizontal: -spacing.md },
+  facts: { gap: spacing.xs },
+  fact: { flexDirection: 'row', gap: spacing.sm },
+  factLabel: { minWidth: sizes.control + spacing.xs },
+  fill: { flex: 1 },
+});

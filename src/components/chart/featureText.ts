@@ -1,0 +1,64 @@
+import { compact, upperFirst } from 'es-toolkit';
+
+import type {
+  ChartAid,
+  ChartHazard,
+  ChartPointFeature,
+  ChartZone,
+} from '../../../domain/charts/chartFeatures';
+
+/** A feature that opens a card. */
+export type SelectableFeature = ChartAid | ChartHazard | ChartZone;
+
+interface FeatureFact {
+  label: string;
+  value: string;
+}
+
+const TYPE_NAMES = {
+  wreck: 'Wreck',
+  rock: 'Rock',
+  obstruction: 'Obstruction',
+  restrictedArea: 'Restricted area',
+  anchorage: 'Anchorage',
+};
+
+export function isSelectableFeature(feature: ChartPointFeature): feature is SelectableFeature {
+  return feature.kind === 'aid' || feature.kind === 'hazard' || feature.kind === 'zone';
+}
+
+/** Examples: `Red-green-red pillar buoy`, `Wreck`. */
+export function formatFeatureType(feature: SelectableFeature): string {
+  if (feature.kind !== 'aid') {
+    return TYPE_NAMES[feature.type];
+  }
+  return upperFirst(
+    compact([feature.colors.join('-'), feature.shape, feature.structure]).join(' '),
+  );
+}
+
+export function formatFeatureName(feature: SelectableFeature): string {
+  return feature.name ?? formatFeatureType(feature);
+}
+
+function formatHazardDepth(depthFt: number | null): string {
+  if (depthFt === null) {
+    return 'Unknown. Keep clear.';
+  }
+  return depthFt < 0 ? `Dries ${-depthFt} ft at low water` : `${depthFt} ft at low water`;
+}
+
+export function listFeatureFacts(feature: SelectableFeature): FeatureFact[] {
+  switch (feature.kind) {
+    case 'aid':
+      return compact([
+        feature.number !== null && { label: 'Marked', value: feature.number },
+        feature.light !== null && { label: 'Light', value: feature.light.characteristic },
+        feature.fogSignal !== null && { label: 'Sound', value: feature.fogSignal },
+      ]);
+    case 'hazard':
+      return [{ label: 'Depth', value: formatHazardDepth(feature.depthFt) }];
+    case 'zone':
+      return [];
+  }
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { CrewChip } from '../boats/CrewChip';
+import { CREDITS_STRIP_HEIGHT } from './MapCredits';
+import { RecenterButton } from './RecenterButton';
+
+interface MapBottomControlsProps {
+  /** Shows only the SOS button, to make room for a card. */
+  isCompact: boolean;
+}
+
+export function MapBottomControls({ isCompact }: MapBottomControlsProps): ReactElement {
+  return (
+    <View style={styles.controls}>
+      {!isCompact && (
+        <View style={[styles.column, styles.leadingColumn]}>
+          <CrewChip />
+          {/*TRIP*/}
+        </View>
+      )}
+      <View style={[styles.column, styles.trailingColumn]}>
+        {!isCompact && <RecenterButton />}
+        {/*SOS*/}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingBottom: CREDITS_STRIP_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  column: { gap: spacing.md, pointerEvents: 'box-none' },
+  leadingColumn: { flex: 1, alignItems: 'flex-start' },
+  trailingColumn: { alignItems: 'flex-end' },
+});

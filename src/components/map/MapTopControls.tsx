@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
+import { IconButton } from '../common';
+import { VisibilityChip } from '../crew/VisibilityChip';
+import { FollowChip } from './FollowChip';
+import { LocationNotice } from './LocationNotice';
+import { OwnStats } from './OwnStats';
+import { ScaleBar } from './ScaleBar';
+
+/** The height of the first row, which spans the screen. */
+export const STATS_ROW_HEIGHT = 64;
+
+interface MapTopControlsProps {
+  /** Leaves out the chips and notices, to make room for a card or a sheet. */
+  isCompact: boolean;
+  onOpenLayers: () => void;
+}
+
+export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps): ReactElement {
+  return (
+    <View style={styles.controls}>
+      <View style={styles.statsRow}>
+        <OwnStats />
+        <IconButton icon="layers" label="Map layers" isFloating onPress={onOpenLayers} />
+      </View>
+      {/*SOS*/}
+      {!isCompact && <LocationNotice />}
+      <View style={styles.chipsRow}>
+        <View style={styles.chips}>
+          {!isCompact && (
+            <>
+              <VisibilityChip />
+              <FollowChip />
+              <NearbyLimitNotice />
+            </>
+          )}
+        </View>
+        <ScaleBar />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a crowded screen these controls are clipped, never the SOS button below them.
+  controls: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  statsRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  chipsRow: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+});

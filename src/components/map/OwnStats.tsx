@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatBearing,
+  formatSpeed,
+  UNKNOWN_MEASUREMENT,
+} from '../../../domain/format/measurements';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectNearbyCount } from '../../store/slices/boatsSlice';
+import { radii, shadows, spacing } from '../../theme';
+import { StatStrip } from '../common';
+import { useOwnFix } from './useOwnFix';
+
+/** The user's speed and heading, and the number of boats nearby. */
+export function OwnStats(): ReactElement {
+  const { colors } = useTheme();
+  const { fix, isCurrent } = useOwnFix();
+  const nearbyCount = useAppSelector(selectNearbyCount);
+  const currentFix = isCurrent ? fix : null;
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <StatStrip
+        valueVariant="heading"
+        stats={[
+          {
+            label: 'Speed',
+            ...(currentFix ? formatSpeed(currentFix.speedMph) : UNKNOWN_MEASUREMENT),
+          },
+          { label: 'Heading', ...formatBearing(currentFix?.headingDeg ?? null) },
+          { label: 'Nearby', value: String(nearbyCount ?? UNKNOWN_MEASUREMENT.value), unit: '' },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingVertical: spacing.sm, borderRadius: radii.card, ...shadows.floating },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { formatChartCredit, SEAMARK_CREDIT } from '../../components/chart/chartCredit';
+import { DepthScale } from '../../components/chart/DepthScale';
+import { LegendCard } from '../../components/chart/LegendCard';
+import { AID_ENTRIES, HAZARD_ENTRIES, TRAFFIC_ENTRIES } from '../../components/chart/legendEntries';
+import { useChartMetadata } from '../../components/chart/useChartArchive';
+import { useChartPalette } from '../../components/chart/useChartPalette';
+import { AppText, Card, Notice, Screen, SectionLabel } from '../../components/common';
+import { useAppSelector } from '../../store/hooks';
+import { selectMapStyle } from '../../store/slices/mapSlice';
+
+export function MapLegendScreen(): ReactElement {
+  const palette = useChartPalette(useAppSelector(selectMapStyle));
+  const metadata = useChartMetadata();
+
+  return (
+    <Screen title="Legend">
+      <SectionLabel>Depth in feet</SectionLabel>
+      <Card>
+        {palette.depthBands && (
+          <DepthScale dryingColor={palette.drying} bandColors={palette.depthBands} />
+        )}
+        <AppText variant="detail" color="textSecondary">
+          Numbers on the water are depths at low water, rounded down. An underlined number is ground
+          that dries. Zoom in to see more.
+        </AppText>
+      </Card>
+      <SectionLabel>Buoys and markers</SectionLabel>
+      <LegendCard entries={AID_ENTRIES} palette={palette} />
+      <SectionLabel>Hazards</SectionLabel>
+      <LegendCard entries={HAZARD_ENTRIES} palette={palette} />
+      <SectionLabel>Marine traffic</SectionLabel>
+      <LegendCard entries={TRAFFIC_ENTRIES} palette={palette} />
+      <Notice
+        icon="directions-boat"
+        title="There is no AIS feed."
+        message="The map shows only boats that use Sternlight, each with a line along its course. Keep a lookout for ships."
+      />
+      <SectionLabel>Weather</SectionLabel>
+      <Card>
+        <AppText variant="detail" color="textSecondary">
+          Outlined areas have a weather alert. Stations show wind and waves, with an arrow that
+          points the way the wind blows.
+        </AppText>
+      </Card>
+      <AppText variant="caption" color="textSecondary">
+        {`${formatChartCredit(metadata)} Seamark tiles ${SEAMARK_CREDIT}.`}
+      </AppText>
+    </Screen>
+  );
+}
