@@ -1,17 +1,12 @@
-import { format } from 'date-fns';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { useNow } from '../../src/hooks/useNow';
+import { PhoneStatusBar } from './PhoneStatusBar';
 
 const NOTCHED_PHONE_MIN_HEIGHT = 760;
 const NOTCHED_INSETS = { top: 50, bottom: 26, left: 0, right: 0 };
 const SMALL_PHONE_INSETS = { top: 24, bottom: 0, left: 0, right: 0 };
-
-function StatusClock(): ReactElement {
-  return <span>{format(useNow(), 'h:mm')}</span>;
-}
 
 interface PhoneFrameProps {
   children: ReactNode;
@@ -24,10 +19,7 @@ export function PhoneFrame({ children }: PhoneFrameProps): ReactElement {
   return (
     <main className="phone">
       <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-      <div aria-hidden className="status-bar" style={{ height: insets.top }}>
-        <StatusClock />
-        <span className="status-icons">{'\ue202\ue1a4'}</span>
-      </div>
+      <PhoneStatusBar height={insets.top} />
       {isNotched && <div className="home-indicator" />}
     </main>
   );

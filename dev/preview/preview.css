@@ -52,17 +52,12 @@ body {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 0 22px;
-  color: #fff;
+  padding: 0 30px;
   font-size: 14px;
   font-weight: 500;
 }
-/* The browser cannot read the app's status bar style, so the items carry their own backdrop. */
-.status-bar span {
-  padding: 0 8px;
-  line-height: 20px;
-  border-radius: 10px;
-  background: rgb(15 23 42 / 62%);
+.status-bar.light {
+  color: #fff;
 }
 .status-icons {
   font-family: 'MaterialIcons-Regular';

@@ -1,5 +1,5 @@
+import { setLogLevel } from 'firebase/app';
 import { browserSessionPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 
 import { createFirestorePushGateway } from '../../src/api/firestorePushGateway';
 import type { AppServices } from '../../src/services/appServices';
