@@ -1,8 +1,10 @@
 import { strFromU8 } from 'fflate';
 import { PMTiles } from 'pmtiles';
+import type { Source } from 'pmtiles';
 
-import { EMPTY_CHART_SCENE } from './chartScene';
 import type { ChartBounds, ChartLayers, ChartScene, ChartViewport } from './chartScene';
+import { loadScene } from './loadScene';
+import { createCachedTileLoader } from './tileCache';
 
 export type ReadRange = (offset: number, length: number) => Promise<ArrayBuffer>;
 
@@ -19,15 +21,24 @@ export interface ChartArchive {
   loadScene(viewport: ChartViewport, layers: ChartLayers): Promise<ChartScene>;
 }
 
-/** Rejects when the archive is missing or unreadable. */
-export async function openChartArchive(readRange: ReadRange): Promise<ChartArchive> {
-  const header = await new PMTiles({
+export function createPmtiles(readRange: ReadRange): PMTiles {
+  const source: Source = {
     getKey: () => 'chart',
     getBytes: async (offset, length) => ({ data: await readRange(offset, length) }),
-  }).getHeader();
+  };
+  return new PMTiles(source);
+}
+
+/** Rejects when the archive is missing or unreadable. */
+export async function openChartArchive(readRange: ReadRange): Promise<ChartArchive> {
+  const pmtiles = createPmtiles(readRange);
+  // `PMTiles.getMetadata` needs TextDecoder, which React Native does not provide.
+  const header = await pmtiles.getHeader();
   const bytes = await readRange(header.jsonMetadataOffset, header.jsonMetadataLength);
+  const { issuedAt, origin, bounds }: ChartMetadata = JSON.parse(strFromU8(new Uint8Array(bytes)));
+  const loadTile = createCachedTileLoader(pmtiles);
   return {
-    metadata: JSON.parse(strFromU8(new Uint8Array(bytes))),
-    loadScene: async () => EMPTY_CHART_SCENE,
+    metadata: { issuedAt, origin, bounds },
+    loadScene: (viewport, layers) => loadScene(loadTile, viewport, layers),
   };
 }

@@ -1,0 +1,64 @@
+import type { ChartPointFeature } from './chartFeatures';
+import type { ChartLabel } from './chartScene';
+
+const MIN_AID_NUMBER_ZOOM = 13;
+const MIN_LIGHT_CHARACTERISTIC_ZOOM = 14;
+
+/** A longer name is broken into two lines. */
+const MAX_LINE_LENGTH = 14;
+
+/** A generous mean glyph width of the system fonts, as a share of the font size. */
+const GLYPH_WIDTH = 0.6;
+const LABEL_PADDING = 6;
+
+function measureLabel(lines: string[], fontSize: number): ChartLabel {
+  const lineHeight = fontSize + 2;
+  const maxLength = lines.reduce((length, line) => Math.max(length, line.length), 0);
+  return {
+    text: lines.join('\n'),
+    fontSize,
+    lineHeight,
+    width: Math.ceil(maxLength * fontSize * GLYPH_WIDTH) + LABEL_PADDING,
+    height: lines.length * lineHeight,
+  };
+}
+
+/** Breaks a long name at the space nearest to its middle. */
+function wrapName(name: string): string[] {
+  if (name.length <= MAX_LINE_LENGTH || !name.includes(' ')) {
+    return [name];
+  }
+  const middle = name.length / 2;
+  const before = name.lastIndexOf(' ', middle);
+  const after = name.indexOf(' ', middle);
+  const index = Math.abs(before - middle) <= Math.abs(after - middle) ? before : after;
+  return [name.slice(0, index), name.slice(index + 1)];
+}
+
+export function getSymbolSize(kind: ChartPointFeature['kind'], zoom: number): number {
+  if (kind === 'sounding' || kind === 'placeName') {
+    return 0;
+  }
+  return zoom < MIN_AID_NUMBER_ZOOM ? 14 : 20;
+}
+
+export function createLabel(feature: ChartPointFeature, zoom: number): ChartLabel | null {
+  switch (feature.kind) {
+    case 'sounding':
+      return measureLabel([String(feature.depthFt)], 11);
+    case 'placeName':
+      return measureLabel(wrapName(feature.name), feature.placeKind === 'town' ? 12 : 11);
+    case 'aid': {
+      const lines: string[] = [];
+      if (feature.number && zoom >= MIN_AID_NUMBER_ZOOM) {
+        lines.push(`"${feature.number}"`);
+      }
+      if (feature.light && zoom >= MIN_LIGHT_CHARACTERISTIC_ZOOM) {
+        lines.push(feature.light.characteristic);
+      }
+      return lines.length > 0 ? measureLabel(lines, 10) : null;
+    }
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,79 @@
+import { area, stripDuplicates } from 'clipper2-ts';
+import simplify from 'simplify-js';
+
+import type { ChartLineKind } from '../../../domain/charts/chartFeatures';
+import { LAND_INDEX } from '../features/chartContent';
+import type { ChartContent } from '../features/chartContent';
+import { bufferLines, closeRing, offsetRegion } from '../geometry';
+import type { Path, Point, Region } from '../geometry';
+import { getZoomDivisor, UNITS_PER_POINT } from '../units';
+
+const LAND_TOLERANCE = 0.4 * UNITS_PER_POINT;
+const WATER_TOLERANCE = 0.7 * UNITS_PER_POINT;
+const LINE_TOLERANCE = 0.5 * UNITS_PER_POINT;
+
+const MIN_LINE_ZOOMS: Partial<Record<ChartLineKind, number>> = {
+  pier: 13,
+  bridge: 10,
+  restrictedArea: 11,
+  foulArea: 14,
+  trafficLane: 8,
+  ferryRoute: 11,
+  anchorage: 11,
+};
+
+/**
+ * Returns a simpler region that contains `region`. Simplifying moves a boundary inward by at most
+ * `tolerance`, so the result is moved outward by as much. Its rings may overlap.
+ */
+export function simplifyOutward(region: Region, tolerance: number): Region {
+  const rings: Region = [];
+  const collapsedRings: Path[] = [];
+  for (const ring of region) {
+    const outline = simplify(closeRing(ring), tolerance, true).map(roundPoint);
+    if (area(outline) * area(ring) > 0) {
+      rings.push(outline.slice(1));
+    } else if (area(ring) > 0) {
+      collapsedRings.push(stripDuplicates(outline, false));
+    }
+  }
+  return [...offsetRegion(rings, tolerance), ...bufferLines(collapsedRings, tolerance)];
+}
+
+function roundPoint({ x, y }: Point): Point {
+  return { x: Math.round(x), y: Math.round(y) };
+}
+
+/** Converts a cell's content to the tile units of `zoom`. At its `maxZoom` nothing is left out. */
+export function generalizeContent(
+  content: ChartContent,
+  zoom: number,
+  maxZoom: number,
+): ChartContent {
+  const divisor = getZoomDivisor(zoom);
+  const scalePoint = ({ x, y }: Point): Point => ({ x: x / divisor, y: y / divisor });
+  const isShown = (minZoom = 0): boolean => zoom >= Math.min(minZoom, maxZoom);
+  return {
+    surfaces: content.surfaces.map((region, index) =>
+      simplifyOutward(
+        region.map(ring => ring.map(scalePoint)),
+        index === LAND_INDEX ? LAND_TOLERANCE : WATER_TOLERANCE,
+      ),
+    ),
+    lineGroups: content.lineGroups
+      .filter(({ kind }) => isShown(MIN_LINE_ZOOMS[kind]))
+      .map(({ kind, paths }) => ({
+        kind,
+        paths: paths.map(path =>
+          simplify(path.map(scalePoint), LINE_TOLERANCE, true).map(roundPoint),
+        ),
+      })),
+    points: content.points
+      .filter(({ minZoom }) => isShown(minZoom))
+      .map(point => ({
+        ...point,
+        position: roundPoint(scalePoint(point.position)),
+        isRequired: zoom >= maxZoom && ['aid', 'hazard'].includes(point.feature.kind),
+      })),
+  };
+}
