@@ -1,0 +1,148 @@
+import { difference, intersection } from 'es-toolkit';
+
+import type { PushPayload } from '../push/push';
+import { isClosed, type FloatPlan } from './floatPlan';
+import { getOverdueAt, getWarningAt, REMINDER_INTERVAL_MS, type DueNotice } from './schedule';
+import { formatRoute } from './summary';
+import { CLOSED_PLAN_ACCESS_MS } from './transitions';
+import { formatZonedDateTime, formatZonedTime } from './zonedTime';
+
+export const PLAN_EVENT_PREFIX = 'floatPlan-';
+
+export interface PlanMessage {
+  userIds: string[];
+  payload: PushPayload;
+}
+
+type MessageContent = Pick<PushPayload, 'channel' | 'title' | 'body' | 'expiresAt'>;
+
+export function createEventId(plan: FloatPlan, eventName: string): string {
+  return `${PLAN_EVENT_PREFIX}${plan.id}-${plan.updatedAt}-${eventName}`;
+}
+
+function createPayload(plan: FloatPlan, eventName: string, content: MessageContent): PushPayload {
+  return {
+    ...content,
+    eventId: createEventId(plan, eventName),
+    target: { type: 'floatPlan', id: plan.id },
+    subjectUserId: plan.userId,
+  };
+}
+
+function formatReturnTime(plan: FloatPlan): string {
+  return formatZonedDateTime(plan.expectedReturnAt, plan.timeZone);
+}
+
+export function createWarningPayload(plan: FloatPlan): PushPayload {
+  const returnTime = formatZonedTime(plan.expectedReturnAt, plan.timeZone, getWarningAt(plan));
+  const overdueTime = formatZonedTime(getOverdueAt(plan), plan.timeZone, getWarningAt(plan));
+  return createPayload(plan, 'warning', {
+    channel: 'alerts',
+    title: `You’re due back at ${returnTime}`,
+    body: `Mark your float plan returned or add time. We alert your contacts at ${overdueTime}.`,
+    expiresAt: getOverdueAt(plan),
+  });
+}
+
+export function createNoContactsPayload(plan: FloatPlan, now: number): PushPayload {
+  return createPayload(plan, 'noContacts', {
+    channel: 'alerts',
+    title: 'Nobody is watching your float plan',
+    body: 'Its last contact is no longer in your crew. Add a contact or share the plan.',
+    expiresAt: Math.max(getOverdueAt(plan), now + REMINDER_INTERVAL_MS),
+  });
+}
+
+/** Returns the messages of a notice that the scheduled job found due. */
+export function listNoticeMessages(plan: FloatPlan, { type, dueAt }: DueNotice): PlanMessage[] {
+  if (type === 'warning') {
+    return [{ userIds: [plan.userId], payload: createWarningPayload(plan) }];
+  }
+  const expiresAt = dueAt + REMINDER_INTERVAL_MS;
+  const contactPayload = createPayload(plan, `overdue-${dueAt}`, {
+    channel: 'alerts',
+    title: `${plan.displayName} is ${type === 'reminder' ? 'still overdue' : 'overdue'}`,
+    body: `Due back at ${formatReturnTime(plan)}. Open the float plan to see what to do.`,
+    expiresAt,
+  });
+  const ownerPayload = createPayload(plan, `ownerOverdue-${dueAt}`, {
+    channel: 'alerts',
+    title: 'Your float plan is overdue',
+    body: 'If you’re OK, mark it returned or add time, so that nobody starts a search.',
+    expiresAt,
+  });
+  return [
+    { userIds: plan.watcherIds, payload: contactPayload },
+    { userIds: [plan.userId], payload: ownerPayload },
+  ];
+}
+
+function createAddedPayload(plan: FloatPlan): PushPayload {
+  const isOverdue = plan.state === 'overdue';
+  return createPayload(plan, 'added', {
+    channel: isOverdue ? 'alerts' : 'updates',
+    title: `${plan.displayName} added you to ${isOverdue ? 'an overdue' : 'a'} float plan`,
+    body: `${formatRoute(plan)}. Due back at ${formatReturnTime(plan)}.`,
+    expiresAt: Math.max(getOverdueAt(plan), plan.updatedAt + REMINDER_INTERVAL_MS),
+  });
+}
+
+function createRemovedPayload(plan: FloatPlan): PushPayload {
+  return createPayload(plan, 'removed', {
+    channel: 'updates',
+    title: `${plan.displayName} took you off a float plan`,
+    body: 'You won’t get any more alerts about it.',
+    expiresAt: plan.updatedAt + CLOSED_PLAN_ACCESS_MS,
+  });
+}
+
+/** Returns what the plan's existing contacts are told about a change, if anything. */
+function createUpdatePayload(previousPlan: FloatPlan, plan: FloatPlan): PushPayload | null {
+  // The end of an overdue alert is as urgent as the alert.
+  const channel = previousPlan.state === 'overdue' ? 'alerts' : 'updates';
+  if (isClosed(plan) && !isClosed(previousPlan)) {
+    const isReturned = plan.state === 'returned';
+    return createPayload(plan, plan.state, {
+      channel,
+      title: isReturned
+        ? `All clear: ${plan.displayName} is back`
+        : `${plan.displayName} canceled a float plan`,
+      body: `${formatRoute(plan)}. You no longer need to keep watch.`,
+      expiresAt: plan.updatedAt + CLOSED_PLAN_ACCESS_MS,
+    });
+  }
+  if (
+    plan.expectedReturnAt !== previousPlan.expectedReturnAt &&
+    plan.updatedAt < getOverdueAt(plan)
+  ) {
+    return createPayload(plan, 'rescheduled', {
+      channel,
+      title: `${plan.displayName} has a new return time`,
+      body: `Now due back at ${formatReturnTime(plan)}.`,
+      expiresAt: getOverdueAt(plan),
+    });
+  }
+  return null;
+}
+
+/** Returns the messages that tell contacts about the owner's change from `previousPlan` to `plan`. */
+export function listChangeMessages(previousPlan: FloatPlan, plan: FloatPlan): PlanMessage[] {
+  const messages = [
+    {
+      userIds: difference(plan.watcherIds, previousPlan.watcherIds),
+      payload: createAddedPayload(plan),
+    },
+    {
+      userIds: difference(previousPlan.watcherIds, plan.watcherIds),
+      payload: createRemovedPayload(plan),
+    },
+  ];
+  const updatePayload = createUpdatePayload(previousPlan, plan);
+  if (updatePayload !== null) {
+    messages.push({
+      userIds: intersection(plan.watcherIds, previousPlan.watcherIds),
+      payload: updatePayload,
+    });
+  }
+  return messages.filter(({ userIds }) => userIds.length > 0);
+}
