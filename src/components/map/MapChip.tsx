@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii, shadows, sizes, spacing, TONE_COLORS, type Tone } from '../../theme';
+import { AppText, Icon, Touchable, type IconName } from '../common';
+
+interface MapChipProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Any tone except `primary` also tints the chip and its label. */
+  tone?: Tone;
+  accessibilityLabel?: string;
+}
+
+/** A status pill that floats over the map. */
+export function MapChip({
+  icon,
+  label,
+  onPress,
+  tone = 'primary',
+  accessibilityLabel = label,
+}: MapChipProps): ReactElement {
+  const { colors } = useTheme();
+  const tint = tone === 'primary' ? null : TONE_COLORS[tone];
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
+      <View style={[styles.chip, { backgroundColor: colors[tint?.container ?? 'surface'] }]}>
+        <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
+        <AppText variant="label" color={tint?.content} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.round,
+    ...shadows.floating,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Divider,
+  ErrorNotice,
+  Notice,
+  Screen,
+  SectionLabel,
+} from '../../components/common';
+import { ContactsField } from '../../components/floatPlans/editor/ContactsField';
+import { PassengersField } from '../../components/floatPlans/editor/PassengersField';
+import { RescueDetailsFields } from '../../components/floatPlans/editor/RescueDetailsFields';
+import { ReturnTimeField } from '../../components/floatPlans/editor/ReturnTimeField';
+import { RoutePointField } from '../../components/floatPlans/editor/RoutePointField';
+import { usePlanForm } from '../../components/floatPlans/editor/usePlanForm';
+import type { RouteField } from '../../components/floatPlans/routeFields';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { RootScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOffline } from '../../store/slices/connectivitySlice';
+
+export function FloatPlanEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'FloatPlanEditor'>): ReactElement {
+  const { sourcePlanId, pickedPlace } = route.params;
+  const isOffline = useAppSelector(selectIsOffline);
+  const isFocused = useIsFocused();
+  const { form, isNewPlan, isPlanOpen, pendingAction, errorMessage, savedPlanId, submitForm } =
+    usePlanForm(sourcePlanId);
+  const { control, getValues, setValue, formState } = form;
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+
+  useEffect(() => {
+    if (pickedPlace) {
+      setValue(pickedPlace.field, pickedPlace.point, { shouldDirty: true, shouldValidate: true });
+    }
+  }, [pickedPlace, setValue]);
+
+  // Waits for focus, so that it never closes an incoming SOS that opened during the request.
+  useEffect(() => {
+    if (savedPlanId !== null && isFocused) {
+      disableDiscardGuard();
+      navigation.popTo('FloatPlanDetail', { planId: savedPlanId });
+    }
+  }, [savedPlanId, isFocused, disableDiscardGuard, navigation]);
+
+  function openPlaceSearch(field: RouteField): void {
+    const nearbyPoint = getValues(field) ?? getValues('departure') ?? getValues('destination');
+    navigation.navigate('PlaceSearch', { field, nearbyPoint });
+  }
+
+  return (
+    <Screen
+      title={isNewPlan ? 'New float plan' : 'Edit float plan'}
+      footer={
+        <>
+          <ErrorNotice message={errorMessage} />
+          <ButtonRow>
+            <Button
+              label="Save"
+              variant={isPlanOpen ? 'primary' : 'outline'}
+              isLoading={pendingAction === 'save'}
+              isDisabled={pendingAction !== null}
+              onPress={() => submitForm('save')}
+            />
+            {!isPlanOpen && (
+              <Button
+                label="Activate"
+                isLoading={pendingAction === 'activate'}
+                isDisabled={pendingAction !== null}
+                onPress={() => submitForm('activate')}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      {isOffline && (
+        <Notice
+          icon="cloud-off"
+          message="You can fill this in now. Saving and activating need a signal."
+        />
+      )}
+      <SectionLabel>Trip</SectionLabel>
+      <Card isList>
+        <RoutePointField control={control} name="departure" onPress={openPlaceSearch} />
+        <Divider />
+        <RoutePointField control={control} name="destination" onPress={openPlaceSearch} />
+        <Divider />
+        <ReturnTimeField control={control} />
+      </Card>
+      <SectionLabel>Alert if I’m overdue</SectionLabel>
+      <ContactsField control={control} />
+      <SectionLabel>Passengers</SectionLabel>
+      <PassengersField control={control} />
+      <SectionLabel>Skipper and boat (optional)</SectionLabel>
+      <RescueDetailsFields control={control} />
+    </Screen>
+  );
+}
