@@ -68,7 +68,7 @@ export function LeafletMapView({
       doubleClickZoom: zoomEnabled,
       touchZoom: zoomEnabled,
     });
-    const camera = createPaddedCamera(map, initialCamera, () =>
+    const camera = createPaddedCamera(map, initialCamera, mapPadding, () =>
       reportGestureStart(camera.getRegion()),
     );
     const reportIdle = debounce(() => reportRegion(camera.getRegion()), IDLE_DELAY_MS);

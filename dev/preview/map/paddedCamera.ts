@@ -16,9 +16,10 @@ export interface PaddedCamera {
 export function createPaddedCamera(
   map: L.Map,
   initialCamera: Camera,
+  initialPadding: EdgePadding,
   onGestureStart: () => void,
 ): PaddedCamera {
-  let padding: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+  let padding = initialPadding;
   let target = L.latLng(initialCamera.center.latitude, initialCamera.center.longitude);
   let zoom = initialCamera.zoom ?? map.getMinZoom();
   let isGesture = false;
@@ -42,7 +43,7 @@ export function createPaddedCamera(
     onGestureStart();
   }
 
-  map.setView(target, zoom);
+  moveToTarget(false);
   if (map.dragging.enabled()) {
     map.on('dragstart dblclick', startGesture);
     L.DomEvent.on(map.getContainer(), 'wheel', startGesture);
@@ -68,10 +69,11 @@ export function createPaddedCamera(
       if (clientWidth === 0 || clientHeight === 0) {
         return;
       }
+      const isResized = !map.getSize().equals([clientWidth, clientHeight]);
       padding = newPadding;
       isGesture = false;
       map.invalidateSize({ pan: false });
-      moveToTarget(false);
+      moveToTarget(!isResized);
     },
     getRegion() {
       const northWest = map.containerPointToLatLng([padding.left, padding.top]);

@@ -6,18 +6,13 @@ import { formatCoordinates } from '../../../domain/format/coordinates';
 import { formatRelativePosition } from '../../../domain/format/measurements';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import { useAppSelector } from '../../store/hooks';
-import { selectMapStyle } from '../../store/slices/mapSlice';
+import { selectMapStyle, type SelectableFeature } from '../../store/slices/mapSlice';
 import { radii, sizes, spacing } from '../../theme';
 import { AppText, IconButton, SheetPanel } from '../common';
 import { useOwnFix } from '../map/useOwnFix';
 import { formatChartCredit } from './chartCredit';
 import { ChartSymbol } from './ChartSymbol';
-import {
-  formatFeatureName,
-  formatFeatureType,
-  listFeatureFacts,
-  type SelectableFeature,
-} from './featureText';
+import { formatFeatureName, formatFeatureType, listFeatureFacts } from './featureText';
 import { useChartMetadata } from './useChartArchive';
 import { useChartPalette } from './useChartPalette';
 

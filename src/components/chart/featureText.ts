@@ -1,14 +1,7 @@
 import { compact, upperFirst } from 'es-toolkit';
 
-import type {
-  ChartAid,
-  ChartHazard,
-  ChartPointFeature,
-  ChartZone,
-} from '../../../domain/charts/chartFeatures';
-
-/** A feature that opens a card. */
-export type SelectableFeature = ChartAid | ChartHazard | ChartZone;
+import type { ChartPointFeature } from '../../../domain/charts/chartFeatures';
+import type { SelectableFeature } from '../../store/slices/mapSlice';
 
 interface FeatureFact {
   label: string;

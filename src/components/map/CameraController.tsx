@@ -1,19 +1,18 @@
 import { useEffect, useRef, type RefObject } from 'react';
 
-import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Insets } from '../../../domain/geo/viewport';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
+import { selectCrewPositions } from '../../store/slices/boatsSlice';
 import {
-  selectBoatPosition,
-  selectCrewPositions,
-  selectOwnFix,
-} from '../../store/slices/boatsSlice';
+  selectCanMoveCamera,
+  selectFollowedPosition,
+  selectIsAwaitingOwnFix,
+  selectSelectedPosition,
+} from '../../store/slices/mapCameraSelectors';
 import {
   mapFocusApplied,
   selectFocusPoints,
-  selectFollowTarget,
-  selectIsMapShowing,
+  selectMapSelection,
   selectMapViewport,
 } from '../../store/slices/mapSlice';
 import { useChartMetadata } from '../chart/useChartArchive';
@@ -29,22 +28,6 @@ interface CameraControllerProps {
   mapRef: RefObject<MarineMapHandle | null>;
 }
 
-function selectCanMoveCamera(state: RootState): boolean {
-  return selectIsMapShowing(state) && selectMapViewport(state) !== null;
-}
-
-function selectFollowedPosition(state: RootState): Coordinates | null {
-  const target = selectFollowTarget(state);
-  if (target === null) {
-    return null;
-  }
-  return target.type === 'self' ? selectOwnFix(state) : selectBoatPosition(state, target.userId);
-}
-
-function selectIsAwaitingOwnFix(state: RootState): boolean {
-  return selectFollowTarget(state)?.type === 'self' && selectOwnFix(state) === null;
-}
-
 /**
  * Moves the Map screen's camera as the store asks. It is a component, not a hook, so that a
  * position update does not re-render the screen.
@@ -54,11 +37,19 @@ export function CameraController({ mapRef }: CameraControllerProps): null {
   const store = useAppStore();
   const canMoveCamera = useAppSelector(selectCanMoveCamera);
   const focusPoints = useAppSelector(selectFocusPoints);
+  const selection = useAppSelector(selectMapSelection);
   const followedPosition = useAppSelector(selectFollowedPosition);
   const isAwaitingOwnFix = useAppSelector(selectIsAwaitingOwnFix);
   const crewBoatCount = useAppSelector(state => Object.keys(selectCrewPositions(state)).length);
   const chartBounds = useChartMetadata()?.bounds;
   const isOverviewShown = useRef(false);
+
+  useEffect(() => {
+    const selectedPosition = selectSelectedPosition(store.getState());
+    if (canMoveCamera && selectedPosition !== null) {
+      mapRef.current?.centerOn(selectedPosition);
+    }
+  }, [canMoveCamera, selection, mapRef, store]);
 
   useEffect(() => {
     if (canMoveCamera && focusPoints !== null) {

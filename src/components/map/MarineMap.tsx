@@ -49,6 +49,7 @@ export function MarineMap({
 
   return (
     <View
+      testID="marine-map"
       onLayout={handleLayout}
       style={[styles.container, { backgroundColor: colors.surfaceMuted }, style]}
     >

@@ -6,15 +6,13 @@ import { AlertMapCard } from '../alerts/AlertMapCard';
 import { StationCard } from '../alerts/StationCard';
 import { BoatCard } from '../boats/BoatCard';
 import { ChartFeatureCard } from '../chart/ChartFeatureCard';
-import { isSelectableFeature } from '../chart/featureText';
-import { convertToCoordinates } from './mapGeometry';
 
 interface SelectionCardProps {
   selection: MapSelection;
   onClose: () => void;
 }
 
-export function SelectionCard({ selection, onClose }: SelectionCardProps): ReactElement | null {
+export function SelectionCard({ selection, onClose }: SelectionCardProps): ReactElement {
   useBackButton(onClose);
   switch (selection.type) {
     case 'boat':
@@ -23,15 +21,13 @@ export function SelectionCard({ selection, onClose }: SelectionCardProps): React
       return <AlertMapCard alertId={selection.id} onClose={onClose} />;
     case 'station':
       return <StationCard stationId={selection.id} onClose={onClose} />;
-    case 'chartMarker': {
-      const { feature, coordinate } = selection.marker;
-      return isSelectableFeature(feature) ? (
+    case 'chartFeature':
+      return (
         <ChartFeatureCard
-          feature={feature}
-          coordinates={convertToCoordinates(coordinate)}
+          feature={selection.feature}
+          coordinates={selection.coordinates}
           onClose={onClose}
         />
-      ) : null;
-    }
+      );
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { COURSE_VECTOR_MINUTES } from '../../../domain/nearby/courseVector';
 import { formatChartCredit, SEAMARK_CREDIT } from '../../components/chart/chartCredit';
 import { DepthScale } from '../../components/chart/DepthScale';
 import { LegendCard } from '../../components/chart/LegendCard';
@@ -7,6 +8,7 @@ import { AID_ENTRIES, HAZARD_ENTRIES, TRAFFIC_ENTRIES } from '../../components/c
 import { useChartMetadata } from '../../components/chart/useChartArchive';
 import { useChartPalette } from '../../components/chart/useChartPalette';
 import { AppText, Card, Notice, Screen, SectionLabel } from '../../components/common';
+import { BoatLegendCard } from '../../components/map/BoatLegendCard';
 import { useAppSelector } from '../../store/hooks';
 import { selectMapStyle } from '../../store/slices/mapSlice';
 
@@ -16,6 +18,8 @@ export function MapLegendScreen(): ReactElement {
 
   return (
     <Screen title="Legend">
+      <SectionLabel>Boats</SectionLabel>
+      <BoatLegendCard waterColor={palette.water} />
       <SectionLabel>Depth in feet</SectionLabel>
       <Card>
         {palette.depthBands && (
@@ -35,7 +39,7 @@ export function MapLegendScreen(): ReactElement {
       <Notice
         icon="directions-boat"
         title="There is no AIS feed."
-        message="The map shows only boats that use Sternlight, each with a line along its course. Keep a lookout for ships."
+        message={`The map shows only boats that use Sternlight, each with a line for its next ${COURSE_VECTOR_MINUTES} minutes. Keep a lookout for ships.`}
       />
       <SectionLabel>Weather</SectionLabel>
       <Card>

@@ -9,11 +9,13 @@ import { HazardReportMarkers } from '../../components/alerts/HazardReportMarkers
 import { WeatherOverlay } from '../../components/alerts/WeatherOverlay';
 import { BoatMarkers } from '../../components/boats/BoatMarkers';
 import { CourseVectors } from '../../components/boats/CourseVectors';
+import { isSelectableFeature } from '../../components/chart/featureText';
 import { LightStatusBar } from '../../components/common';
 import { MarineMap, OwnBoatMarker, type MarineMapHandle } from '../../components/map';
 import { CameraController } from '../../components/map/CameraController';
 import { LayersSheet } from '../../components/map/LayersSheet';
 import { MapBottomControls } from '../../components/map/MapBottomControls';
+import { convertToCoordinates } from '../../components/map/mapGeometry';
 import { MapTopControls, STATS_ROW_HEIGHT } from '../../components/map/MapTopControls';
 import { DEFAULT_CENTER, getSurroundingPoints } from '../../components/map/overviewPoints';
 import { SelectionCard } from '../../components/map/SelectionCard';
@@ -56,8 +58,12 @@ export function MapScreen(): ReactElement {
   );
 
   const openChartCard = useCallback(
-    (marker: ChartMarker) =>
-      dispatch(mapSelectionChanged({ type: 'chartMarker', id: marker.id, marker })),
+    ({ id, feature, coordinate }: ChartMarker) => {
+      if (isSelectableFeature(feature)) {
+        const coordinates = convertToCoordinates(coordinate);
+        dispatch(mapSelectionChanged({ type: 'chartFeature', id, feature, coordinates }));
+      }
+    },
     [dispatch],
   );
   const closeCard = useCallback(() => dispatch(mapSelectionChanged(null)), [dispatch]);
@@ -78,7 +84,9 @@ export function MapScreen(): ReactElement {
         {overlays.weather && <WeatherOverlay />}
         {overlays.hazards && <HazardReportMarkers />}
         {overlays.traffic && <CourseVectors />}
-        {selection?.type === 'chartMarker' && <SelectionRing marker={selection.marker} />}
+        {selection?.type === 'chartFeature' && (
+          <SelectionRing coordinates={selection.coordinates} />
+        )}
         <BoatMarkers />
         <OwnBoatMarker />
       </MarineMap>

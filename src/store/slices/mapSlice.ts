@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ChartMarker } from '../../../domain/charts/chartScene';
+import type { ChartAid, ChartHazard, ChartZone } from '../../../domain/charts/chartFeatures';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Viewport } from '../../../domain/geo/viewport';
 import type { RootState } from '../rootReducer';
@@ -8,10 +8,13 @@ import type { RootState } from '../rootReducer';
 export type MapStyle = 'ocean' | 'nautical' | 'satellite' | 'road' | 'seamarks';
 export type MapOverlay = 'depth' | 'aids' | 'hazards' | 'weather' | 'traffic';
 
+/** A chart feature that opens a card. */
+export type SelectableFeature = ChartAid | ChartHazard | ChartZone;
+
 /** The map object whose card is open. */
 export type MapSelection =
   | { type: 'boat' | 'safetyAlert' | 'station'; id: string }
-  | { type: 'chartMarker'; id: string; marker: ChartMarker };
+  | { type: 'chartFeature'; id: string; feature: SelectableFeature; coordinates: Coordinates };
 
 /** The boat that the camera keeps centred. */
 export type FollowTarget = { type: 'self' } | { type: 'boat'; userId: string };
@@ -68,6 +71,7 @@ export const mapSlice = createSlice({
       if (points.length > 0) {
         state.focusPoints = points;
         state.followTarget = null;
+        state.selection = null;
       }
     },
     mapFocusApplied(state) {
