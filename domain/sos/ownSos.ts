@@ -38,6 +38,12 @@ export function isOwnSosActive({ request, delivery }: OwnSos): boolean {
   return request.state === 'active' && delivery?.alert.state !== 'expired';
 }
 
+/** Whether `sos` is public and the server has not added the trusted contacts to it. */
+export function canAddContacts(sos: OwnSos): boolean {
+  const { request, delivery } = sos;
+  return isOwnSosActive(sos) && request.kind === 'public' && !delivery?.alert.includesContacts;
+}
+
 export function getOwnSosStatus({ request, delivery }: OwnSos, now: number): OwnSosStatus {
   if (request.state === 'resolved') {
     return 'resolving';

@@ -1,0 +1,69 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { RefusalError } from '../../../domain/refusal';
+import type { SosAlert } from '../../../domain/sos/sosAlert';
+import type { SosRequest } from '../../../domain/sos/sosEndpoints';
+import {
+  applySosRequest,
+  createSosAlert,
+  resolveSosAlert,
+  supersedeSosAlert,
+} from '../../../domain/sos/sosTransitions';
+import type { User } from '../../../domain/user/user';
+import { getAlertCollection } from './sosDocuments';
+
+/** Returns the new state of the sender's earlier alerts, which the unknown id of `request` ends. */
+async function endEarlierAlerts(
+  firestore: Firestore,
+  transaction: Transaction,
+  sender: User,
+  request: SosRequest,
+  now: number,
+): Promise<SosAlert[]> {
+  const alerts = getAlertCollection(firestore);
+  const [activeSnapshots, replacedSnapshots] = await Promise.all([
+    transaction.get(alerts.where('senderId', '==', sender.id).where('state', '==', 'active')),
+    Promise.all(request.replacedAlertIds.map(id => transaction.get(alerts.doc(id)))),
+  ]);
+  const activeAlerts = activeSnapshots.docs.map(snapshot => snapshot.data());
+  const endedAlerts =
+    request.state === 'active'
+      ? activeAlerts.map(alert => supersedeSosAlert(alert, request.alertId, now))
+      : activeAlerts
+          .filter(({ id }) => request.replacedAlertIds.includes(id))
+          .map(alert => resolveSosAlert(alert, now));
+  // The first request of a replaced alert can still be in transit. It must not end this one.
+  const undeliveredAlerts = replacedSnapshots
+    .filter(({ exists }) => !exists)
+    .map(({ id }) => createSosAlert(sender, { ...request, alertId: id, state: 'resolved' }, now));
+  return [...endedAlerts, ...undeliveredAlerts];
+}
+
+/** Applies `request` in one transaction, which leaves the sender at most one active alert. */
+export function storeSosRequest(
+  firestore: Firestore,
+  sender: User,
+  request: SosRequest,
+  now: number,
+): Promise<SosAlert> {
+  const alerts = getAlertCollection(firestore);
+  return firestore.runTransaction(async transaction => {
+    const storedAlert = (await transaction.get(alerts.doc(request.alertId))).data();
+    if (storedAlert === undefined) {
+      const earlierAlerts = await endEarlierAlerts(firestore, transaction, sender, request, now);
+      const newAlert = createSosAlert(sender, request, now);
+      for (const alert of [...earlierAlerts, newAlert]) {
+        transaction.set(alerts.doc(alert.id), alert);
+      }
+      return newAlert;
+    }
+    if (storedAlert.senderId !== sender.id) {
+      throw new RefusalError('not-sender', 'This SOS belongs to another account.');
+    }
+    const alert = applySosRequest(storedAlert, request, now);
+    if (alert !== storedAlert) {
+      transaction.set(alerts.doc(alert.id), alert);
+    }
+    return alert;
+  });
+}
