@@ -1,9 +1,26 @@
-import { Stack } from '../stack';
+import { EmergencyGuidanceScreen } from '../../screens/sos/EmergencyGuidanceScreen';
+import { IncomingSosScreen } from '../../screens/sos/IncomingSosScreen';
+import { OwnSosScreen } from '../../screens/sos/OwnSosScreen';
+import { SendSosScreen } from '../../screens/sos/SendSosScreen';
+import { COVER_OPTIONS, SHEET_OPTIONS, Stack } from '../stack';
 
 export type SosParamList = {
   SendSos: undefined;
   OwnSos: undefined;
   IncomingSos: { alertId: string };
+  EmergencyGuidance: undefined;
 };
 
-export const sosScreens = <Stack.Group>{null}</Stack.Group>;
+export const sosScreens = (
+  <Stack.Group>
+    <Stack.Screen name="SendSos" component={SendSosScreen} options={SHEET_OPTIONS} />
+    <Stack.Screen name="OwnSos" component={OwnSosScreen} options={COVER_OPTIONS} />
+    <Stack.Screen
+      name="IncomingSos"
+      component={IncomingSosScreen}
+      options={COVER_OPTIONS}
+      getId={({ params }) => params.alertId}
+    />
+    <Stack.Screen name="EmergencyGuidance" component={EmergencyGuidanceScreen} />
+  </Stack.Group>
+);

@@ -1,6 +1,51 @@
-import { combineSubscriptions, type Unsubscribe } from '../../utils/subscription';
-import type { ListenerContext } from './context';
+import { Mutex } from 'es-toolkit';
 
-export function startPushListeners(_context: ListenerContext): Unsubscribe {
-  return combineSubscriptions([]);
+import { getNotificationId, shouldShowPush, type PushPayload } from '../../../domain/push/push';
+import { logWarning } from '../../utils/log';
+import { combineSubscriptions, type Unsubscribe } from '../../utils/subscription';
+import {
+  pushDeviceRegistered,
+  pushMessageShown,
+  selectDeviceToken,
+  selectWasPushShown,
+} from '../slices/pushSlice';
+import type { ListenerContext } from './context';
+import { observeState } from './observeState';
+import { startUploadLoop } from './uploadLoop';
+
+/** Registers the device, retrying until that succeeds, and shows each message once. */
+export function startPushListeners({ store, services }: ListenerContext): Unsubscribe {
+  const { pushGateway, notifications } = services;
+  // Notifications are shown in order, because a later one can replace an earlier one.
+  const notificationMutex = new Mutex();
+
+  async function showMessage(payload: PushPayload): Promise<void> {
+    const { eventId, channel, title, body, target } = payload;
+    if (selectWasPushShown(store.getState(), eventId) || !shouldShowPush(payload, Date.now())) {
+      return;
+    }
+    store.dispatch(pushMessageShown(eventId));
+    await notificationMutex.acquire();
+    try {
+      const content = { channel, title, body, target };
+      await notifications.showNotification(getNotificationId(payload), content);
+    } catch (error) {
+      logWarning(`Failed to show the notification of event ${eventId}`, error);
+    } finally {
+      notificationMutex.release();
+    }
+  }
+
+  return combineSubscriptions([
+    startUploadLoop(store, {
+      selectNextItem: state => (selectDeviceToken(state) === null ? pushGateway : null),
+      uploadItem: async gateway => {
+        const { deviceToken } = await gateway.register();
+        store.dispatch(pushDeviceRegistered(deviceToken));
+      },
+    }),
+    observeState(store, selectDeviceToken, deviceToken =>
+      deviceToken === null ? undefined : pushGateway.onMessage(showMessage),
+    ),
+  ]);
 }

@@ -79,7 +79,8 @@ export const incomingSosSlice = createSlice({
       updateReceivedSos(state, alertId, { wasOpened: true });
     },
     incomingSosDismissed(state, { payload: alertId }: PayloadAction<string>) {
-      updateReceivedSos(state, alertId, { isDismissed: true });
+      const hasEnded = state.received[alertId]?.alert.state !== 'active';
+      updateReceivedSos(state, alertId, { isDismissed: hasEnded });
     },
   },
   extraReducers: builder => {

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatAge } from '../../../domain/format/time';
+import type { SosAlert } from '../../../domain/sos/sosAlert';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useNow } from '../../hooks/useNow';
+import { Card, ListRow } from '../common';
+import { getIncomingSosAppearance, getStateChangedAt } from './incomingSosAppearance';
+import { useRelativeSosPosition } from './useRelativeSosPosition';
+
+interface IncomingSosCardProps {
+  alert: SosAlert;
+}
+
+export function IncomingSosCard({ alert }: IncomingSosCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { title, badgeLabel, tone, icon } = getIncomingSosAppearance(alert);
+  const age = formatAge(getStateChangedAt(alert), useNow());
+  const relativePosition = useRelativeSosPosition(alert);
+  const isActive = alert.state === 'active';
+  return (
+    <Card isList style={isActive && [styles.active, { borderColor: colors.danger }]}>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={title}
+        subtitle={compact([badgeLabel, isActive && relativePosition, age]).join(' · ')}
+        onPress={() => navigation.navigate('IncomingSos', { alertId: alert.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  active: { borderWidth: 2 },
+});

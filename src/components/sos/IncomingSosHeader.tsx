@@ -1,0 +1,52 @@
+import { compact, upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAge } from '../../../domain/format/time';
+import { getSosPosition, type SosAlert } from '../../../domain/sos/sosAlert';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
+import { AppText, Badge, IconButton } from '../common';
+import { getIncomingSosAppearance, getStateChangedAt } from './incomingSosAppearance';
+
+interface IncomingSosHeaderProps {
+  alert: SosAlert;
+  onClose: () => void;
+}
+
+export function IncomingSosHeader({ alert, onClose }: IncomingSosHeaderProps): ReactElement {
+  const now = useNow();
+  const { title, badgeLabel, tone } = getIncomingSosAppearance(alert);
+  const position = getSosPosition(alert);
+  const positionAge = position
+    ? `position updated ${formatAge(position.recordedAt, now)}`
+    : 'no position';
+  return (
+    <View>
+      <View style={styles.statusRow}>
+        <Badge label={badgeLabel} tone={tone} />
+        <AppText variant="detail" color="textSecondary" style={styles.age}>
+          {formatAge(getStateChangedAt(alert), now)}
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText variant="detail" color="textSecondary">
+        {upperFirst(compact([alert.boatName, positionAge]).join(' · '))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -spacing.xs,
+    marginRight: -spacing.md,
+  },
+  age: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { compact } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SosAlert, SosPosition } from '../../../domain/sos/sosAlert';
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii } from '../../theme';
+import { EndpointMarker, MapLine, MarineMap, OwnBoatMarker, type MarineMapHandle } from '../map';
+import { useOwnFix } from '../map/useOwnFix';
+import { SosMarker } from './SosMarker';
+
+const FRAMING_MARGIN = { top: 36, right: 48, bottom: 36, left: 48 };
+
+interface IncomingSosMapProps {
+  alert: SosAlert;
+  position: SosPosition;
+}
+
+/** Frames the sender and this boat. The sheet below it overlaps its bottom edge. */
+export function IncomingSosMap({ alert, position }: IncomingSosMapProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef<MarineMapHandle>(null);
+  const [height, setHeight] = useState(0);
+  const { fix, isCurrent } = useOwnFix();
+  const points = compact([isCurrent && fix, position]);
+
+  const framePoints = useEffectEvent(() => mapRef.current?.framePoints(points, FRAMING_MARGIN));
+  // A position update does not move the camera, which the user may have panned.
+  useEffect(() => framePoints(), [isCurrent, height]);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.map}>
+      <MarineMap
+        ref={mapRef}
+        initialPoints={points}
+        padding={{ top: insets.top, bottom: radii.sheet }}
+      >
+        <OwnBoatMarker />
+        {alert.state === 'resolved' ? (
+          <EndpointMarker coordinates={position} kind="end" />
+        ) : (
+          <>
+            <MapLine coordinates={points} color={colors.danger} isDashed />
+            <SosMarker alert={alert} />
+          </>
+        )}
+      </MarineMap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginBottom: -radii.sheet },
+});

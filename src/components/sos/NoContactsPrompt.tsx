@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { spacing } from '../../theme';
+import { AppText, Button, ButtonRow } from '../common';
+
+interface NoContactsPromptProps {
+  onChoosePublic: () => void;
+}
+
+export function NoContactsPrompt({ onChoosePublic }: NoContactsPromptProps): ReactElement {
+  const openTab = useOpenTab();
+  return (
+    <View role="alert" style={styles.prompt}>
+      <AppText variant="heading" isCentered>
+        No trusted contacts yet
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        A private SOS would reach nobody. Send a public one, or choose contacts in your crew.
+      </AppText>
+      <ButtonRow>
+        <Button label="Open Crew" variant="outline" onPress={() => openTab('Crew')} />
+        <Button label="Use public SOS" variant="danger" onPress={onChoosePublic} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import { isRefusal } from '../../../domain/refusal';
+import { createSosRequest, type OwnSos } from '../../../domain/sos/ownSos';
+import { SOS_UPDATE_INTERVAL_MS } from '../../../domain/sos/sosAlert';
+import { sendSosRequest } from '../../api/sosApi';
+import { combineSubscriptions, startInterval, type Unsubscribe } from '../../utils/subscription';
+import type { RootState } from '../rootReducer';
+import { selectLatestFix } from '../slices/locationSlice';
+import {
+  selectIsSosActive,
+  selectOwnSos,
+  selectUnsentSos,
+  sosSyncConfirmed,
+  sosSyncRefused,
+  sosUpdateRequested,
+} from '../slices/sosSlice';
+import { showToast } from '../slices/toastSlice';
+import type { AppStore } from '../store';
+import type { ListenerContext } from './context';
+import { observeState } from './observeState';
+import { trackReachability } from './trackReachability';
+import { startUploadLoop } from './uploadLoop';
+
+/** Changes with each of the user's decisions, and not with a position update. */
+function selectDecisionKey(state: RootState): string {
+  const request = selectOwnSos(state)?.request;
+  return [request?.alertId, request?.state, request?.kind, request?.includesContacts].join();
+}
+
+function selectHasFix(state: RootState): boolean {
+  return selectLatestFix(state) !== null;
+}
+
+/** Requests an update at each interval, and at once when the first fix arrives. */
+function startPositionUpdates(store: AppStore): Unsubscribe {
+  const hadFixAtStart = selectHasFix(store.getState());
+  return combineSubscriptions([
+    startInterval(() => store.dispatch(sosUpdateRequested()), SOS_UPDATE_INTERVAL_MS),
+    observeState(store, selectHasFix, hasFix => {
+      if (hasFix && !hadFixAtStart) {
+        store.dispatch(sosUpdateRequested());
+      }
+    }),
+  ]);
+}
+
+/** Sends this device's SOS until the server confirms it. Even a refused one is retried. */
+export function startSosUploads({ store, services, flushStorage }: ListenerContext): Unsubscribe {
+  async function uploadSos(sos: OwnSos): Promise<void> {
+    await flushStorage();
+    const request = createSosRequest(sos, selectLatestFix(store.getState()), Date.now());
+    try {
+      const response = await trackReachability(store, sendSosRequest(services.firebase, request));
+      store.dispatch(
+        sosSyncConfirmed({ ...response, revision: request.revision, now: Date.now() }),
+      );
+      if (response.contactsRefusalMessage !== null) {
+        const message = `Contacts were not alerted. ${response.contactsRefusalMessage}`;
+        store.dispatch(showToast(message, 'error'));
+      }
+    } catch (error) {
+      if (isRefusal(error)) {
+        store.dispatch(sosSyncRefused({ alertId: request.alertId, message: error.message }));
+      }
+      throw error;
+    }
+  }
+
+  return combineSubscriptions([
+    startUploadLoop(store, {
+      selectNextItem: selectUnsentSos,
+      selectRetryKey: selectDecisionKey,
+      uploadItem: uploadSos,
+    }),
+    observeState(store, selectIsSosActive, isActive =>
+      isActive ? startPositionUpdates(store) : undefined,
+    ),
+  ]);
+}
