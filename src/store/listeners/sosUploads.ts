@@ -71,6 +71,10 @@ export function startSosUploads({ store, services, flushStorage }: ListenerConte
       selectRetryKey: selectDecisionKey,
       uploadItem: uploadSos,
     }),
+    // A decision is stored at once, also while an earlier attempt is still in flight.
+    observeState(store, selectDecisionKey, () => {
+      void flushStorage();
+    }),
     observeState(store, selectIsSosActive, isActive =>
       isActive ? startPositionUpdates(store) : undefined,
     ),

@@ -1,0 +1,133 @@
+import { range } from 'es-toolkit';
+
+import { MINUTE_MS } from '../../domain/time';
+import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
+import { notifyUsers } from '../../functions/src/push/notifyUsers';
+import { deleteExpiredPushes, retryPushDeliveries } from '../../functions/src/push/pushJobs';
+import { deletePushData } from '../../functions/src/push/userData';
+import { buildPushDevice, NOW } from '../support/builders';
+import { setUpServerContext, storeUser } from '../support/serverContext';
+import { buildPushPayload } from '../support/sosBuilders';
+
+const context = setUpServerContext();
+const { firestore, pushSender } = context;
+const PAYLOAD = buildPushPayload();
+
+function listSentTokens() {
+  return pushSender.sentMessages.map(({ deviceToken }) => deviceToken).sort();
+}
+
+async function countDocuments(collectionId: string) {
+  return (await firestore.collectionGroup(collectionId).get()).size;
+}
+
+beforeEach(() => storeUser(context, { id: 'dana' }));
+
+describe('notifyUsers', () => {
+  it('sends to every device of a user', async () => {
+    await firestore
+      .doc('users/dana/pushDevices/dana.tablet')
+      .set(buildPushDevice('dana', 'tablet'));
+
+    await notifyUsers(context, ['dana'], PAYLOAD, NOW);
+
+    expect(listSentTokens()).toEqual(['dana.phone', 'dana.tablet']);
+  });
+
+  it('reaches more users than one query accepts', async () => {
+    const userIds = range(31).map(index => `user${index}`);
+    await Promise.all(userIds.map(id => storeUser(context, { id })));
+
+    await notifyUsers(context, userIds, PAYLOAD, NOW);
+
+    expect(listSentTokens()).toHaveLength(31);
+  });
+
+  it('sends a repeated event once', async () => {
+    await notifyUsers(context, ['dana'], PAYLOAD, NOW);
+    await notifyUsers(context, ['dana'], PAYLOAD, NOW + MINUTE_MS);
+
+    expect(listSentTokens()).toEqual(['dana.phone']);
+  });
+
+  it('sends to a device while the send to an earlier one is pending', async () => {
+    await storeUser(context, { id: 'lee' });
+    const completedTokens: string[] = [];
+    let completePendingSend: () => void;
+    async function send(deviceToken: string) {
+      if (deviceToken === 'dana.phone') {
+        await new Promise<void>(resolve => (completePendingSend = resolve));
+      }
+      completedTokens.push(deviceToken);
+      completePendingSend();
+    }
+
+    await notifyUsers({ ...context, pushSender: { send } }, ['dana', 'lee'], PAYLOAD, NOW);
+
+    expect(completedTokens).toEqual(['lee.phone', 'dana.phone']);
+  });
+});
+
+describe('a failed send', () => {
+  beforeEach(async () => {
+    pushSender.failingTokens.add('dana.phone');
+    await notifyUsers(context, ['dana'], PAYLOAD, NOW);
+    pushSender.failingTokens.clear();
+  });
+
+  it('is retried until it succeeds, and not afterwards', async () => {
+    pushSender.failingTokens.add('dana.phone');
+    await retryPushDeliveries(context, NOW + MINUTE_MS);
+    pushSender.failingTokens.clear();
+
+    await retryPushDeliveries(context, NOW + 2 * MINUTE_MS);
+    await retryPushDeliveries(context, NOW + 3 * MINUTE_MS);
+
+    expect(pushSender.sentMessages).toEqual([{ deviceToken: 'dana.phone', payload: PAYLOAD }]);
+  });
+
+  it('is sent once by overlapping runs', async () => {
+    await Promise.all(range(2).map(() => retryPushDeliveries(context, NOW + MINUTE_MS)));
+
+    expect(listSentTokens()).toEqual(['dana.phone']);
+  });
+
+  it('is not retried after it expires', async () => {
+    await retryPushDeliveries(context, PAYLOAD.expiresAt);
+
+    expect(listSentTokens()).toEqual([]);
+  });
+
+  it('is not retried after the device is unregistered', async () => {
+    await firestore.doc('users/dana/pushDevices/dana.phone').delete();
+
+    await retryPushDeliveries(context, NOW + MINUTE_MS);
+
+    expect(listSentTokens()).toEqual([]);
+  });
+});
+
+describe.each(['pushMessages', 'pushDeliveries'])('a document in %s', collectionId => {
+  beforeEach(() => {
+    const productionContext = { ...context, pushSender: createFirestorePushSender(firestore) };
+    return notifyUsers(productionContext, ['dana'], PAYLOAD, NOW);
+  });
+
+  it('is kept until it expires', async () => {
+    await deleteExpiredPushes(context, PAYLOAD.expiresAt - 1);
+
+    expect(await countDocuments(collectionId)).toBe(1);
+  });
+
+  it('is deleted when it expires', async () => {
+    await deleteExpiredPushes(context, PAYLOAD.expiresAt);
+
+    expect(await countDocuments(collectionId)).toBe(0);
+  });
+
+  it('is deleted with the account that it names', async () => {
+    await deletePushData(context, 'owner');
+
+    expect(await countDocuments(collectionId)).toBe(0);
+  });
+});
