@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectPermissions } from '../../store/slices/deviceSlice';
+import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../store/slices/sosSlice';
 import { radii, sizes } from '../../theme';
 import { AppText, Touchable } from '../common';
@@ -14,12 +14,12 @@ import { EmergencyGuidanceCard } from './EmergencyGuidanceCard';
 export function SosButton(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { location: locationStatus = 'granted' } = useAppSelector(selectPermissions);
+  const isLocationDenied = useAppSelector(selectIsLocationDenied);
   const isActive = useAppSelector(
     state => selectIsSosActive(state) || selectIsSosActiveElsewhere(state),
   );
 
-  if (locationStatus !== 'granted' && !isActive) {
+  if (isLocationDenied && !isActive) {
     return <EmergencyGuidanceCard />;
   }
   return (

@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { UNKNOWN_MEASUREMENT } from '../../../domain/format/measurements';
 import { formatList, getFirstName } from '../../../domain/format/text';
-import { getSosPosition, type SosAck, type SosAlert } from '../../../domain/sos/sosAlert';
+import { formatDuration } from '../../../domain/format/time';
+import {
+  getSosPosition,
+  isSosPositionStale,
+  type SosAck,
+  type SosAlert,
+} from '../../../domain/sos/sosAlert';
 import { useAppSelector } from '../../store/hooks';
 import { selectSosAcks } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
@@ -32,6 +38,7 @@ interface SosReachCardProps {
 export function SosReachCard({ alert }: SosReachCardProps): ReactElement {
   const acks = useAppSelector(selectSosAcks);
   const { kind, includesContacts, inRangeCount, contactCount } = alert;
+  const position = getSosPosition(alert);
   const hasRecipients = Boolean(inRangeCount || contactCount);
   const stats = compact([
     kind === 'public' && createCountStat('Boaters in range', inRangeCount),
@@ -44,12 +51,20 @@ export function SosReachCard({ alert }: SosReachCardProps): ReactElement {
       <StatStrip stats={stats} valueVariant="display" />
       <View>
         <Divider />
-        {kind === 'public' && getSosPosition(alert) === null && (
+        {kind === 'public' && position === null && (
           <ListRow
             icon="location-searching"
             tone="warning"
             title="Waiting for your position"
             subtitle="Nearby boaters can’t be alerted until your phone finds it."
+          />
+        )}
+        {position !== null && isSosPositionStale(position, alert.updatedAt) && (
+          <ListRow
+            icon="history"
+            tone="warning"
+            title="Sent your last known position"
+            subtitle={`It was ${formatDuration(alert.updatedAt - position.recordedAt)} old. A new one goes out when your phone finds it.`}
           />
         )}
         {inRangeCount === 0 && (

@@ -26,17 +26,17 @@ function selectDecisionKey(state: RootState): string {
   return [request?.alertId, request?.state, request?.kind, request?.includesContacts].join();
 }
 
-function selectHasFix(state: RootState): boolean {
-  return selectLatestFix(state) !== null;
+function selectFixSequenceStart(state: RootState): number | null {
+  return state.location.sequenceStartedAt;
 }
 
-/** Requests an update at each interval, and at once when the first fix arrives. */
+/** Requests an update at each interval, and at once for the first fix after a time with none. */
 function startPositionUpdates(store: AppStore): Unsubscribe {
-  const hadFixAtStart = selectHasFix(store.getState());
+  const initialSequenceStart = selectFixSequenceStart(store.getState());
   return combineSubscriptions([
     startInterval(() => store.dispatch(sosUpdateRequested()), SOS_UPDATE_INTERVAL_MS),
-    observeState(store, selectHasFix, hasFix => {
-      if (hasFix && !hadFixAtStart) {
+    observeState(store, selectFixSequenceStart, sequenceStart => {
+      if (sequenceStart !== initialSequenceStart) {
         store.dispatch(sosUpdateRequested());
       }
     }),
