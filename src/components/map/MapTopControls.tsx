@@ -5,6 +5,7 @@ import { spacing } from '../../theme';
 import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
 import { IconButton } from '../common';
 import { VisibilityChip } from '../crew/VisibilityChip';
+import { FloatPlanChip } from '../floatPlans/FloatPlanChip';
 import { FollowChip } from './FollowChip';
 import { LocationNotice } from './LocationNotice';
 import { OwnStats } from './OwnStats';
@@ -33,6 +34,7 @@ export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps)
           {!isCompact && (
             <>
               <VisibilityChip />
+              <FloatPlanChip />
               <FollowChip />
               <NearbyLimitNotice />
             </>
