@@ -181,7 +181,7 @@ service cloud.firestore {
 
     match /floatPlans/{planId} {
       allow read: if isOwner(resource.data.userId);
-      // `watcherIds` is empty in a draft, and a copy of `notifyUserIds` from activation on.
+      // `watcherIds` copies `notifyUserIds` from activation until a day after closing, and is otherwise empty.
       allow read: if isSignedIn() && request.auth.uid in resource.data.watcherIds;
     }
 

@@ -5,6 +5,7 @@ import {
   canReachFix,
   extendSequence,
   getAcceptedFix,
+  MAX_BOAT_SPEED_MPS,
   normalizeFix,
   startSequence,
   type AcceptedFix,
@@ -19,7 +20,9 @@ const COARSE_FIX_INTERVAL_MS = MINUTE_MS;
 const SEQUENCE_TIMEOUT_MS = 30 * MINUTE_MS;
 const MIN_CANDIDATE_FIX_COUNT = 3;
 const CONFIRMING_FIX_COUNT = 6;
-const CONFIRMING_DURATION_MS = 15 * SECOND_MS;
+const CONFIRMING_DURATION_MS = 20 * SECOND_MS;
+/** Assumed until a speed is known. A faster boat is accepted as a confirmed candidate. */
+const TYPICAL_SPEED_MPS = 5;
 
 /** Fixes that agree with each other but not with the accepted ones. One of the two is wrong. */
 interface Candidate {
@@ -67,15 +70,12 @@ function isRedundantCoarseFix(fix: LocationFix, { lastFix }: FixSequence): boole
   return isCoarse(fix) && fix.recordedAt - lastFix.recordedAt < COARSE_FIX_INTERVAL_MS;
 }
 
-/** As time passes the accepted sequence can reach a burst of outliers too, so the nearer one wins. */
-function belongsToCandidate(
-  fix: LocationFix,
-  candidate: Candidate,
-  accepted: FixSequence,
-): boolean {
-  const isNearer =
-    calculateDistanceM(candidate.sequence.lastFix, fix) < calculateDistanceM(accepted.lastFix, fix);
-  return canReachFix(candidate.sequence, fix) && (isNearer || !canReachFix(accepted, fix));
+/** In time the accepted sequence can reach a burst of outliers too. The burst is still nearer. */
+function continuesBurst(fix: LocationFix, burst: FixSequence, accepted: FixSequence): boolean {
+  return (
+    burst.fixCount > 1 &&
+    calculateDistanceM(burst.lastFix, fix) < calculateDistanceM(accepted.lastFix, fix)
+  );
 }
 
 function isConfirmed({ sequence, heldFixes }: Candidate, accepted: FixSequence): boolean {
@@ -108,13 +108,19 @@ function filterCurrentFix(filter: FixFilter, fix: LocationFix, now: number): Fil
   if (isCoarse(fix) || isCoarse(sequence.lastFix)) {
     return acceptSequence(filter, startSequence(fix));
   }
-  if (candidate !== null && belongsToCandidate(fix, candidate, sequence)) {
+  const previousFix = (candidate?.sequence ?? sequence).lastFix;
+  const isReachable = canReachFix(sequence, fix, previousFix, TYPICAL_SPEED_MPS);
+  const extendsCandidate =
+    candidate !== null &&
+    canReachFix(candidate.sequence, fix, previousFix, MAX_BOAT_SPEED_MPS) &&
+    (!isReachable || continuesBurst(fix, candidate.sequence, sequence));
+  if (extendsCandidate) {
     const extended = createCandidate(extendSequence(candidate.sequence, fix), candidate.heldFixes);
     return isConfirmed(extended, sequence)
       ? acceptSequence(filter, extended.sequence, extended.heldFixes)
       : { filter: { ...filter, candidate: extended }, acceptedFixes: [] };
   }
-  return canReachFix(sequence, fix)
+  return isReachable
     ? acceptSequence(filter, extendSequence(sequence, fix))
     : { filter: { ...filter, candidate: createCandidate(startSequence(fix)) }, acceptedFixes: [] };
 }

@@ -5,10 +5,11 @@ import type { FilteredFix, LocationFix } from './position';
 import { isMoving } from './uploadInterval';
 
 /** Over a shorter step, receiver noise inflates both distance and calculated speed. */
-const MIN_STEP_DURATION_S = 8;
+const MIN_STEP_DURATION_S = 13;
 /** A fast boat completes a step early, at this displacement. */
 const MAX_STEP_DISTANCE_M = 50;
-const MAX_BOAT_SPEED_MPS = 60;
+export const MAX_BOAT_SPEED_MPS = 60;
+const DRIFT_SPEED_MPS = 1;
 const SPEED_GAIN_FACTOR = 1.5;
 const SPEED_GAIN_MPS = 5;
 
@@ -74,15 +75,23 @@ export function extendSequence(sequence: FixSequence, fix: LocationFix): FixSequ
   };
 }
 
-/** Returns whether the boat of `sequence` can be at `fix`, allowing for acceleration and accuracy. */
-export function canReachFix({ lastFix, speedMps }: FixSequence, fix: LocationFix): boolean {
-  const knownSpeedMps = Math.max(speedMps ?? MAX_BOAT_SPEED_MPS, fix.speedMps ?? 0);
-  const maxSpeedMps = Math.min(
-    knownSpeedMps * SPEED_GAIN_FACTOR + SPEED_GAIN_MPS,
-    MAX_BOAT_SPEED_MPS,
-  );
-  const rangeM = maxSpeedMps * calculateElapsedS(lastFix, fix) + lastFix.accuracyM + fix.accuracyM;
-  return calculateDistanceM(lastFix, fix) <= rangeM;
+/**
+ * Returns whether the boat of `sequence` can be at `fix`. Acceleration is allowed for only since
+ * `previousFix`, the last one received, so that a burst of outliers does not widen the range.
+ */
+export function canReachFix(
+  { lastFix, speedMps }: FixSequence,
+  fix: LocationFix,
+  previousFix: LocationFix,
+  assumedSpeedMps: number,
+): boolean {
+  const boatSpeedMps = Math.max(speedMps ?? assumedSpeedMps, fix.speedMps ?? 0, DRIFT_SPEED_MPS);
+  const rangeM =
+    boatSpeedMps * SPEED_GAIN_FACTOR * calculateElapsedS(lastFix, fix) +
+    SPEED_GAIN_MPS * calculateElapsedS(previousFix, fix);
+  const maxRangeM = MAX_BOAT_SPEED_MPS * calculateElapsedS(lastFix, fix);
+  const uncertaintyM = lastFix.accuracyM + fix.accuracyM;
+  return calculateDistanceM(lastFix, fix) <= Math.min(rangeM, maxRangeM) + uncertaintyM;
 }
 
 /** Replaces a negative or impossible speed or heading, such as the -1 of iOS, with null. */

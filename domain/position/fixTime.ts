@@ -21,6 +21,10 @@ export function isInFuture(recordedAt: number, now: number): boolean {
   return recordedAt - now > MAX_FIX_LEAD_MS;
 }
 
+export function isFixCurrent(recordedAt: number, now: number): boolean {
+  return now - recordedAt <= MAX_FIX_AGE_MS && !isInFuture(recordedAt, now);
+}
+
 /**
  * Rejects a timestamp that is far from `now`, unless the offset stays constant. Android dates GPS
  * fixes by satellite time, so a constant offset means current fixes and a wrong device clock.
@@ -30,7 +34,7 @@ export function resolveFixTime(
   previousOffset: ReceiverOffset | null,
   now: number,
 ): FixTime {
-  if (now - timestamp <= MAX_FIX_AGE_MS && !isInFuture(timestamp, now)) {
+  if (isFixCurrent(timestamp, now)) {
     return { recordedAt: Math.round(timestamp), receiverOffset: null };
   }
   const offsetMs = timestamp - now;

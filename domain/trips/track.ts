@@ -1,4 +1,10 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Coordinates } from '../geo/coordinates';
+import { calculateDistanceM } from '../geo/geodesy';
+import { isMoving } from '../position/uploadInterval';
+import { METERS_PER_NAUTICAL_MILE } from '../units';
+import type { TripTotals } from './trip';
 
 /** One hour of points while under way. */
 export const POINTS_PER_CHUNK = 240;
@@ -41,4 +47,18 @@ export function splitSegments(points: TrackPoint[]): TrackPoint[][] {
     segments[segments.length - 1].push(point);
   }
   return segments;
+}
+
+/** Derives totals from `points` alone, for a trip whose recording device did not end it. */
+export function calculateTrackTotals(points: TrackPoint[]): TripTotals {
+  const distanceM = sumBy(points.slice(1), (point, previousIndex) =>
+    point.isSegmentStart || !isMoving(point.speedMph)
+      ? 0
+      : calculateDistanceM(points[previousIndex], point),
+  );
+  return {
+    distanceNm: distanceM / METERS_PER_NAUTICAL_MILE,
+    maxSpeedMph: points.reduce((maxSpeedMph, point) => Math.max(maxSpeedMph, point.speedMph), 0),
+    pointCount: points.length,
+  };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { emptySchema, idSchema, type Endpoint } from '../endpoint';
 
+export const TRIP_PAGE_SIZE = 20;
+
 export type TripMode = 'foreground' | 'background';
 
 export interface TripTotals {

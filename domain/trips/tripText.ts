@@ -19,9 +19,15 @@ export function describeForegroundTrip(reason: FallbackReason | null): string {
   return reason === null ? message : `${FALLBACK_MESSAGES[reason]} ${message}`;
 }
 
-/** Examples: `China Camp to Oyster Point`, `Ayala Cove and back`. */
-export function composeTripTitle(startName: string, endName: string): string {
-  const title = startName === endName ? `${startName} and back` : `${startName} to ${endName}`;
+/** Examples: `China Camp to Oyster Point`, `Around Ayala Cove`. A null name is open water. */
+export function composeTripTitle(startName: string | null, endName: string | null): string | null {
+  if (startName === null) {
+    return endName && `To ${endName}`;
+  }
+  if (endName === null) {
+    return `From ${startName}`;
+  }
+  const title = startName === endName ? `Around ${startName}` : `${startName} to ${endName}`;
   return title.slice(0, MAX_TITLE_LENGTH);
 }
 

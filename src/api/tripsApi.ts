@@ -9,13 +9,12 @@ import {
   type TrackChunk,
   type TrackPoint,
 } from '../../domain/trips/track';
-import { createTrip, deleteTripEndpoint, type Trip } from '../../domain/trips/trip';
+import { createTrip, deleteTripEndpoint, TRIP_PAGE_SIZE, type Trip } from '../../domain/trips/trip';
 import type { Unsubscribe } from '../utils/subscription';
 import type { FirebaseServices } from './firebase';
 import { awaitRequest, callEndpoint, REQUEST_TIMEOUT_MS } from './request';
 import { subscribeToQuery, type Observer } from './subscriptions';
 
-export const TRIP_PAGE_SIZE = 20;
 /** A point takes about 300 bytes of a request, so a full chunk completes at 10 kbit/s. */
 const TIMEOUT_PER_POINT_MS = 240;
 const TRACK_READ_TIMEOUT_MS = MINUTE_MS;

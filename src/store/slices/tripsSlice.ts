@@ -15,7 +15,7 @@ import {
   type RecorderResult,
   type TrackRecorder,
 } from '../../../domain/trips/trackRecorder';
-import { markTripEnded, type Trip } from '../../../domain/trips/trip';
+import { markTripEnded, TRIP_PAGE_SIZE, type Trip } from '../../../domain/trips/trip';
 import type { RootState } from '../rootReducer';
 import { fixAccepted } from './locationSlice';
 
@@ -31,6 +31,8 @@ interface TripsState {
   openSegment: OpenSegment | null;
   /** The account's active trips on the server, or null while that is unknown. */
   serverActiveTrips: Trip[] | null;
+  /** While true, the newest queued points exist only in memory. */
+  isStorageFailing: boolean;
 }
 
 const initialState: TripsState = {
@@ -40,6 +42,7 @@ const initialState: TripsState = {
   hasMoreHistory: null,
   openSegment: null,
   serverActiveTrips: null,
+  isStorageFailing: false,
 };
 
 export const PERSISTED_TRIPS_KEYS: (keyof TripsState)[] = [
@@ -99,6 +102,11 @@ export const tripsSlice = createSlice({
       if (findActiveLocalTrip(state) === null) {
         state.localTrips.push(createLocalTrip(trip));
         state.openSegment = null;
+      }
+      // The slice is stored again with every point, so the cached history is kept to one page.
+      if (state.history.length > TRIP_PAGE_SIZE) {
+        state.history = state.history.slice(0, TRIP_PAGE_SIZE);
+        state.hasMoreHistory = true;
       }
     },
     recordingPaused(state) {
@@ -166,6 +174,9 @@ export const tripsSlice = createSlice({
     serverActiveTripsChanged(state, { payload: trips }: PayloadAction<Trip[] | null>) {
       state.serverActiveTrips = trips;
     },
+    storageStatusChanged(state, { payload: isFailing }: PayloadAction<boolean>) {
+      state.isStorageFailing = isFailing;
+    },
   },
   extraReducers: builder => {
     builder.addCase(fixAccepted, (state, { payload: acceptedFix }) => {
@@ -189,6 +200,7 @@ export const {
   tripDeletionAnswered,
   historyPageReceived,
   serverActiveTripsChanged,
+  storageStatusChanged,
 } = tripsSlice.actions;
 
 export function selectLocalTrips(state: RootState): LocalTrip[] {
@@ -206,6 +218,10 @@ export function selectActiveLocalTrip(state: RootState): LocalTrip | null {
 /** Returns the trip that this device is recording. */
 export function selectActiveTrip(state: RootState): Trip | null {
   return selectActiveLocalTrip(state)?.trip ?? null;
+}
+
+export function selectOpenSegment(state: RootState): OpenSegment | null {
+  return state.trips.openSegment;
 }
 
 export function selectDeletedTripIds(state: RootState): string[] {
@@ -227,6 +243,10 @@ export function selectQueuedPointCount(state: RootState): number {
 /** True during a trip too, because its end has yet to be sent. */
 export function selectHasUnsentTrips(state: RootState): boolean {
   return selectLocalTrips(state).length > 0 || selectDeletedTripIds(state).length > 0;
+}
+
+export function selectIsStorageFailing(state: RootState): boolean {
+  return state.trips.isStorageFailing;
 }
 
 export function selectHistory(state: RootState): Trip[] {

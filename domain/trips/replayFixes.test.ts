@@ -1,0 +1,73 @@
+import { range } from 'es-toolkit';
+
+import { NOW } from '../../tests/support/builders';
+import { buildLocationFix, buildMovingFix } from '../../tests/support/tripBuilders';
+import { SECOND_MS } from '../time';
+import { replayFixes, type RecordedTrack } from './replayFixes';
+
+function listPointSeconds({ points }: RecordedTrack) {
+  return points.map(({ recordedAt }) => (recordedAt - NOW) / SECOND_MS);
+}
+
+it('records a point every 15 seconds under way, and one at the end', () => {
+  const track = replayFixes(range(51).map(second => buildMovingFix(second)));
+
+  expect(listPointSeconds(track)).toEqual([0, 15, 30, 45, 50]);
+});
+
+it('leaves a first fix that is an outlier out of the track', () => {
+  const laterFixes = range(1, 17).map(second => buildMovingFix(second));
+
+  const track = replayFixes([buildLocationFix(0, { lat: 41.2 }), ...laterFixes]);
+
+  expect(listPointSeconds(track)).toEqual([1, 16]);
+});
+
+it('measures the short way across the antimeridian', () => {
+  const { totals } = replayFixes([
+    buildLocationFix(0, { lat: -17, lon: 179.99 }),
+    buildLocationFix(300, { lat: -17, lon: -179.99 }),
+  ]);
+
+  expect(totals.distanceNm).toBeCloseTo(1.148, 3);
+});
+
+describe('with an outlier between two fixes', () => {
+  const fixes = [41, 42, 41.001].map((lat, index) => buildLocationFix(index * 15, { lat }));
+
+  it('counts only the distance between the two', () => {
+    expect(replayFixes(fixes).totals.distanceNm).toBeCloseTo(0.06, 3);
+  });
+
+  it('does not take the maximum speed from the outlier', () => {
+    expect(replayFixes(fixes).totals.maxSpeedMph).toBeCloseTo(8.29);
+  });
+});
+
+describe('at anchor with fixes that alternate 8 m apart', () => {
+  const fixes = range(480).map(second =>
+    buildLocationFix(second, { lat: 41 + (second % 2) * 0.000072, accuracyM: 15, speedMps: 0 }),
+  );
+
+  it('counts no distance', () => {
+    expect(replayFixes(fixes).totals.distanceNm).toBe(0);
+  });
+
+  it('records a point every 60 seconds', () => {
+    expect(listPointSeconds(replayFixes(fixes))).toEqual([...range(0, 480, 60), 479]);
+  });
+});
+
+describe('after 10 minutes without a fix', () => {
+  const fixes = [0, 15, 615, 630].map(second => buildMovingFix(second));
+
+  it('starts a new segment', () => {
+    const { points } = replayFixes(fixes);
+
+    expect(points.map(point => point.isSegmentStart)).toEqual([true, false, true, false]);
+  });
+
+  it('counts the straight line across the gap', () => {
+    expect(replayFixes(fixes).totals.distanceNm).toBeCloseTo((630 * 2.6) / 1852);
+  });
+});
