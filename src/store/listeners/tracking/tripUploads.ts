@@ -22,6 +22,7 @@ import {
   tripRefused,
   tripUploaded,
 } from '../../slices/tripsSlice';
+import { assignTripTitle } from '../../thunks/tripThunks';
 import { readLocalChunk, readLocalTrack } from '../../trackArchive';
 import type { ListenerContext } from '../context';
 import { startUploadLoop } from '../uploadLoop';
@@ -85,6 +86,7 @@ async function uploadEnd(context: ListenerContext, localTrip: LocalTrip): Promis
   const trip = { ...localTrip.trip, thumbnailPath: encodeThumbnailPath(points) };
   if (await submitWrite(context, `end of trip ${trip.id}`, storeTripEnd(services.firebase, trip))) {
     store.dispatch(tripUploaded(trip));
+    void store.dispatch(assignTripTitle(trip, points));
   } else {
     store.dispatch(tripRefused(trip.id));
   }

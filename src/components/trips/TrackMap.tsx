@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TrackPoint } from '../../../domain/trips/track';
+import { radii } from '../../theme';
+import { EndpointMarker, MarineMap } from '../map';
+import { TrackLine } from './TrackLine';
+
+interface TrackMapProps {
+  /** At least one point. */
+  points: TrackPoint[];
+}
+
+/** A whole track, framed between the status bar and the sheet that overlaps the map. */
+export function TrackMap({ points }: TrackMapProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <MarineMap initialPoints={points} padding={{ top: insets.top, bottom: radii.sheet }}>
+      <TrackLine points={points} />
+      <EndpointMarker kind="end" coordinates={points[points.length - 1]} />
+      <EndpointMarker kind="start" coordinates={points[0]} />
+    </MarineMap>
+  );
+}

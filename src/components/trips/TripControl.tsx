@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useMarkReturnedOffer } from '../../hooks/useMarkReturnedOffer';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { showToast } from '../../store/slices/toastSlice';
+import { selectActiveLocalTrip, selectRemoteTrip, tripEnded } from '../../store/slices/tripsSlice';
+import { radii, shadows, spacing } from '../../theme';
+import { Button } from '../common';
+import { ActiveTripPanel } from './ActiveTripPanel';
+import { EndTripSheet } from './EndTripSheet';
+import { RemoteTripSheet } from './RemoteTripSheet';
+import { StartTripSheet } from './StartTripSheet';
+
+/** The map's Start trip button, which becomes the running trip's panel. */
+export function TripControl(): ReactElement {
+  const dispatch = useAppDispatch();
+  const localTrip = useAppSelector(selectActiveLocalTrip);
+  const remoteTrip = useAppSelector(selectRemoteTrip);
+  const offerMarkReturned = useMarkReturnedOffer();
+  const [openSheet, setOpenSheet] = useState<'start' | 'end' | 'remote' | null>(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  function endTrip(): void {
+    closeSheet();
+    dispatch(tripEnded(Date.now()));
+    dispatch(showToast('Trip ended. Find it in Trips.'));
+    void offerMarkReturned();
+  }
+
+  if (localTrip !== null) {
+    return (
+      <>
+        <ActiveTripPanel trip={localTrip.trip} onStop={() => setOpenSheet('end')} />
+        {openSheet === 'end' && (
+          <EndTripSheet localTrip={localTrip} onEnd={endTrip} onClose={closeSheet} />
+        )}
+      </>
+    );
+  }
+  if (remoteTrip !== null) {
+    return (
+      <>
+        <Button
+          label="Trip on another device"
+          icon="devices"
+          variant="outline"
+          isCompact
+          onPress={() => setOpenSheet('remote')}
+          style={styles.button}
+        />
+        {openSheet === 'remote' && <RemoteTripSheet trip={remoteTrip} onClose={closeSheet} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Start trip"
+        icon="play-arrow"
+        onPress={() => setOpenSheet('start')}
+        style={[styles.button, styles.startButton]}
+      />
+      {openSheet === 'start' && <StartTripSheet onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 56, maxWidth: '100%', borderRadius: radii.round, ...shadows.floating },
+  startButton: { paddingHorizontal: spacing.xxl },
+});
