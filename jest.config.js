@@ -1,10 +1,24 @@
+// Jest loads CommonJS, so packages whose names start with these prefixes are transformed too.
+// prettier-ignore
+const ESM_PACKAGES = [
+  '@mapbox', 'clipper2-ts', 'd3-', 'geokdbush', 'geojson-vt', 'internmap', 'jose', 'kdbush', 'p-', 'pbf',
+  'polylabel', 'quickselect', 'rbush', 'robust-predicates', 'supercluster', 'tinyqueue', 'yocto-queue',
+  'flatbush', 'flatqueue', 'earcut', 'nanoid',
+];
+// prettier-ignore
+const REACT_NATIVE_PACKAGES = [
+  '@?firebase', '@?react-native', '@react-navigation', '@reduxjs', 'immer', 'react-redux',
+  'react-error-boundary',
+];
+
+function ignoreAllExcept(packagePrefixes) {
+  return [`node_modules/(?!${packagePrefixes.join('|')})`];
+}
+
 const NODE_PROJECT = {
   testEnvironment: 'node',
   transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  // Jest loads CommonJS, so packages that ship only ES modules are transformed too.
-  transformIgnorePatterns: [
-    'node_modules/(?!(@mapbox/(vector-tile|point-geometry)|clipper2-ts|pbf|supercluster|kdbush|rbush|flatbush|flatqueue|geokdbush|tinyqueue|quickselect|geojson-vt|earcut|polylabel|robust-predicates|d3-[a-z]+|internmap|p-[a-z]+|yocto-queue|nanoid|jose)/)',
-  ],
+  transformIgnorePatterns: ignoreAllExcept(ESM_PACKAGES),
   modulePathIgnorePatterns: ['<rootDir>/generated/', '/functions/lib/'],
 };
 
@@ -23,9 +37,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/native/**/*.test.ts'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|react-redux|@reduxjs|immer|@?firebase|@mapbox|pbf|supercluster|kdbush|rbush|quickselect|d3-|internmap|p-|nanoid))',
-      ],
+      transformIgnorePatterns: ignoreAllExcept([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
       modulePathIgnorePatterns: NODE_PROJECT.modulePathIgnorePatterns,
     },
     {

@@ -8,6 +8,7 @@ import {
 import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/appServices';
+import { queryApi } from './queryApi';
 import { createRootReducer, type RootState } from './rootReducer';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
@@ -31,7 +32,7 @@ export function createRuntime(services: AppServices): Promise<AppRuntime> {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(queryApi.middleware),
     // Batching defers subscribers to an animation frame, which a locked phone does not render.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
   });
