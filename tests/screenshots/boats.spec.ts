@@ -1,0 +1,54 @@
+import { range } from 'es-toolkit';
+
+import { MAX_BOATS_PER_CELL } from '../../domain/nearby/nearby';
+import { MINUTE_MS } from '../../domain/time';
+import {
+  getButton,
+  getText,
+  offsetByMiles,
+  pressButton,
+  storePosition,
+  test,
+} from '../e2e/support';
+import { captureScreen } from './captureScreen';
+import { createCrewScene } from './crewScene';
+
+/** Off Hunters Point: charted, and over 5 miles from the boats of other screenshots. */
+const CENTER = { lat: 37.7, lon: -122.33 };
+
+test('boats on the map', async ({ createBoater, openPhone }) => {
+  const user = await createCrewScene(createBoater, CENTER);
+  const page = await openPhone(user, { gps: { ...CENTER, speedMph: 2.2, headingDeg: 48 } });
+  await storePosition(await createBoater({ displayName: 'Priya Nair', boatName: 'Kestrel' }), {
+    ...offsetByMiles(CENTER, 1.4, 105),
+    speedMph: 18,
+    headingDeg: 150,
+  });
+  await storePosition(await createBoater({ displayName: 'Luis Ferreira' }), {
+    ...offsetByMiles(CENTER, 1.2, 255),
+    speedMph: 2,
+    recordedAt: Date.now() - 6 * MINUTE_MS,
+  });
+  await getButton(page, /^Luis Ferreira, nearby/).waitFor();
+  await captureScreen(page, 'boats-markers');
+
+  await pressButton(page, /^Priya Nair, nearby/);
+  await captureScreen(page, 'boats-nearby-card');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Maximiliana Featherstonehaughs, crew/);
+  await captureScreen(page, 'boats-stale-card');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Maya Reyes, crew/);
+  await captureScreen(page, 'boats-crew-card');
+  await pressButton(page, 'Close');
+
+  for (const index of range(MAX_BOATS_PER_CELL)) {
+    await storePosition(await createBoater(), offsetByMiles(CENTER, 1.9 + index / 1000, 345));
+  }
+  await pressButton(page, 'Map layers');
+  await page.getByRole('switch', { name: 'Marine traffic' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, /^\d crew /);
+  await getText(page, 'Busy area.').waitFor();
+  await captureScreen(page, 'boats-crowded-with-vectors');
+});
