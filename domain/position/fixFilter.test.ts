@@ -5,14 +5,14 @@ import { NOW } from '../../tests/support/builders';
 import { buildLocationFix, buildMovingFix } from '../../tests/support/tripBuilders';
 import { calculateDestination } from '../geo/geodesy';
 import { HOUR_MS, SECOND_MS } from '../time';
-import { filterFix, INITIAL_FIX_FILTER } from './fixFilter';
+import { createFixFilter, filterFix } from './fixFilter';
 import type { LocationFix } from './position';
 
 const PROPERTY_OPTIONS = { seed: 20260610, numRuns: 200 };
 
 /** A fix is received at its `recordedAt` unless it has a `receivedAt`. */
 function runFilter(fixes: (LocationFix & { receivedAt?: number })[]) {
-  let filter = INITIAL_FIX_FILTER;
+  let filter = createFixFilter();
   return fixes.flatMap(({ receivedAt, ...fix }) => {
     const result = filterFix(filter, fix, receivedAt ?? fix.recordedAt);
     filter = result.filter;

@@ -31,6 +31,8 @@ interface Candidate {
 }
 
 export interface FixFilter {
+  /** The time of the last fix before a pause or restart, which the device may deliver again. */
+  resumedAfter: number;
   sequence: FixSequence | null;
   candidate: Candidate | null;
   receiverOffset: ReceiverOffset | null;
@@ -42,11 +44,9 @@ interface FilterResult {
   acceptedFixes: AcceptedFix[];
 }
 
-export const INITIAL_FIX_FILTER: FixFilter = {
-  sequence: null,
-  candidate: null,
-  receiverOffset: null,
-};
+export function createFixFilter(resumedAfter = 0): FixFilter {
+  return { resumedAfter, sequence: null, candidate: null, receiverOffset: null };
+}
 
 function isMalformed(fix: LocationFix): boolean {
   // Receivers without a position report (0, 0), and iOS reports a negative accuracy.
@@ -62,8 +62,11 @@ function isExpired({ lastFix }: FixSequence, now: number): boolean {
   return now - lastFix.recordedAt > SEQUENCE_TIMEOUT_MS || isInFuture(lastFix.recordedAt, now);
 }
 
-function isOutOfOrder(fix: LocationFix, { lastFix }: FixSequence): boolean {
-  return fix.recordedAt <= lastFix.recordedAt;
+function isOutOfOrder(fix: LocationFix, filter: FixFilter, now: number): boolean {
+  const latestSequence = filter.candidate?.sequence ?? filter.sequence;
+  const latestTime = latestSequence?.lastFix.recordedAt ?? filter.resumedAfter;
+  // A latest time in the future means that the device clock was set back.
+  return fix.recordedAt <= latestTime && !isInFuture(latestTime, now);
 }
 
 function isRedundantCoarseFix(fix: LocationFix, { lastFix }: FixSequence): boolean {
@@ -99,10 +102,13 @@ function createCandidate(sequence: FixSequence, earlierFixes: AcceptedFix[] = []
 
 function filterCurrentFix(filter: FixFilter, fix: LocationFix, now: number): FilterResult {
   const { sequence, candidate } = filter;
-  if (sequence === null || isExpired(sequence, now)) {
+  if (isOutOfOrder(fix, filter, now)) {
+    return { filter, acceptedFixes: [] };
+  }
+  if (sequence === null || isExpired(candidate?.sequence ?? sequence, now)) {
     return acceptSequence(filter, startSequence(fix));
   }
-  if (isOutOfOrder(fix, candidate?.sequence ?? sequence) || isRedundantCoarseFix(fix, sequence)) {
+  if (isRedundantCoarseFix(fix, sequence)) {
     return { filter, acceptedFixes: [] };
   }
   if (isCoarse(fix) || isCoarse(sequence.lastFix)) {

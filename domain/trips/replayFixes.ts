@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { filterFix, INITIAL_FIX_FILTER } from '../position/fixFilter';
+import { createFixFilter, filterFix } from '../position/fixFilter';
 import type { LocationFix } from '../position/position';
 import type { TrackPoint } from './track';
 import { closeSegment, recordFix, type RecorderResult } from './trackRecorder';
@@ -22,7 +22,7 @@ function estimateReceivedAt(fixes: LocationFix[], index: number): number {
 /** Records one trip from `fixes`, in the order in which a device delivered them. */
 export function replayFixes(fixes: LocationFix[]): RecordedTrack {
   const points: TrackPoint[] = [];
-  let filter = INITIAL_FIX_FILTER;
+  let filter = createFixFilter();
   let recorder: RecorderResult = { totals: EMPTY_TRIP_TOTALS, segment: null, newPoints: [] };
 
   for (const [index, fix] of fixes.entries()) {

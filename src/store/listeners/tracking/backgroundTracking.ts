@@ -1,3 +1,4 @@
+import type { FallbackReason } from '../../../../domain/trips/localTrip';
 import type { BackgroundPurpose } from '../../../services/location';
 import { logWarning } from '../../../utils/log';
 import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscription';
@@ -7,10 +8,9 @@ import { selectUser } from '../../slices/sessionSlice';
 import { selectIsSosActive } from '../../slices/sosSlice';
 import { selectActiveTrip } from '../../slices/tripsSlice';
 import { fallBackToForeground } from '../../thunks/tripThunks';
-import type { FallbackReason } from '../../../../domain/trips/localTrip';
 import type { ListenerContext } from '../context';
 import { observeState } from '../observeState';
-import type { FixHandler } from './fixHandler';
+import type { FixPipeline } from './fixPipeline';
 
 function selectIsBackgroundTripActive(state: RootState): boolean {
   return selectActiveTrip(state)?.mode === 'background';
@@ -42,7 +42,7 @@ function selectFallbackReason(state: RootState): FallbackReason | null {
 /** Runs the background location service during an SOS or a background trip, and at no other time. */
 export function startBackgroundTracking(
   { store, services }: ListenerContext,
-  handleFix: FixHandler,
+  { handleFix }: FixPipeline,
 ): Unsubscribe {
   function startService(purpose: BackgroundPurpose): void {
     services.backgroundLocation.start(purpose, handleFix).catch(error => {

@@ -3,11 +3,11 @@ import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscript
 import type { RootState } from '../../rootReducer';
 import { selectHasLocationPermission, selectIsForeground } from '../../slices/deviceSlice';
 import { locationDenied, selectIsLocationDenied } from '../../slices/locationSlice';
-import { recordingPaused, selectActiveTrip } from '../../slices/tripsSlice';
+import { selectActiveTrip } from '../../slices/tripsSlice';
 import type { ListenerContext } from '../context';
 import { observeState } from '../observeState';
 import { selectBackgroundPurpose } from './backgroundTracking';
-import type { FixHandler } from './fixHandler';
+import type { FixPipeline } from './fixPipeline';
 
 function selectShouldWatch(state: RootState): boolean {
   return selectHasLocationPermission(state) && selectIsForeground(state);
@@ -17,14 +17,14 @@ function selectHasFixSource(state: RootState): boolean {
   return selectShouldWatch(state) || selectBackgroundPurpose(state) !== null;
 }
 
-function selectIsForegroundTripActive(state: RootState): boolean {
-  return selectActiveTrip(state)?.mode === 'foreground';
+function selectIsTripActive(state: RootState): boolean {
+  return selectActiveTrip(state) !== null;
 }
 
-/** Watches fixes while the app is open, and keeps the screen on during a foreground trip. */
+/** Watches fixes while the app is open, and keeps the screen on during a trip. */
 export function startForegroundTracking(
-  { store, services, flushStorage }: ListenerContext,
-  handleFix: FixHandler,
+  { store, services }: ListenerContext,
+  { handleFix, handlePause }: FixPipeline,
 ): Unsubscribe {
   function watchFixes(): Unsubscribe {
     return services.location.watchFixes(handleFix, error =>
@@ -39,13 +39,10 @@ export function startForegroundTracking(
 
   return combineSubscriptions([
     observeState(store, selectShouldWatch, shouldWatch => (shouldWatch ? watchFixes() : undefined)),
-    observeState(store, selectIsForegroundTripActive, isActive =>
-      isActive ? keepScreenAwake() : undefined,
-    ),
+    observeState(store, selectIsTripActive, isActive => (isActive ? keepScreenAwake() : undefined)),
     observeState(store, selectHasFixSource, hasFixSource => {
       if (!hasFixSource) {
-        store.dispatch(recordingPaused());
-        void flushStorage();
+        handlePause();
       }
     }),
     observeState(store, selectIsLocationDenied, isDenied => {

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import { createEmulatorClient } from '../../dev/emulatorClient';
+import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/accounts';
+import type { User } from '../../domain/user/user';
+import type { RootState } from '../../src/store/rootReducer';
+import type { AppStore } from '../../src/store/store';
+import { startLoopbackProxy } from './loopbackProxy';
+import { createTestRuntime } from './testRuntime';
+
+export type EmulatorPhone = Awaited<ReturnType<typeof openEmulatorPhone>>;
+
+/**
+ * Returns a runtime that reaches the emulators through its own proxy, signed in as `user`, who
+ * comes from `createUserWithLogin`. No listener is started.
+ */
+export async function openEmulatorPhone(user: User, { roundTripMs = 0 } = {}) {
+  // The SDK logs each simulated outage as an error.
+  setLogLevel('silent');
+  const proxy = await startLoopbackProxy({ roundTripMs });
+  const firebase = createEmulatorClient({
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+    ports: proxy.ports,
+  });
+  await signInWithEmailAndPassword(firebase.auth, getTestEmail(user.id), TEST_PASSWORD);
+  const runtime = await createTestRuntime({ user, services: { firebase } });
+
+  async function close() {
+    await deleteApp(firebase.auth.app);
+    proxy.close();
+  }
+
+  return { ...runtime, user, proxy, close };
+}
+
+export function waitForState(store: AppStore, isExpected: (state: RootState) => boolean) {
+  return new Promise<void>(resolve => {
+    const unsubscribe = store.subscribe(checkState);
+    function checkState() {
+      if (isExpected(store.getState())) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    checkState();
+  });
+}
