@@ -2,7 +2,7 @@ import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { calculateDistanceM } from '../geo/geodesy';
-import { isWithinOutline, type EncodedPolygon } from './outline';
+import { isWithinOutline, listOutlineVertices, type EncodedPolygon } from './outline';
 
 export const METERS_PER_KILOMETER = 1000;
 
@@ -58,4 +58,10 @@ export function sortAlerts(alerts: SafetyAlert[]): SafetyAlert[] {
 export function listCurrentAlerts(alerts: SafetyAlert[], now: number): SafetyAlert[] {
   const validAlerts = alerts.filter(alert => isAlertValid(alert, now));
   return uniqBy(sortAlerts(validAlerts), alert => alert.eventKey);
+}
+
+/** Returns the points that a map of `alert` frames, with the user's when the alert applies there. */
+export function listAlertPoints(alert: SafetyAlert, ownCoordinates: Coordinates | null): Coordinates[] {
+  const points = alert.outline ? listOutlineVertices(alert.outline) : [{ lat: alert.lat, lon: alert.lon }];
+  return ownCoordinates && isInAlertArea(alert, ownCoordinates) ? [...points, ownCoordinates] : points;
 }

@@ -1,7 +1,16 @@
-import { Stack } from '../stack';
+import { AlertDetailScreen } from '../../screens/alerts/AlertDetailScreen';
+import { ReportHazardScreen } from '../../screens/alerts/ReportHazardScreen';
+import { COVER_OPTIONS, Stack } from '../stack';
 
 export type AlertsParamList = {
+  /** `alertId` can also be an alert's `eventKey`. */
   AlertDetail: { alertId: string };
+  ReportHazard: undefined;
 };
 
-export const alertsScreens = <Stack.Group>{null}</Stack.Group>;
+export const alertsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="AlertDetail" component={AlertDetailScreen} options={COVER_OPTIONS} />
+    <Stack.Screen name="ReportHazard" component={ReportHazardScreen} />
+  </Stack.Group>
+);

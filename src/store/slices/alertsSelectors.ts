@@ -57,11 +57,16 @@ export const selectKnownAlerts = createSelector(
   },
 );
 
-/** The known alerts whose area contains the user. */
+const selectOwnHazardIds = createSelector(
+  [(state: RootState) => state.alerts.ownHazardIds, selectPendingHazardInputs],
+  (storedIds, pendingInputs) => new Set([...storedIds, ...pendingInputs.map(({ alertId }) => alertId)]),
+);
+
+/** The known alerts whose area contains the user, and the user's own reports at any distance. */
 export const selectLocalAlerts = createSelector(
-  [selectKnownAlerts, selectAreaCoordinates],
-  (alerts, coordinates): SafetyAlert[] =>
-    coordinates ? alerts.filter(alert => isInAlertArea(alert, coordinates)) : [],
+  [selectKnownAlerts, selectAreaCoordinates, selectOwnHazardIds],
+  (alerts, coordinates, ownHazardIds): SafetyAlert[] =>
+    alerts.filter(alert => ownHazardIds.has(alert.id) || (coordinates !== null && isInAlertArea(alert, coordinates))),
 );
 
 export const selectKnownObservations = createSelector(

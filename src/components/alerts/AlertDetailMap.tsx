@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listAlertPoints, type SafetyAlert } from '../../../domain/alerts/safetyAlert';
+import { useAppSelector } from '../../store/hooks';
+import { selectAreaCoordinates } from '../../store/slices/alertsSelectors';
+import { radii } from '../../theme';
+import { MarineMap, OwnBoatMarker } from '../map';
+import { AlertMarker } from './AlertMarker';
+import { AlertPolygon } from './AlertPolygon';
+
+interface AlertDetailMapProps {
+  alert: SafetyAlert;
+}
+
+export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
+  const ownCoordinates = useAppSelector(selectAreaCoordinates);
+  return (
+    <MarineMap
+      key={alert.id}
+      initialPoints={listAlertPoints(alert, ownCoordinates)}
+      isInteractive={false}
+      style={styles.map}
+    >
+      {alert.outline?.map((polygon, index) => (
+        <AlertPolygon key={index} polygon={polygon} severity={alert.severity} />
+      ))}
+      {alert.outline === null && <AlertMarker alert={alert} />}
+      <OwnBoatMarker />
+    </MarineMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 240, borderRadius: radii.card },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import type { AlertsStatus } from '../../../domain/alerts/alertsStatus';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { enablePermission } from '../../store/slices/deviceSlice';
+import { selectActiveIncomingSosCount } from '../../store/slices/incomingSosSlice';
+import { selectIsLocationDenied } from '../../store/slices/locationSlice';
+import { Button, EmptyState, LoadingState } from '../common';
+import type { AlertFilter } from './AlertFilterChips';
+import { useStatusMessage } from './useStatusMessage';
+
+const EMPTY_TEXTS: Record<AlertFilter, { title: string; message: string }> = {
+  all: {
+    title: 'No alerts nearby.',
+    message: 'Hazards that boaters report and weather alerts appear here. Weather alerts cover US waters only.',
+  },
+  weather: { title: 'No weather alerts nearby.', message: 'Weather alerts cover US waters only.' },
+  hazard_report: {
+    title: 'No hazards reported nearby.',
+    message: 'See something in the water? Report it to warn boaters within 5 miles.',
+  },
+};
+
+interface AlertsEmptyStateProps {
+  status: AlertsStatus;
+  filter: AlertFilter;
+}
+
+/** Says that there are no alerts only when that is known. */
+export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const statusMessage = useStatusMessage(status);
+  const isLocationDenied = useAppSelector(selectIsLocationDenied);
+  const hasIncomingSos = useAppSelector(selectActiveIncomingSosCount) > 0;
+
+  if (status === 'loading') {
+    return <LoadingState message="Checking for alerts…" />;
+  }
+  if (statusMessage) {
+    return (
+      <EmptyState {...statusMessage} tone="warning">
+        {isLocationDenied && (
+          <Button label="Turn on location" onPress={() => dispatch(enablePermission('location'))} />
+        )}
+      </EmptyState>
+    );
+  }
+  if (hasIncomingSos && filter === 'all') {
+    return null;
+  }
+  return <EmptyState icon="notifications-none" {...EMPTY_TEXTS[filter]} />;
+}
