@@ -61,7 +61,14 @@ export function listCurrentAlerts(alerts: SafetyAlert[], now: number): SafetyAle
 }
 
 /** Returns the points that a map of `alert` frames, with the user's when the alert applies there. */
-export function listAlertPoints(alert: SafetyAlert, ownCoordinates: Coordinates | null): Coordinates[] {
-  const points = alert.outline ? listOutlineVertices(alert.outline) : [{ lat: alert.lat, lon: alert.lon }];
-  return ownCoordinates && isInAlertArea(alert, ownCoordinates) ? [...points, ownCoordinates] : points;
+export function listAlertPoints(
+  alert: SafetyAlert,
+  ownCoordinates: Coordinates | null,
+): Coordinates[] {
+  const points = alert.outline
+    ? listOutlineVertices(alert.outline)
+    : [{ lat: alert.lat, lon: alert.lon }];
+  return ownCoordinates && isInAlertArea(alert, ownCoordinates)
+    ? [...points, ownCoordinates]
+    : points;
 }

@@ -44,7 +44,12 @@ it('stores an alert with its severity, summary and end', async () => {
   await importFeatures([ADVISORY]);
 
   expect(await listAlerts()).toMatchObject([
-    { source: 'weather', severity: 'warning', summary: 'West winds 25 kt.', validUntil: NOW + HOUR_MS },
+    {
+      source: 'weather',
+      severity: 'warning',
+      summary: 'West winds 25 kt.',
+      validUntil: NOW + HOUR_MS,
+    },
   ]);
 });
 
@@ -99,7 +104,10 @@ describe('with a stored alert', () => {
   });
 
   it('removes it after a cancellation', async () => {
-    await importFeatures([ADVISORY, buildAlertFeature({ ...UPDATE_FIELDS, messageType: 'Cancel' })]);
+    await importFeatures([
+      ADVISORY,
+      buildAlertFeature({ ...UPDATE_FIELDS, messageType: 'Cancel' }),
+    ]);
 
     expect(await listAlerts()).toEqual([]);
   });

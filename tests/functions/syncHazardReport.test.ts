@@ -46,10 +46,14 @@ it('ignores a report time in the future', async () => {
 });
 
 it('refuses a report that was queued for 24 hours', () =>
-  expect(syncHazard(buildHazard({ reportedAt: NOW - DAY_MS }))).rejects.toMatchObject({ reason: 'hazard-expired' }));
+  expect(syncHazard(buildHazard({ reportedAt: NOW - DAY_MS }))).rejects.toMatchObject({
+    reason: 'hazard-expired',
+  }));
 
 it('refuses a caller without a profile', () =>
-  expect(syncHazard(buildHazard(), { userId: 'deleted' })).rejects.toMatchObject({ reason: 'profile-missing' }));
+  expect(syncHazard(buildHazard(), { userId: 'deleted' })).rejects.toMatchObject({
+    reason: 'profile-missing',
+  }));
 
 it('lets the reporter withdraw the hazard', async () => {
   await syncHazard(buildHazard());
@@ -62,7 +66,9 @@ it('lets the reporter withdraw the hazard', async () => {
 it('refuses a withdrawal by another user', async () => {
   await syncHazard(buildHazard());
 
-  await expect(syncHazard(null, { userId: 'stranger' })).rejects.toMatchObject({ reason: 'not-reporter' });
+  await expect(syncHazard(null, { userId: 'stranger' })).rejects.toMatchObject({
+    reason: 'not-reporter',
+  });
 });
 
 it('does not publish a report that arrives after its withdrawal', async () => {
@@ -81,7 +87,9 @@ describe('after 5 reports in an hour', () => {
   });
 
   it('refuses another report', () =>
-    expect(syncHazard(buildHazard(), { alertId: 'hazard-5' })).rejects.toMatchObject({ reason: 'rate-limited' }));
+    expect(syncHazard(buildHazard(), { alertId: 'hazard-5' })).rejects.toMatchObject({
+      reason: 'rate-limited',
+    }));
 
   it('accepts a retry', () => expect(syncHazard(buildHazard())).resolves.toBeUndefined());
 

@@ -1,5 +1,15 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 
 import { createHazardAlert } from '../../domain/alerts/hazardReport';
 import { buildHazard, buildObservation } from '../support/alertBuilders';
@@ -19,17 +29,28 @@ const DOCUMENTS = {
 };
 
 function listOwnerReports(callerId: string | null) {
-  return getDocs(query(collection(getClient(callerId), 'hazardReports'), where('reporterId', '==', 'owner')));
+  return getDocs(
+    query(collection(getClient(callerId), 'hazardReports'), where('reporterId', '==', 'owner')),
+  );
 }
 
 function listByCell(callerId: string | null, path: string) {
-  return getDocs(query(collection(getClient(callerId), path), where('geohashCells', 'array-contains-any', ['9q8'])));
+  return getDocs(
+    query(
+      collection(getClient(callerId), path),
+      where('geohashCells', 'array-contains-any', ['9q8']),
+    ),
+  );
 }
 
 beforeEach(() =>
   storeDocuments({
     ...DOCUMENTS,
-    'crews/crew/members/owner': buildCrewMember({ crewId: 'crew', userId: 'owner', isSharingWithOwner: true }),
+    'crews/crew/members/owner': buildCrewMember({
+      crewId: 'crew',
+      userId: 'owner',
+      isSharingWithOwner: true,
+    }),
   }),
 );
 
@@ -47,11 +68,16 @@ describe.each(Object.entries(DOCUMENTS))('writing %s', (path, data) => {
   );
 });
 
-describe.each(['safetyAlerts/hazard-1', 'weatherObservations/TEST1', 'weatherImports/alerts'])('reading %s', path => {
-  it.each(SIGNED_IN_CALLERS)('allows caller %s', callerId => assertSucceeds(getDoc(doc(getClient(callerId), path))));
+describe.each(['safetyAlerts/hazard-1', 'weatherObservations/TEST1', 'weatherImports/alerts'])(
+  'reading %s',
+  path => {
+    it.each(SIGNED_IN_CALLERS)('allows caller %s', callerId =>
+      assertSucceeds(getDoc(doc(getClient(callerId), path))),
+    );
 
-  it('denies a signed-out caller', () => assertFails(getDoc(doc(getClient(null), path))));
-});
+    it('denies a signed-out caller', () => assertFails(getDoc(doc(getClient(null), path))));
+  },
+);
 
 describe.each(['safetyAlerts', 'weatherObservations'])('querying %s by cell', path => {
   it('allows a signed-in caller', () => assertSucceeds(listByCell('stranger', path)));
@@ -62,13 +88,16 @@ describe.each(['safetyAlerts', 'weatherObservations'])('querying %s by cell', pa
 describe('reading hazard reports', () => {
   it('allows the reporter to list their own', () => assertSucceeds(listOwnerReports('owner')));
 
-  it.each(OTHER_CALLERS)('denies a list by caller %s', callerId => assertFails(listOwnerReports(callerId)));
+  it.each(OTHER_CALLERS)('denies a list by caller %s', callerId =>
+    assertFails(listOwnerReports(callerId)),
+  );
 
   it.each(OTHER_CALLERS)('denies a get by caller %s', callerId =>
     assertFails(getDoc(doc(getClient(callerId), 'hazardReports/hazard-1'))),
   );
 
-  it('denies a list of all reports', () => assertFails(getDocs(collection(getClient('owner'), 'hazardReports'))));
+  it('denies a list of all reports', () =>
+    assertFails(getDocs(collection(getClient('owner'), 'hazardReports'))));
 });
 
 it.each(ALL_CALLERS)('denies reading the zone cache to caller %s', callerId =>

@@ -1,4 +1,8 @@
-import { createAlertFeature, createPolygon, type AlertFeatureFields } from '../../dev/feeds/feedFormats';
+import {
+  createAlertFeature,
+  createPolygon,
+  type AlertFeatureFields,
+} from '../../dev/feeds/feedFormats';
 import { listStoredCells } from '../../domain/alerts/alertCells';
 import type { Hazard } from '../../domain/alerts/hazardReport';
 import type { WeatherObservation } from '../../domain/alerts/observation';
@@ -9,6 +13,7 @@ import { createAlertGeometry, outlineSchema } from '../../functions/src/alerts/g
 import { NOW } from './builders';
 
 export const BAY: Coordinates = { lat: 37.83, lon: -122.43 };
+export const BAY_VIEWPORT = { west: -122.47, east: -122.39, south: 37.77, north: 37.89, zoom: 13 };
 
 /** Returns a GeoJSON square around `center`. */
 export function buildSquare({ lat, lon }: Coordinates = BAY, halfSideDeg = 0.1) {

@@ -4,19 +4,13 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
 import { ALERT_IMPORT_PATH, type AlertImport } from '../../../domain/alerts/alertsStatus';
-import type { SafetyAlert } from '../../../domain/alerts/safetyAlert';
 import type { ServerContext } from '../core/context';
 import { fetchAlertFeed } from './fetchAlertFeed';
-import { createAlertGeometry } from './geometry';
 import { listActiveMessages, type ActiveMessage } from './nwsMessage';
 import { resolveZones } from './resolveZones';
+import { createWeatherAlert, type WeatherAlert } from './weatherAlert';
 
 const MAX_CONCURRENT_WRITES = 25;
-
-interface WeatherAlert extends SafetyAlert {
-  /** The zones that `outline` lacks. Each poll tries to resolve them. */
-  missingZoneCount: number;
-}
 
 /** What Firestore holds, by alert id. */
 type StoredAlerts = Map<string, Pick<WeatherAlert, 'eventKey' | 'missingZoneCount'>>;
@@ -42,11 +36,6 @@ function isFullyStored(message: ActiveMessage, storedAlerts: StoredAlerts): bool
   return storedAlerts.get(message.alertId)?.missingZoneCount === 0;
 }
 
-function getEventKey(message: ActiveMessage, storedAlerts: StoredAlerts): string {
-  const replacedAlert = message.replacedAlertIds.map(id => storedAlerts.get(id)).find(Boolean);
-  return message.vtecEventKey ?? replacedAlert?.eventKey ?? message.alertId;
-}
-
 /** Writes each message that is new, or that has more zones resolved than its stored alert. */
 async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<void> {
   const { firestore, feedUrl, now, storedAlerts } = poll;
@@ -54,24 +43,15 @@ async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<voi
   const zones = await resolveZones(firestore, allZoneUrls, feedUrl, now);
 
   async function storeMessage(message: ActiveMessage): Promise<void> {
-    const { alertId, zoneUrls } = message;
-    const outline = message.outline ?? zoneUrls.flatMap(zoneUrl => zones.get(zoneUrl) ?? []);
-    const missingZoneCount = zoneUrls.filter(zoneUrl => !zones.has(zoneUrl)).length;
+    const { alertId, replacedAlertIds } = message;
+    const replacedAlert = replacedAlertIds.map(id => storedAlerts.get(id)).find(Boolean);
     const storedMissingZoneCount = storedAlerts.get(alertId)?.missingZoneCount ?? Infinity;
-    if (outline.length === 0 || missingZoneCount >= storedMissingZoneCount) {
-      return;
-    }
     try {
-      const alert: WeatherAlert = {
-        ...message.content,
-        ...createAlertGeometry(outline),
-        id: alertId,
-        eventKey: getEventKey(message, storedAlerts),
-        source: 'weather',
-        missingZoneCount,
-      };
-      await firestore.doc(`safetyAlerts/${alertId}`).set(alert);
-      storedAlerts.set(alertId, alert);
+      const alert = createWeatherAlert(message, zones, replacedAlert?.eventKey);
+      if (alert && alert.missingZoneCount < storedMissingZoneCount) {
+        await firestore.doc(`safetyAlerts/${alertId}`).set(alert);
+        storedAlerts.set(alertId, alert);
+      }
     } catch (error) {
       logger.error(`Failed to store alert ${alertId}`, error);
     }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
@@ -16,59 +16,78 @@ const TOTAL_TIMEOUT_MS = MINUTE_MS;
 
 const zoneFeatureSchema = z.object({ geometry: outlineSchema });
 
-/** `weatherZones/{encoded path of the zone's URL}`. */
+/** Outlines by zone URL. */
+export type ZoneOutlines = Map<string, EncodedPolygon[]>;
+
+/** `weatherZones/{percent-encoded url}`. */
 interface CachedZone {
+  url: string;
   outline: EncodedPolygon[];
   fetchedAt: number;
 }
 
 function getZoneReference(firestore: Firestore, zoneUrl: string): DocumentReference {
-  return firestore.collection('weatherZones').doc(encodeURIComponent(new URL(zoneUrl).pathname));
+  return firestore.collection('weatherZones').doc(encodeURIComponent(zoneUrl));
 }
 
-export async function fetchZoneOutline(
-  zoneUrl: string,
-  feedUrl: string,
-  signal?: AbortSignal,
-): Promise<EncodedPolygon[]> {
-  const response = await fetchFeed(resolveFeedLink(zoneUrl, feedUrl), signal);
-  return zoneFeatureSchema.parse(await response.json()).geometry;
-}
-
-/**
- * Returns outlines by zone URL, from the cache or the feed's host. A zone that cannot be fetched
- * keeps its expired cache entry, and without one is absent from the result.
- */
-export async function resolveZones(
-  firestore: Firestore,
-  zoneUrls: string[],
-  feedUrl: string,
-  now: number,
-): Promise<Map<string, EncodedPolygon[]>> {
+/** Fetches zones from the host of `feedUrl`. A zone whose request fails is absent from the result. */
+export async function fetchZones(zoneUrls: string[], feedUrl: string): Promise<ZoneOutlines> {
   const signal = AbortSignal.timeout(TOTAL_TIMEOUT_MS);
-  const outlines = new Map<string, EncodedPolygon[]>();
+  const outlines: ZoneOutlines = new Map();
   const errors: unknown[] = [];
 
-  async function resolveZone(zoneUrl: string): Promise<void> {
+  async function fetchZone(zoneUrl: string): Promise<void> {
     try {
-      const reference = getZoneReference(firestore, zoneUrl);
-      const cachedZone = (await reference.get()).data() as CachedZone | undefined;
-      if (cachedZone) {
-        outlines.set(zoneUrl, cachedZone.outline);
-      }
-      if (!cachedZone || now - cachedZone.fetchedAt > CACHE_LIFETIME_MS) {
-        const outline = await fetchZoneOutline(zoneUrl, feedUrl, signal);
-        outlines.set(zoneUrl, outline);
-        await reference.set({ outline, fetchedAt: now } satisfies CachedZone);
-      }
+      const response = await fetchFeed(resolveFeedLink(zoneUrl, feedUrl), signal);
+      outlines.set(zoneUrl, zoneFeatureSchema.parse(await response.json()).geometry);
     } catch (error) {
       errors.push(error);
     }
   }
 
-  await pMap(uniq(zoneUrls), resolveZone, { concurrency: MAX_CONCURRENT_REQUESTS });
+  await pMap(uniq(zoneUrls), fetchZone, { concurrency: MAX_CONCURRENT_REQUESTS });
   if (errors.length > 0) {
-    logger.warn(`Failed to resolve ${errors.length} zones. First error: ${String(errors[0])}`);
+    logger.warn(`Failed to fetch ${errors.length} zones. First error: ${String(errors[0])}`);
   }
   return outlines;
+}
+
+async function readCachedZones(firestore: Firestore, zoneUrls: string[]): Promise<CachedZone[]> {
+  const references = uniq(zoneUrls).map(zoneUrl => getZoneReference(firestore, zoneUrl));
+  // `getAll` rejects an empty list.
+  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  return snapshots.filter(({ exists }) => exists).map(snapshot => snapshot.data() as CachedZone);
+}
+
+async function cacheZone(firestore: Firestore, zone: CachedZone): Promise<void> {
+  try {
+    await getZoneReference(firestore, zone.url).set(zone);
+  } catch (error) {
+    logger.error(`Failed to cache zone ${zone.url}`, error);
+  }
+}
+
+/** Returns zones from the cache or the feed's host. A failed request leaves an expired entry in use. */
+export async function resolveZones(
+  firestore: Firestore,
+  zoneUrls: string[],
+  feedUrl: string,
+  now: number,
+): Promise<ZoneOutlines> {
+  const cachedZones = await readCachedZones(firestore, zoneUrls);
+  const freshUrls = cachedZones
+    .filter(({ fetchedAt }) => now - fetchedAt <= CACHE_LIFETIME_MS)
+    .map(({ url }) => url);
+  const fetchedZones = await fetchZones(difference(zoneUrls, freshUrls), feedUrl);
+  await pMap(
+    fetchedZones,
+    ([url, outline]) => cacheZone(firestore, { url, outline, fetchedAt: now }),
+    {
+      concurrency: MAX_CONCURRENT_REQUESTS,
+    },
+  );
+  return new Map([
+    ...cachedZones.map(({ url, outline }) => [url, outline] as const),
+    ...fetchedZones,
+  ]);
 }

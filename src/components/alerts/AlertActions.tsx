@@ -23,7 +23,9 @@ export function AlertActions({ alert }: AlertActionsProps): ReactElement {
   const reportState = useAppSelector(state => selectOwnReportState(state, alert.id));
 
   function showOnMap(): void {
-    dispatch(overlayToggled({ overlay: alert.source === 'weather' ? 'weather' : 'hazards', isOn: true }));
+    dispatch(
+      overlayToggled({ overlay: alert.source === 'weather' ? 'weather' : 'hazards', isOn: true }),
+    );
     dispatch(mapFocusRequested(listAlertPoints(alert, ownCoordinates)));
     openTab('Map');
   }

@@ -21,7 +21,11 @@ interface AlertFilterChipsProps {
   onChange: (filter: AlertFilter) => void;
 }
 
-export function AlertFilterChips({ alerts, filter, onChange }: AlertFilterChipsProps): ReactElement {
+export function AlertFilterChips({
+  alerts,
+  filter,
+  onChange,
+}: AlertFilterChipsProps): ReactElement {
   const options = FILTERS.map(({ value, name }) => ({
     value,
     label: `${name} ${filterAlerts(alerts, value).length}`,

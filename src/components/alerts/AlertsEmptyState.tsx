@@ -12,7 +12,8 @@ import { useStatusMessage } from './useStatusMessage';
 const EMPTY_TEXTS: Record<AlertFilter, { title: string; message: string }> = {
   all: {
     title: 'No alerts nearby.',
-    message: 'Hazards that boaters report and weather alerts appear here. Weather alerts cover US waters only.',
+    message:
+      'Hazards that boaters report and weather alerts appear here. Weather alerts cover US waters only.',
   },
   weather: { title: 'No weather alerts nearby.', message: 'Weather alerts cover US waters only.' },
   hazard_report: {

@@ -21,9 +21,12 @@ export function AlertsSubtitle({ status }: AlertsSubtitleProps): ReactElement | 
   const isFocused = useIsFocused();
   const coordinates = useAppSelector(selectAreaCoordinates);
   const checkedAt = useAppSelector(selectWeatherCheckedAt);
-  const { currentData: areaName } = useAreaNameQuery(isFocused && coordinates ? coordinates : skipToken);
+  const { currentData: areaName } = useAreaNameQuery(
+    isFocused && coordinates ? coordinates : skipToken,
+  );
 
-  const checkText = status === 'current' && checkedAt !== null && `checked ${formatAge(checkedAt, now)}`;
+  const checkText =
+    status === 'current' && checkedAt !== null && `checked ${formatAge(checkedAt, now)}`;
   const text = upperFirst(compact([areaName, checkText]).join(' · '));
   return text === '' ? null : (
     <AppText variant="detail" color="textSecondary">

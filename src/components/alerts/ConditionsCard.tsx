@@ -19,8 +19,11 @@ import { AppText, Card, StatStrip } from '../common';
 /** Example: `Wind, water: FTPC1`, or `Station FTPC1` when it measured every quantity. */
 function formatStationLabel(station: WeatherObservation, conditions: Conditions): string {
   const entries = Object.entries(conditions);
-  const quantities = entries.filter(([, source]) => source === station).map(([quantity]) => quantity);
-  const prefix = quantities.length === entries.length ? 'Station' : `${upperFirst(quantities.join(', '))}:`;
+  const quantities = entries
+    .filter(([, source]) => source === station)
+    .map(([quantity]) => quantity);
+  const prefix =
+    quantities.length === entries.length ? 'Station' : `${upperFirst(quantities.join(', '))}:`;
   return `${prefix} ${station.stationId}`;
 }
 

@@ -28,7 +28,8 @@ export function HazardPositionField({ control }: HazardPositionFieldProps): Reac
   function handleCenterChange(center: Coordinates): void {
     firstCenter.current ??= center;
     const isMoved = calculateDistanceM(firstCenter.current, center) >= MIN_PICK_DISTANCE_M;
-    const isAtCurrentFix = fix !== null && isCurrent && calculateDistanceM(fix, center) < MIN_PICK_DISTANCE_M;
+    const isAtCurrentFix =
+      fix !== null && isCurrent && calculateDistanceM(fix, center) < MIN_PICK_DISTANCE_M;
     if (field.value || isMoved || isAtCurrentFix) {
       field.onChange(center);
     }
@@ -52,8 +53,14 @@ export function HazardPositionField({ control }: HazardPositionFieldProps): Reac
           />
         )}
       </View>
-      <AppText aria-live="polite" variant="detail" color={fieldState.error ? 'onDangerContainer' : 'textSecondary'}>
-        {field.value ? formatCoordinates(field.value) : (fieldState.error?.message ?? 'No position picked yet')}
+      <AppText
+        aria-live="polite"
+        variant="detail"
+        color={fieldState.error ? 'onDangerContainer' : 'textSecondary'}
+      >
+        {field.value
+          ? formatCoordinates(field.value)
+          : (fieldState.error?.message ?? 'No position picked yet')}
       </AppText>
     </View>
   );

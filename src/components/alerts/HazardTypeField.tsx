@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { HAZARD_TITLES, hazardTypeSchema, type HazardForm } from '../../../domain/alerts/hazardReport';
+import {
+  HAZARD_TITLES,
+  hazardTypeSchema,
+  type HazardForm,
+} from '../../../domain/alerts/hazardReport';
 import { AppText, ChipGroup } from '../common';
 
 const OPTIONS = hazardTypeSchema.options.map(value => ({ value, label: HAZARD_TITLES[value] }));
@@ -18,7 +22,12 @@ export function HazardTypeField({ control }: HazardTypeFieldProps): ReactElement
       <AppText variant="label" color="textSecondary">
         What did you see?
       </AppText>
-      <ChipGroup label="Hazard type" options={OPTIONS} value={field.value} onChange={field.onChange} />
+      <ChipGroup
+        label="Hazard type"
+        options={OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+      />
       {fieldState.error && (
         <AppText aria-live="polite" variant="detail" color="onDangerContainer">
           {fieldState.error.message}

@@ -34,7 +34,9 @@ export function AlertDetailScreen({ route }: RootScreenProps<'AlertDetail'>): Re
       <Card>
         <AlertHeading alert={alert} />
         {alert.summary !== '' && <AppText>{alert.summary}</AppText>}
-        {alert.instruction !== null && <Notice tone={SEVERITY_TONES[alert.severity]} message={alert.instruction} />}
+        {alert.instruction !== null && (
+          <Notice tone={SEVERITY_TONES[alert.severity]} message={alert.instruction} />
+        )}
         <AlertSourceLabel alert={alert} />
       </Card>
       <AlertDetailMap alert={alert} />

@@ -3,7 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AlertCard } from '../../components/alerts/AlertCard';
-import { AlertFilterChips, filterAlerts, type AlertFilter } from '../../components/alerts/AlertFilterChips';
+import {
+  AlertFilterChips,
+  filterAlerts,
+  type AlertFilter,
+} from '../../components/alerts/AlertFilterChips';
 import { AlertsEmptyState } from '../../components/alerts/AlertsEmptyState';
 import { AlertsSubtitle } from '../../components/alerts/AlertsSubtitle';
 import { ConditionsCard } from '../../components/alerts/ConditionsCard';
@@ -32,7 +36,13 @@ export function AlertsScreen(): ReactElement {
       isTab
       isScrollable={false}
       actions={
-        <Button label="Report hazard" icon="add" variant="tonal" isCompact onPress={() => navigation.navigate('ReportHazard')} />
+        <Button
+          label="Report hazard"
+          icon="add"
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('ReportHazard')}
+        />
       }
     >
       <FlatList
@@ -45,7 +55,9 @@ export function AlertsScreen(): ReactElement {
             <IncomingSosCards />
             {hasAlerts && statusMessage && <Notice {...statusMessage} />}
             <ConditionsCard />
-            {hasAlerts && <AlertFilterChips alerts={alerts} filter={filter} onChange={setChosenFilter} />}
+            {hasAlerts && (
+              <AlertFilterChips alerts={alerts} filter={filter} onChange={setChosenFilter} />
+            )}
           </View>
         }
         ListEmptyComponent={<AlertsEmptyState status={status} filter={filter} />}

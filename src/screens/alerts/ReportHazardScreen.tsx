@@ -2,7 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
-import { HAZARD_NOTE_MAX_LENGTH, hazardFormSchema, type HazardForm } from '../../../domain/alerts/hazardReport';
+import {
+  HAZARD_NOTE_MAX_LENGTH,
+  hazardFormSchema,
+  type HazardForm,
+} from '../../../domain/alerts/hazardReport';
 import { HazardPositionField } from '../../components/alerts/HazardPositionField';
 import { HazardTypeField } from '../../components/alerts/HazardTypeField';
 import { Button, FormField, Notice, Screen } from '../../components/common';
@@ -36,7 +40,10 @@ export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard
   }
 
   return (
-    <Screen title="Report a hazard" footer={<Button label="Send report" onPress={handleSubmit(sendReport, showFirstError)} />}>
+    <Screen
+      title="Report a hazard"
+      footer={<Button label="Send report" onPress={handleSubmit(sendReport, showFirstError)} />}
+    >
       <HazardTypeField control={control} />
       <FormField
         control={control}

@@ -10,7 +10,9 @@ export const { useAreaNameQuery } = queryApi.injectEndpoints({
   endpoints: build => ({
     areaName: build.query<string, Coordinates>({
       query: coordinates => services => lookUpPlaceName(services.firebase, coordinates),
-      serializeQueryArgs: ({ queryArgs }) => ({ cell: encodeGeohash(queryArgs, CACHE_CELL_PRECISION) }),
+      serializeQueryArgs: ({ queryArgs }) => ({
+        cell: encodeGeohash(queryArgs, CACHE_CELL_PRECISION),
+      }),
     }),
   }),
 });

@@ -59,14 +59,18 @@ export const selectKnownAlerts = createSelector(
 
 const selectOwnHazardIds = createSelector(
   [(state: RootState) => state.alerts.ownHazardIds, selectPendingHazardInputs],
-  (storedIds, pendingInputs) => new Set([...storedIds, ...pendingInputs.map(({ alertId }) => alertId)]),
+  (storedIds, pendingInputs) =>
+    new Set([...storedIds, ...pendingInputs.map(({ alertId }) => alertId)]),
 );
 
 /** The known alerts whose area contains the user, and the user's own reports at any distance. */
 export const selectLocalAlerts = createSelector(
   [selectKnownAlerts, selectAreaCoordinates, selectOwnHazardIds],
   (alerts, coordinates, ownHazardIds): SafetyAlert[] =>
-    alerts.filter(alert => ownHazardIds.has(alert.id) || (coordinates !== null && isInAlertArea(alert, coordinates))),
+    alerts.filter(
+      alert =>
+        ownHazardIds.has(alert.id) || (coordinates !== null && isInAlertArea(alert, coordinates)),
+    ),
 );
 
 export const selectKnownObservations = createSelector(
