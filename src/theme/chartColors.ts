@@ -38,7 +38,9 @@ export interface ChartPalette {
   hazard: string;
   hazardFill: string;
   restricted: string;
+  restrictedLine: string;
   traffic: string;
+  trafficLine: string;
 }
 
 // prettier-ignore
@@ -65,7 +67,9 @@ const ocean: ChartPalette = {
   hazard: '#1E293B',
   hazardFill: 'rgba(255, 255, 255, 0.7)',
   restricted: '#C2410C',
+  restrictedLine: 'rgba(194, 65, 12, 0.42)',
   traffic: '#A21CAF',
+  trafficLine: 'rgba(162, 28, 175, 0.65)',
 };
 
 const oceanDark: ChartPalette = {
@@ -83,7 +87,9 @@ const oceanDark: ChartPalette = {
   hazard: '#CBD5E1',
   hazardFill: 'rgba(7, 17, 34, 0.7)',
   restricted: '#E8965A',
+  restrictedLine: 'rgba(232, 150, 90, 0.36)',
   traffic: '#D987E6',
+  trafficLine: 'rgba(217, 135, 230, 0.6)',
 };
 
 const satellite: ChartPalette = {

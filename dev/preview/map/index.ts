@@ -11,7 +11,7 @@ import seamarkTileUrl from './seamarkTile.svg?no-inline';
 
 export { httpChartStorage } from './httpChartStorage';
 
-/** The preview's own server answers every seamark tile request with the same registration mark. */
+/** The preview's own server answers every seamark tile request with the same grid tile. */
 export const PREVIEW_SEAMARK_TILE_URL = `${seamarkTileUrl}#{z}/{x}/{y}`;
 
 export const leafletMapPrimitives: MapPrimitives = {

@@ -41,6 +41,7 @@ button.map-marker {
 .map-logo {
   bottom: 6px;
   left: 8px;
+  font-size: 9px;
 }
 .map-note {
   top: 72px;

@@ -12,9 +12,9 @@ export const LINE_STYLES: Record<ChartLineKind, LineStyle> = {
   contour: { color: 'contour', width: 0.7, isDashed: false },
   pier: { color: 'structure', width: 1.2, isDashed: false },
   bridge: { color: 'structure', width: 2.5, isDashed: false },
-  restrictedArea: { color: 'restricted', width: 1, isDashed: true },
+  restrictedArea: { color: 'restrictedLine', width: 1, isDashed: true },
   foulArea: { color: 'hazard', width: 0.8, isDashed: true },
-  trafficLane: { color: 'traffic', width: 1.5, isDashed: false },
-  ferryRoute: { color: 'waterText', width: 1.5, isDashed: true },
-  anchorage: { color: 'traffic', width: 1, isDashed: true },
+  trafficLane: { color: 'trafficLine', width: 1.5, isDashed: false },
+  ferryRoute: { color: 'waterText', width: 1, isDashed: true },
+  anchorage: { color: 'trafficLine', width: 1, isDashed: true },
 };

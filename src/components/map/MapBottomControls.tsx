@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { CrewChip } from '../boats/CrewChip';
+import { SosButton } from '../sos/SosButton';
+import { TripControl } from '../trips/TripControl';
 import { CREDITS_STRIP_HEIGHT } from './MapCredits';
 import { RecenterButton } from './RecenterButton';
 
@@ -17,12 +19,12 @@ export function MapBottomControls({ isCompact }: MapBottomControlsProps): ReactE
       {!isCompact && (
         <View style={[styles.column, styles.leadingColumn]}>
           <CrewChip />
-          {/*TRIP*/}
+          <TripControl />
         </View>
       )}
       <View style={[styles.column, styles.trailingColumn]}>
         {!isCompact && <RecenterButton />}
-        {/*SOS*/}
+        <SosButton />
       </View>
     </View>
   );

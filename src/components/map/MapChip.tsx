@@ -26,7 +26,12 @@ export function MapChip({
   const tint = tone === 'primary' ? null : TONE_COLORS[tone];
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
-      <View style={[styles.chip, { backgroundColor: colors[tint?.container ?? 'surface'] }]}>
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor: colors[tint?.container ?? 'surface'], borderColor: colors.outline },
+        ]}
+      >
         <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
         <AppText variant="label" color={tint?.content} numberOfLines={1} style={styles.label}>
           {label}
@@ -48,7 +53,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 7,
+    borderWidth: 1,
     borderRadius: radii.round,
     ...shadows.floating,
   },

@@ -6,6 +6,7 @@ import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
 import { IconButton } from '../common';
 import { VisibilityChip } from '../crew/VisibilityChip';
 import { FloatPlanChip } from '../floatPlans/FloatPlanChip';
+import { IncomingSosChips } from '../sos/IncomingSosChips';
 import { FollowChip } from './FollowChip';
 import { LocationNotice } from './LocationNotice';
 import { OwnStats } from './OwnStats';
@@ -27,7 +28,7 @@ export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps)
         <OwnStats />
         <IconButton icon="layers" label="Map layers" isFloating onPress={onOpenLayers} />
       </View>
-      {/*SOS*/}
+      <IncomingSosChips />
       {!isCompact && <LocationNotice />}
       <View style={styles.chipsRow}>
         <View style={styles.chips}>

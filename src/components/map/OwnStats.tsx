@@ -21,7 +21,7 @@ export function OwnStats(): ReactElement {
   const currentFix = isCurrent ? fix : null;
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <StatStrip
         valueVariant="heading"
         stats={[
@@ -38,5 +38,11 @@ export function OwnStats(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingVertical: spacing.sm, borderRadius: radii.card, ...shadows.floating },
+  card: {
+    flex: 1,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    ...shadows.floating,
+  },
 });

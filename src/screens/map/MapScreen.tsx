@@ -10,7 +10,6 @@ import { WeatherOverlay } from '../../components/alerts/WeatherOverlay';
 import { BoatMarkers } from '../../components/boats/BoatMarkers';
 import { CourseVectors } from '../../components/boats/CourseVectors';
 import { isSelectableFeature } from '../../components/chart/featureText';
-import { LightStatusBar } from '../../components/common';
 import { MarineMap, OwnBoatMarker, type MarineMapHandle } from '../../components/map';
 import { CameraController } from '../../components/map/CameraController';
 import { LayersSheet } from '../../components/map/LayersSheet';
@@ -20,6 +19,9 @@ import { MapTopControls, STATS_ROW_HEIGHT } from '../../components/map/MapTopCon
 import { DEFAULT_CENTER, getSurroundingPoints } from '../../components/map/overviewPoints';
 import { SelectionCard } from '../../components/map/SelectionCard';
 import { SelectionRing } from '../../components/map/SelectionRing';
+import { StatusBarFade } from '../../components/map/StatusBarFade';
+import { SosMarkers } from '../../components/sos/SosMarkers';
+import { ActiveTripLine } from '../../components/trips/ActiveTripLine';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectOwnFix } from '../../store/slices/boatsSlice';
 import {
@@ -28,7 +30,6 @@ import {
   mapSelectionChanged,
   mapViewportChanged,
   selectMapSelection,
-  selectMapStyle,
   selectOverlays,
 } from '../../store/slices/mapSlice';
 
@@ -36,7 +37,6 @@ export function MapScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const insets = useSafeAreaInsets();
-  const mapStyle = useAppSelector(selectMapStyle);
   const overlays = useAppSelector(selectOverlays);
   const selection = useAppSelector(selectMapSelection);
   const mapRef = useRef<MarineMapHandle>(null);
@@ -70,7 +70,6 @@ export function MapScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {mapStyle === 'satellite' && <LightStatusBar />}
       <MarineMap
         ref={mapRef}
         initialPoints={initialPoints}
@@ -87,9 +86,12 @@ export function MapScreen(): ReactElement {
         {selection?.type === 'chartFeature' && (
           <SelectionRing coordinates={selection.coordinates} />
         )}
+        <ActiveTripLine />
         <BoatMarkers />
         <OwnBoatMarker />
+        <SosMarkers />
       </MarineMap>
+      <StatusBarFade />
       <CameraController mapRef={mapRef} />
       <MapTopControls
         isCompact={isCardOpen || isLayersSheetOpen}
