@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import pMap from 'p-map';
 
 import { ALERT_IMPORT_PATH, type AlertImport } from '../../../domain/alerts/alertsStatus';
 import type { ServerContext } from '../core/context';
@@ -9,8 +8,6 @@ import { fetchAlertFeed } from './fetchAlertFeed';
 import { listActiveMessages, type ActiveMessage } from './nwsMessage';
 import { resolveZones } from './resolveZones';
 import { createWeatherAlert, type WeatherAlert } from './weatherAlert';
-
-const MAX_CONCURRENT_WRITES = 25;
 
 /** What Firestore holds, by alert id. */
 type StoredAlerts = Map<string, Pick<WeatherAlert, 'eventKey' | 'missingZoneCount'>>;
@@ -41,6 +38,7 @@ async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<voi
   const { firestore, feedUrl, now, storedAlerts } = poll;
   const allZoneUrls = messages.flatMap(message => message.zoneUrls);
   const zones = await resolveZones(firestore, allZoneUrls, feedUrl, now);
+  const writer = firestore.bulkWriter();
 
   async function storeMessage(message: ActiveMessage): Promise<void> {
     const { alertId, replacedAlertIds } = message;
@@ -49,7 +47,7 @@ async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<voi
     try {
       const alert = createWeatherAlert(message, zones, replacedAlert?.eventKey);
       if (alert && alert.missingZoneCount < storedMissingZoneCount) {
-        await firestore.doc(`safetyAlerts/${alertId}`).set(alert);
+        await writer.set(firestore.doc(`safetyAlerts/${alertId}`), alert);
         storedAlerts.set(alertId, alert);
       }
     } catch (error) {
@@ -57,7 +55,7 @@ async function storeMessages(poll: Poll, messages: ActiveMessage[]): Promise<voi
     }
   }
 
-  await pMap(messages, storeMessage, { concurrency: MAX_CONCURRENT_WRITES });
+  await Promise.all([...messages.map(storeMessage), writer.close()]);
 }
 
 /** Deletes the alerts that are no longer active, except one whose update is not fully stored. */
@@ -70,9 +68,9 @@ async function deleteEndedAlerts(poll: Poll, activeMessages: ActiveMessage[]): P
       .flatMap(message => message.replacedAlertIds),
   ]);
   const endedIds = [...storedAlerts.keys()].filter(alertId => !retainedIds.has(alertId));
-  await pMap(endedIds, alertId => firestore.doc(`safetyAlerts/${alertId}`).delete(), {
-    concurrency: MAX_CONCURRENT_WRITES,
-  });
+  const batch = firestore.batch();
+  endedIds.forEach(alertId => batch.delete(firestore.doc(`safetyAlerts/${alertId}`)));
+  await batch.commit();
 }
 
 /** Makes the stored weather alerts match the feed. A failed or partial poll removes nothing. */

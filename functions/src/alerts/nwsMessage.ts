@@ -62,7 +62,9 @@ const propertiesSchema = z.object({
   instruction: z.string().nullish(),
   affectedZones: z.array(z.url()).default([]),
   references: z.array(z.object({ identifier: z.string() })).default([]),
-  parameters: z.object({ VTEC: z.array(z.string()).optional() }).optional(),
+  parameters: z
+    .object({ VTEC: z.array(z.string()).optional(), NWSheadline: z.array(z.string()).optional() })
+    .optional(),
 });
 type Properties = z.infer<typeof propertiesSchema>;
 
@@ -84,7 +86,7 @@ function createContent(properties: Properties): AlertContent | null {
   return {
     severity,
     title: properties.event,
-    summary: summarizeDescription(description),
+    summary: summarizeDescription(description, properties.parameters?.NWSheadline?.[0]),
     description,
     instruction: properties.instruction ? formatNwsText(properties.instruction) : null,
     areaName: properties.areaDesc ? formatNwsText(properties.areaDesc) : null,

@@ -14,9 +14,9 @@ it.each([
 });
 
 it.each([
-  ['the hazard section', 'A squall is near.\n\nHazard: Waterspouts.', 'Waterspouts.'],
-  ['the first forecast period', 'Forecast.\n\nToday: Fog.\n\nTonight: Rain.', 'Today: Fog.'],
-  ['text without sections', 'Fog is forming.\n\nSlow down.', 'Fog is forming. Slow down.'],
-])('summarizeDescription returns %s', (_part, description, expected) => {
-  expect(summarizeDescription(description)).toBe(expected);
+  ['the hazard section', 'A squall is near.\n\nHazard: Waterspouts.', 'SQUALL', 'Waterspouts.'],
+  ['the headline', 'Today: Calm.', 'FOG TODAY... ...GALE TONIGHT', 'Fog today. Gale tonight'],
+  ['the text', 'Fog is forming.\n\nSlow down.', undefined, 'Fog is forming. Slow down.'],
+])('summarizeDescription returns %s', (_part, description, headline, expected) => {
+  expect(summarizeDescription(description, headline)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 
 const SUMMARY_MAX_LENGTH = 160;
@@ -6,11 +7,7 @@ const SUMMARY_MAX_LENGTH = 160;
 const PRODUCT_CODE = /^[A-Z0-9]{6}\n/;
 /** A section label such as `* WHAT...`, `HAZARD...` or `.TONIGHT...`. */
 const SECTION_LABEL = /^(?:\* |\.)?([A-Z])([A-Z ]+)\.\.\./gm;
-/** In order of preference. The last matches the first period of a coastal waters forecast. */
-const SUMMARY_PATTERNS = [
-  /^(?:What|Hazard): (.+)$/m,
-  /^((?:Today|Tonight|This \w+|Rest of \w+): .+)$/m,
-];
+const HAZARD_SECTION = /^(?:What|Hazard): (.+)$/m;
 
 /** Converts hard-wrapped NWS text into paragraphs, with section labels such as `What:`. */
 export function formatNwsText(text: string): string {
@@ -23,9 +20,11 @@ export function formatNwsText(text: string): string {
     .join('\n\n');
 }
 
-/** Returns the section of formatted `description` that names the hazard, or else its start. */
-export function summarizeDescription(description: string): string {
-  const section = SUMMARY_PATTERNS.map(pattern => pattern.exec(description)?.[1]).find(Boolean);
-  const summary = section ?? description.replaceAll('\n\n', ' ');
+/** Returns the hazard section of formatted `description`, else `headline`, else its start. */
+export function summarizeDescription(description: string, headline?: string): string {
+  // A headline is in upper case, and joins several hazards with ellipses.
+  const headlineText = headline?.split('... ...').map(capitalize).join('. ');
+  const summary =
+    HAZARD_SECTION.exec(description)?.[1] ?? headlineText ?? description.replaceAll('\n\n', ' ');
   return truncate(summary, { length: SUMMARY_MAX_LENGTH, separator: ' ', omission: '…' });
 }

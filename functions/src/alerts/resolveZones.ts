@@ -59,12 +59,14 @@ async function readCachedZones(firestore: Firestore, zoneUrls: string[]): Promis
   return snapshots.filter(({ exists }) => exists).map(snapshot => snapshot.data() as CachedZone);
 }
 
-async function cacheZone(firestore: Firestore, zone: CachedZone): Promise<void> {
-  try {
-    await getZoneReference(firestore, zone.url).set(zone);
-  } catch (error) {
-    logger.error(`Failed to cache zone ${zone.url}`, error);
+async function cacheZones(firestore: Firestore, zones: ZoneOutlines, now: number): Promise<void> {
+  const writer = firestore.bulkWriter();
+  for (const [url, outline] of zones) {
+    writer
+      .set(getZoneReference(firestore, url), { url, outline, fetchedAt: now } satisfies CachedZone)
+      .catch(error => logger.error(`Failed to cache zone ${url}`, error));
   }
+  await writer.close();
 }
 
 /** Returns zones from the cache or the feed's host. A failed request leaves an expired entry in use. */
@@ -79,13 +81,7 @@ export async function resolveZones(
     .filter(({ fetchedAt }) => now - fetchedAt <= CACHE_LIFETIME_MS)
     .map(({ url }) => url);
   const fetchedZones = await fetchZones(difference(zoneUrls, freshUrls), feedUrl);
-  await pMap(
-    fetchedZones,
-    ([url, outline]) => cacheZone(firestore, { url, outline, fetchedAt: now }),
-    {
-      concurrency: MAX_CONCURRENT_REQUESTS,
-    },
-  );
+  await cacheZones(firestore, fetchedZones, now);
   return new Map([
     ...cachedZones.map(({ url, outline }) => [url, outline] as const),
     ...fetchedZones,
