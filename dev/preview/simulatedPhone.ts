@@ -69,8 +69,12 @@ export function createSimulatedPhone(): SimulatedPhone {
     if (changes.permissions) {
       fakes.permissions.statuses.setValue(changes.permissions);
     }
+    // The fix filter rejects a jump as an outlier, unless the app was in the background.
+    if (changes.gps) {
+      fakes.device.isForeground.setValue(false);
+    }
     // A changed permission is followed by a return from the system settings.
-    if (changes.permissions || changes.isForeground !== undefined) {
+    if (changes.gps || changes.permissions || changes.isForeground !== undefined) {
       fakes.device.isForeground.setValue(settings.getValue().isForeground);
     }
   }
@@ -78,7 +82,6 @@ export function createSimulatedPhone(): SimulatedPhone {
   updateSettings(JSON.parse(sessionStorage.getItem(PHONE_SETTINGS_KEY) ?? '{}'));
   fakes.permissions.statuses.subscribe(permissions => storeSettings({ permissions }));
 
-  const phone = { fakes, settings, updateSettings };
-  startReceiver(phone);
-  return phone;
+  startReceiver({ fakes, settings, updateSettings: storeSettings });
+  return { fakes, settings, updateSettings };
 }

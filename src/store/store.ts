@@ -8,8 +8,10 @@ import {
 import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/appServices';
+import { monitorStorageWrites } from './monitorStorageWrites';
 import { queryApi } from './queryApi';
 import { createRootReducer, type RootState } from './rootReducer';
+import { storageStatusChanged } from './slices/tripsSlice';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
@@ -24,8 +26,11 @@ export interface AppRuntime {
 
 /** Creates the store and resolves when its persisted state is loaded. */
 export function createRuntime(services: AppServices): Promise<AppRuntime> {
-  const store = configureStore({
-    reducer: createRootReducer(services.storage),
+  const storage = monitorStorageWrites(services.storage, isFailing => {
+    store.dispatch(storageStatusChanged(isFailing));
+  });
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(storage),
     middleware: getDefaultMiddleware =>
       // Both checks walk the whole state, including a trip's track, on every fix.
       getDefaultMiddleware({

@@ -31,7 +31,10 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isFloating && [styles.floating, { backgroundColor: colors.surface }],
+        isFloating && [
+          styles.floating,
+          { backgroundColor: colors.surface, borderColor: colors.outline },
+        ],
         style,
       ]}
     >
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
   floating: {
     width: sizes.control,
     height: sizes.control,
+    borderWidth: 1,
     borderRadius: radii.card,
     ...shadows.floating,
   },

@@ -4,17 +4,15 @@ import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppStore } from '../../store/hooks';
 import { selectSignOutWarning } from '../../store/signOutWarning';
-import { unregisterPushDevice } from '../../store/thunks/pushThunks';
-import { signOutUser } from '../../store/thunks/sessionThunks';
+import { releaseDeviceAndSignOut } from '../../store/thunks/accountThunks';
 import { Button, ErrorNotice } from '../common';
 
 export function SignOutButton(): ReactElement {
   const store = useAppStore();
   const requestConfirmation = useConfirm();
-  const { runAction, isPending, errorMessage } = useAsyncAction(async () => {
-    await store.dispatch(unregisterPushDevice());
-    await store.dispatch(signOutUser());
-  });
+  const { runAction, isPending, errorMessage } = useAsyncAction(() =>
+    store.dispatch(releaseDeviceAndSignOut()),
+  );
 
   async function handlePress(): Promise<void> {
     const warning = selectSignOutWarning(store.getState());
