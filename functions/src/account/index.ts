@@ -1,12 +1,17 @@
+import { isEqual } from 'es-toolkit';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 
 import { idSchema } from '../../../domain/endpoint';
+import { deleteAccountEndpoint } from '../../../domain/user/accountDeletion';
 import { removeBoatPhotoEndpoint, setBoatPhotoEndpoint } from '../../../domain/user/boatPhoto';
-import { setVisibilityEndpoint } from '../../../domain/user/user';
+import { getPublicProfile, setVisibilityEndpoint, type User } from '../../../domain/user/user';
 import { createCallable } from '../core/callable';
 import type { ServerFeature } from '../core/context';
 import { findBoatPhoto, removeBoatPhoto, setBoatPhoto } from './boatPhoto';
+import { deleteAccount, purgeDeletedAccounts } from './deleteAccount';
 import type { AccountContext } from './dependencies';
+import { updateProfileCopies } from './profileCopies';
 import { setVisibility } from './setVisibility';
 
 export function createAccountFeature(context: AccountContext): ServerFeature {
@@ -15,6 +20,19 @@ export function createAccountFeature(context: AccountContext): ServerFeature {
       ...createCallable(context, setVisibilityEndpoint, setVisibility),
       ...createCallable(context, setBoatPhotoEndpoint, setBoatPhoto, { memory: '512MiB' }),
       ...createCallable(context, removeBoatPhotoEndpoint, removeBoatPhoto),
+      ...createCallable(context, deleteAccountEndpoint, deleteAccount, {
+        secrets: context.appleSignInSecrets,
+      }),
+      updateProfileCopies: onDocumentUpdated(
+        { document: 'users/{userId}', retry: true },
+        async ({ data, params }) => {
+          const previousProfile = getPublicProfile(data?.before.data() as User);
+          const currentProfile = getPublicProfile(data?.after.data() as User);
+          if (!isEqual(previousProfile, currentProfile)) {
+            await updateProfileCopies(context, params.userId);
+          }
+        },
+      ),
       boatPhoto: onRequest(async (request, response) => {
         const token = idSchema.safeParse(request.query.token).data;
         const jpeg = token && (await findBoatPhoto(context, token));
@@ -25,6 +43,12 @@ export function createAccountFeature(context: AccountContext): ServerFeature {
         }
       }),
     },
-    jobs: [],
+    jobs: [
+      {
+        name: 'purgeDeletedAccounts',
+        intervalMinutes: 60,
+        run: now => purgeDeletedAccounts(context, now),
+      },
+    ],
   };
 }

@@ -1,0 +1,125 @@
+import sharp from 'sharp';
+
+import { createDevAccountDependencies } from '../../dev/functions/accountDependencies';
+import { BOAT_PHOTO_MAX_BASE64_LENGTH, setBoatPhotoEndpoint } from '../../domain/user/boatPhoto';
+import {
+  findBoatPhoto,
+  removeBoatPhoto,
+  setBoatPhoto,
+} from '../../functions/src/account/boatPhoto';
+import { updateProfileCopies } from '../../functions/src/account/profileCopies';
+import { applyVisibility } from '../../functions/src/account/setVisibility';
+import { buildPosition, LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
+import { setUpServerContext, storeUser } from '../support/serverContext';
+
+const context = { ...setUpServerContext(), ...createDevAccountDependencies() };
+const positionReference = context.firestore.doc('positions/owner');
+
+it('applies a visibility to the stored position', async () => {
+  await storeUser(context);
+  await positionReference.set(buildPosition());
+
+  await applyVisibility(context, 'owner', 'hidden');
+
+  expect((await positionReference.get()).get('visibility')).toBe('hidden');
+});
+
+it('copies a changed name to the stored position', async () => {
+  await storeUser(context, { displayName: 'Samantha' });
+  await positionReference.set(buildPosition());
+
+  await updateProfileCopies(context, 'owner');
+
+  expect((await positionReference.get()).get('displayName')).toBe('Samantha');
+});
+
+describe('boat photo', () => {
+  function createImage() {
+    return sharp({ create: { width: 2000, height: 1000, channels: 3, background: 'navy' } }).jpeg();
+  }
+
+  function uploadImage(image: Buffer) {
+    return setBoatPhoto(context, {
+      userId: 'owner',
+      input: { imageBase64: image.toString('base64') },
+      now: NOW,
+    });
+  }
+
+  async function storePhoto(image = createImage()) {
+    await storeUser(context, PLUS_PLAN);
+    await uploadImage(await image.toBuffer());
+    const url = (await context.firestore.doc('users/owner').get()).get('boatPhotoUrl');
+    return new URL(url).searchParams.get('token')!;
+  }
+
+  async function readMetadata(token: string) {
+    return sharp((await findBoatPhoto(context, token))!).metadata();
+  }
+
+  it('is stored as a resized JPEG', async () => {
+    const token = await storePhoto(createImage().png());
+
+    expect(await readMetadata(token)).toMatchObject({ format: 'jpeg', width: 960, height: 480 });
+  });
+
+  it('is stored without its location metadata', async () => {
+    const token = await storePhoto(
+      createImage().withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 49/1 37/1' } }),
+    );
+
+    expect((await readMetadata(token)).exif).toBeUndefined();
+  });
+
+  it('is rotated by its orientation tag', async () => {
+    const token = await storePhoto(createImage().withMetadata({ orientation: 6 }));
+
+    expect(await readMetadata(token)).toMatchObject({ width: 480, height: 960 });
+  });
+
+  it.each([
+    ['free', {}],
+    ['lapsed', LAPSED_PLAN],
+  ])('is refused for a %s user', async (_name, plan) => {
+    await storeUser(context, plan);
+
+    await expect(uploadImage(await createImage().toBuffer())).rejects.toMatchObject({
+      reason: 'plus-required',
+    });
+  });
+
+  it.each([
+    ['text', 'not an image'],
+    ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+    ['empty', ''],
+  ])('is refused when the file is %s', async (_name, content) => {
+    await storeUser(context, PLUS_PLAN);
+
+    await expect(uploadImage(Buffer.from(content))).rejects.toMatchObject({
+      reason: 'invalid-photo',
+    });
+  });
+
+  it('is refused above the size limit', () => {
+    const imageBase64 = 'A'.repeat(BOAT_PHOTO_MAX_BASE64_LENGTH + 1);
+
+    expect(setBoatPhotoEndpoint.inputSchema.safeParse({ imageBase64 }).success).toBe(false);
+  });
+
+  it('is no longer served by its old token after a replacement', async () => {
+    const oldToken = await storePhoto();
+
+    await storePhoto();
+
+    expect(await findBoatPhoto(context, oldToken)).toBeNull();
+  });
+
+  it('can be removed after a lapse', async () => {
+    const token = await storePhoto();
+    await context.firestore.doc('users/owner').update(LAPSED_PLAN);
+
+    await removeBoatPhoto(context, { userId: 'owner', input: {}, now: NOW });
+
+    expect(await findBoatPhoto(context, token)).toBeNull();
+  });
+});
