@@ -4,8 +4,7 @@ import type { RouteName } from './routes';
 export const TEST_PASSWORD = 'sternlight';
 
 export interface SeedBoater extends Pick<User, 'id' | 'displayName' | 'boatName' | 'plan'> {
-  /** Null for a contact ashore. */
-  routeName: RouteName | null;
+  routeName: RouteName;
 }
 
 export function getTestEmail(userId: string): string {
