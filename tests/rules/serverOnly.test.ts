@@ -1,0 +1,25 @@
+import { assertFails } from '@firebase/rules-unit-testing';
+import { doc, getDoc, setDoc } from 'firebase/firestore';
+
+import { setUpRulesEnvironment } from '../support/rulesEnvironment';
+
+const { getClient, storeDocuments } = setUpRulesEnvironment();
+
+describe.each([
+  'boatPhotos/owner',
+  'accountDeletions/owner',
+  'users/owner/rateLimits/inviteCode',
+  'unknown/owner',
+])('%s', path => {
+  const CALLERS = ['owner', 'crew', 'stranger', null];
+
+  beforeEach(() => storeDocuments({ [path]: { userId: 'owner' } }));
+
+  it.each(CALLERS)('is not readable by caller %s', callerId =>
+    assertFails(getDoc(doc(getClient(callerId), path))),
+  );
+
+  it.each(CALLERS)('is not writable by caller %s', callerId =>
+    assertFails(setDoc(doc(getClient(callerId), path), { userId: callerId })),
+  );
+});
