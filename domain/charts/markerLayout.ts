@@ -1,11 +1,11 @@
 import type { ChartPointFeature } from './chartFeatures';
 import type { ChartLabel } from './chartScene';
+import { MIN_HARBOR_ZOOM } from './tileFormat';
 
-const MIN_AID_NUMBER_ZOOM = 13;
 const MIN_LIGHT_CHARACTERISTIC_ZOOM = 14;
 
 /** A longer name is broken into two lines. */
-const MAX_LINE_LENGTH = 14;
+const MAX_LINE_LENGTH = 15;
 
 /** A generous mean glyph width of the system fonts, as a share of the font size. */
 const GLYPH_WIDTH = 0.6;
@@ -39,7 +39,7 @@ export function getSymbolSize(kind: ChartPointFeature['kind'], zoom: number): nu
   if (kind === 'sounding' || kind === 'placeName') {
     return 0;
   }
-  return zoom < MIN_AID_NUMBER_ZOOM ? 14 : 20;
+  return zoom < MIN_HARBOR_ZOOM ? 14 : 20;
 }
 
 export function createLabel(feature: ChartPointFeature, zoom: number): ChartLabel | null {
@@ -50,7 +50,7 @@ export function createLabel(feature: ChartPointFeature, zoom: number): ChartLabe
       return measureLabel(wrapName(feature.name), feature.placeKind === 'town' ? 12 : 11);
     case 'aid': {
       const lines: string[] = [];
-      if (feature.number && zoom >= MIN_AID_NUMBER_ZOOM) {
+      if (feature.number && zoom >= MIN_HARBOR_ZOOM) {
         lines.push(`"${feature.number}"`);
       }
       if (feature.light && zoom >= MIN_LIGHT_CHARACTERISTIC_ZOOM) {

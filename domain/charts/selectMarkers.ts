@@ -1,8 +1,8 @@
 import { isPointInBox } from './box';
 import type { Box } from './box';
 import { MAX_MARKER_COUNT } from './chartScene';
-import type { ChartLabel, ChartLayers, ChartMarker } from './chartScene';
-import type { ChartTile, TilePoint } from './chartTile';
+import type { ChartLayers, ChartMarker, ChartVertex } from './chartScene';
+import type { TilePoint } from './chartTile';
 import { CollisionGrid } from './collisionGrid';
 import { createLabel, getSymbolSize } from './markerLayout';
 import { unprojectLatitude, unprojectLongitude } from './mercator';
@@ -34,22 +34,33 @@ const SECONDARY_KINDS: MarkerKind[] = [
 /** Keeps a label from colliding with its own symbol through rounding. */
 const LABEL_GAP = 0.001;
 
+/** A name that an aid is in the way of moves down or up by this many points. */
+const NAME_OFFSETS = [0, 12, -12, 24, -24];
+
 interface Candidate {
-  tile: ChartTile;
+  visibleTile: VisibleTile;
   point: TilePoint;
   /** Screen position in points. */
   x: number;
   y: number;
 }
 
+interface Layout {
+  zoom: number;
+  grid: CollisionGrid;
+  placements: { candidate: Candidate; marker: ChartMarker }[];
+  placedNames: Set<string>;
+}
+
 function findCandidates(visibleTiles: VisibleTile[], kind: PointLayerName): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const { tile, viewBox, scale } of visibleTiles) {
+  for (const visibleTile of visibleTiles) {
+    const { tile, viewBox, scale } = visibleTile;
     for (const point of tile.getPoints(kind)) {
       if (isPointInBox(point.x, point.y, viewBox)) {
         const x = (point.x - viewBox.left) * scale;
         const y = (point.y - viewBox.top) * scale;
-        candidates.push({ tile, point, x, y });
+        candidates.push({ visibleTile, point, x, y });
       }
     }
   }
@@ -60,23 +71,67 @@ function centerBox(x: number, y: number, width: number, height: number): Box {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
 
-function createMarker(
-  { tile, point }: Candidate,
-  symbolSize: number,
-  label: ChartLabel | null,
-): ChartMarker {
-  const { zoom, x, y } = tile.address;
-  const tileCount = 2 ** zoom;
+function locateCandidate({ visibleTile, point }: Candidate, offsetY: number): ChartVertex {
+  const { zoom, x, y } = visibleTile.tile.address;
+  const pointY = point.y + offsetY / visibleTile.scale;
   return {
-    id: `${tile.id}/${point.key}`,
-    coordinate: {
-      latitude: unprojectLatitude((y + point.y / TILE_EXTENT) / tileCount),
-      longitude: unprojectLongitude((x + point.x / TILE_EXTENT) / tileCount),
-    },
-    feature: point.decode(),
-    symbolSize,
-    label,
+    latitude: unprojectLatitude((y + pointY / TILE_EXTENT) / 2 ** zoom),
+    longitude: unprojectLongitude((x + point.x / TILE_EXTENT) / 2 ** zoom),
   };
+}
+
+/** Places a symbol, or the text of a feature that has none. Returns false when there is no room. */
+function placeMarker(
+  { zoom, grid, placements }: Layout,
+  candidate: Candidate,
+  offsetY: number,
+): boolean {
+  const { visibleTile, point, x, y } = candidate;
+  const feature = point.decode();
+  const symbolSize = getSymbolSize(feature.kind, zoom);
+  const label = symbolSize === 0 ? createLabel(feature, zoom) : null;
+  const box = centerBox(x, y + offsetY, label?.width ?? symbolSize, label?.height ?? symbolSize);
+  if (!grid.reserveBox(box)) {
+    return false;
+  }
+  const id = `${visibleTile.tile.id}/${point.key}`;
+  const coordinate = locateCandidate(candidate, offsetY);
+  placements.push({ candidate, marker: { id, coordinate, feature, symbolSize, label } });
+  return true;
+}
+
+function placeCandidate(layout: Layout, candidate: Candidate): void {
+  const feature = candidate.point.decode();
+  if (feature.kind !== 'placeName') {
+    placeMarker(layout, candidate, 0);
+  } else if (
+    !layout.placedNames.has(feature.name) &&
+    NAME_OFFSETS.some(offsetY => placeMarker(layout, candidate, offsetY))
+  ) {
+    layout.placedNames.add(feature.name);
+  }
+}
+
+function placeKinds(layout: Layout, visibleTiles: VisibleTile[], kinds: MarkerKind[]): void {
+  for (const { kind, maxCount } of kinds) {
+    const maxTotal = Math.min(layout.placements.length + maxCount, MAX_MARKER_COUNT);
+    for (const candidate of findCandidates(visibleTiles, kind)) {
+      if (layout.placements.length < maxTotal) {
+        placeCandidate(layout, candidate);
+      }
+    }
+  }
+}
+
+function placeSymbolLabels({ zoom, grid, placements }: Layout): void {
+  for (const { candidate, marker } of placements) {
+    const label = createLabel(marker.feature, zoom);
+    if (label) {
+      const y = candidate.y + (marker.symbolSize + label.height) / 2 + LABEL_GAP;
+      const isFree = grid.reserveBox(centerBox(candidate.x, y, label.width, label.height));
+      marker.label = isFree ? label : null;
+    }
+  }
 }
 
 /** Returns markers whose symbols and labels do not overlap on a north-up map at `zoom`. */
@@ -85,48 +140,15 @@ export function selectMarkers(
   layers: ChartLayers,
   zoom: number,
 ): ChartMarker[] {
-  const grid = new CollisionGrid();
-  const placements: { candidate: Candidate; marker: ChartMarker }[] = [];
-  const placedNames = new Set<string>();
-
-  function placeMarker(candidate: Candidate): void {
-    const feature = candidate.point.decode();
-    if (feature.kind === 'placeName' && placedNames.has(feature.name)) {
-      return;
-    }
-    const size = getSymbolSize(feature.kind, zoom);
-    const label = size === 0 ? createLabel(feature, zoom) : null;
-    const box = centerBox(candidate.x, candidate.y, label?.width ?? size, label?.height ?? size);
-    if (grid.reserveBox(box)) {
-      placements.push({ candidate, marker: createMarker(candidate, size, label) });
-      if (feature.kind === 'placeName') {
-        placedNames.add(feature.name);
-      }
-    }
-  }
-
-  function placeKind({ kind, layer, maxCount }: MarkerKind): void {
-    const maxTotal = Math.min(placements.length + maxCount, MAX_MARKER_COUNT);
-    for (const candidate of layers[layer] ? findCandidates(visibleTiles, kind) : []) {
-      if (placements.length < maxTotal) {
-        placeMarker(candidate);
-      }
-    }
-  }
-
-  function placeSymbolLabels(): void {
-    for (const { candidate, marker } of placements) {
-      const label = createLabel(marker.feature, zoom);
-      if (label) {
-        const y = candidate.y + (marker.symbolSize + label.height) / 2 + LABEL_GAP;
-        const isFree = grid.reserveBox(centerBox(candidate.x, y, label.width, label.height));
-        marker.label = isFree ? label : null;
-      }
-    }
-  }
-
-  PRIMARY_KINDS.forEach(placeKind);
-  placeSymbolLabels();
-  SECONDARY_KINDS.forEach(placeKind);
-  return placements.map(({ marker }) => marker);
+  const layout: Layout = {
+    zoom,
+    grid: new CollisionGrid(),
+    placements: [],
+    placedNames: new Set(),
+  };
+  const isOn = ({ layer }: MarkerKind): boolean => layers[layer];
+  placeKinds(layout, visibleTiles, PRIMARY_KINDS.filter(isOn));
+  placeSymbolLabels(layout);
+  placeKinds(layout, visibleTiles, SECONDARY_KINDS.filter(isOn));
+  return layout.placements.map(({ marker }) => marker);
 }

@@ -5,6 +5,9 @@ import type { ChartLineKind, ChartPointFeature, ChartSurface, ChartZone } from '
 export const MIN_TILE_ZOOM = 3;
 export const MAX_TILE_ZOOM = 16;
 
+/** Below this zoom the chart is an overview, with simpler shapes and fewer, smaller symbols. */
+export const MIN_HARBOR_ZOOM = 13;
+
 /** Side of a tile in points, when it is shown at its own zoom. */
 export const TILE_SIZE = 256;
 

@@ -32,6 +32,10 @@ export type Region = Path[];
 /** A connected region: one outer ring, then its holes. */
 export type Polygon = Path[];
 
+export function getPointKey({ x, y }: Point): string {
+  return `${x},${y}`;
+}
+
 export function createBoxRegion(box: Box): Region {
   return [Rect64Utils.asPath(box)];
 }

@@ -77,7 +77,7 @@ function findExposedCoverage(coverage: Region, moreDetailedCells: CellSummary[])
 
 export function planChart(summaries: CellSummary[]): ChartPlan {
   const sortedCells = orderBy(summaries, ['scale', 'issuedAt', 'name'], ['asc', 'desc', 'asc']);
-  const placeNames = mergePlaceNames(sortedCells.flatMap(cell => cell.placeNames));
+  const placeNames = mergePlaceNames(sortedCells);
   const cells = sortedCells
     .map((cell, index) => {
       const coverage = findExposedCoverage(cell.coverage, sortedCells.slice(0, index));

@@ -3,17 +3,15 @@ import path from 'node:path';
 
 import { uniqBy } from 'es-toolkit';
 
-import { doBoxesOverlap } from '../../domain/charts/box';
 import type { ChartBounds } from '../../domain/charts/chartScene';
 import { buildArchive } from './buildArchive';
 import type { BuildOptions } from './buildArchive';
 import { hashBuildInputs, readBuildRecord } from './buildRecord';
 import { ARCHIVE_FILE_NAME, PLACES_FILE_NAME } from './chartPaths';
-import { listCells } from './source/encArchive';
+import { filterCellsByBounds, listCells } from './source/encArchive';
 import type { CellSource } from './source/encArchive';
 import { findStateArchive } from './source/findStateArchive';
 import type { SourceOptions } from './source/findStateArchive';
-import { convertBoundsToBox } from './units';
 
 /** San Francisco, San Pablo and Suisun Bays, and the approaches out to the Farallon Islands. */
 const BAY_BOUNDS: ChartBounds = { west: -123.2, south: 37.3, east: -121.8, north: 38.35 };
@@ -30,12 +28,6 @@ async function listStateCells(states: string[], options: SourceOptions): Promise
   return uniqBy(sources, ({ name }) => name);
 }
 
-async function listBayCells(options: SourceOptions): Promise<CellSource[]> {
-  return (await listStateCells([BAY_STATE], options)).filter(({ bounds }) =>
-    doBoxesOverlap(convertBoundsToBox(bounds), convertBoundsToBox(BAY_BOUNDS)),
-  );
-}
-
 /**
  * Builds `requestedStates` whole, or the Bay when it is empty, unless the output is up to date.
  * Null keeps the region of the existing archive.
@@ -50,7 +42,8 @@ export async function updateCharts(
   const isBay = states.length === 0;
   const regionName = isBay ? 'San Francisco Bay' : states.join(', ');
   const bounds = isBay ? BAY_BOUNDS : WORLD_BOUNDS;
-  const sources = await (isBay ? listBayCells(options) : listStateCells(states, options));
+  const stateCells = await listStateCells(isBay ? [BAY_STATE] : states, options);
+  const sources = isBay ? filterCellsByBounds(stateCells, BAY_BOUNDS) : stateCells;
 
   const inputHash = await hashBuildInputs(sources, bounds);
   const hasPlaces = existsSync(path.join(options.outputDirectory, PLACES_FILE_NAME));

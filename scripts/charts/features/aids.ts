@@ -6,8 +6,8 @@ import type { ChartPoint } from './chartContent';
 import { filterByClass, findSymbolPoint } from './featureGeometry';
 import { describeLight, getColors } from './lights';
 
-const MIN_LIGHTED_AID_ZOOM = 10;
-const MIN_CHANNEL_AID_ZOOM = 12;
+const MIN_MAJOR_LIGHT_ZOOM = 9;
+const MIN_LIGHTED_AID_ZOOM = 11;
 const MIN_MINOR_AID_ZOOM = 13;
 
 /** A light that reaches this far marks a landfall. */
@@ -81,12 +81,12 @@ function describeAid(parts: S57Feature[]): ChartAid | null {
 /** Landfall lights come first, then channel and danger marks, then special purpose marks. */
 function rankAid(aid: ChartAid, parts: S57Feature[]): Pick<ChartPoint, 'rank' | 'minZoom'> {
   if (parts.some(({ attributes }) => (attributes.VALNMR ?? 0) >= MIN_MAJOR_LIGHT_RANGE_NM)) {
-    return { rank: 0, minZoom: MIN_LIGHTED_AID_ZOOM };
+    return { rank: 0, minZoom: MIN_MAJOR_LIGHT_ZOOM };
   }
   if (parts.some(({ objectClass }) => /(LAT|SAW|ISD|CAR)$/.test(objectClass))) {
     return aid.light
       ? { rank: 1, minZoom: MIN_LIGHTED_AID_ZOOM }
-      : { rank: 2, minZoom: MIN_CHANNEL_AID_ZOOM };
+      : { rank: 2, minZoom: MIN_MINOR_AID_ZOOM };
   }
   return { rank: aid.light ? 3 : 4, minZoom: MIN_MINOR_AID_ZOOM };
 }

@@ -1,30 +1,49 @@
+import { clamp } from 'es-toolkit';
+
 import { calculateDistanceM } from '../../../domain/geo/geodesy';
 import { unprojectPoint } from '../units';
 import type { PlacePoint } from './placeNames';
 
-/** Equal names this close together are one place. */
-const MAX_DUPLICATE_DISTANCE_M = 8000;
+/** Equal names are one place within 15 cm on the paper chart, limited to this range on the ground. */
+const DUPLICATE_CHART_DISTANCE_M = 0.15;
+const MIN_DUPLICATE_DISTANCE_M = 8000;
+const MAX_DUPLICATE_DISTANCE_M = 50_000;
 
-function isNearby(a: PlacePoint, b: PlacePoint): boolean {
-  const distanceM = calculateDistanceM(unprojectPoint(a.position), unprojectPoint(b.position));
-  return distanceM <= MAX_DUPLICATE_DISTANCE_M;
+function measureDistanceM(a: PlacePoint, b: PlacePoint): number {
+  return calculateDistanceM(unprojectPoint(a.position), unprojectPoint(b.position));
+}
+
+function mergeCopy(place: PlacePoint, copy: PlacePoint): PlacePoint {
+  const isPartialIsland = place.feature.placeKind === 'island' && place.isCutByCellEdge;
+  return {
+    ...(isPartialIsland && !copy.isCutByCellEdge ? copy : place),
+    rank: Math.min(place.rank, copy.rank),
+    minZoom: Math.min(place.minZoom, copy.minZoom),
+  };
 }
 
 /**
- * Merges the copies of a place in `placeNames`, which lists the most detailed cells first. A place
- * keeps the position of its first copy and the prominence of its most prominent one.
+ * Merges the copies of each place in `cells`, which lists the most detailed first. A place keeps the
+ * position of its most detailed copy and the prominence of its most prominent one.
  */
-export function mergePlaceNames(placeNames: PlacePoint[]): PlacePoint[] {
+export function mergePlaceNames(
+  cells: { scale: number; placeNames: PlacePoint[] }[],
+): PlacePoint[] {
   const placesByName = new Map<string, PlacePoint[]>();
-  for (const place of placeNames) {
-    const key = place.feature.name.toLowerCase();
-    const namesakes = placesByName.get(key) ?? [];
-    const original = namesakes.find(namesake => isNearby(namesake, place));
-    if (original) {
-      original.rank = Math.min(original.rank, place.rank);
-      original.minZoom = Math.min(original.minZoom, place.minZoom);
-    } else {
-      placesByName.set(key, [...namesakes, { ...place }]);
+  for (const { scale, placeNames } of cells) {
+    const maxDistanceM = clamp(
+      scale * DUPLICATE_CHART_DISTANCE_M,
+      MIN_DUPLICATE_DISTANCE_M,
+      MAX_DUPLICATE_DISTANCE_M,
+    );
+    for (const copy of placeNames) {
+      const key = copy.feature.name.toLowerCase();
+      const places = placesByName.get(key) ?? [];
+      const index = places.findIndex(place => measureDistanceM(place, copy) <= maxDistanceM);
+      placesByName.set(
+        key,
+        index < 0 ? [...places, copy] : places.with(index, mergeCopy(places[index], copy)),
+      );
     }
   }
   return [...placesByName.values()].flat();

@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
 
 import type { ChartPlaceKind, ChartPlaceName } from '../../../domain/charts/chartFeatures';
+import { getPointKey } from '../geometry';
 import type { S57Feature } from '../source/s57';
 import type { ChartPoint } from './chartContent';
-import { findSymbolPoint, findZoomForWidth, getRegion } from './featureGeometry';
+import { filterByClass, findSymbolPoint, findZoomForWidth, getRegion } from './featureGeometry';
 
 /** An area gets its name once it is this many points wide. */
 const MIN_NAMED_AREA_WIDTH = 28;
@@ -12,26 +13,31 @@ const MIN_NAMED_AREA_WIDTH = 28;
 const MIN_ZOOM_OFFSET = 2;
 const MAX_ZOOM_OFFSET = 7;
 
+/** Land that is named below this zoom is over 3 km wide: mainland that carries a headland's name. */
+const MIN_LOCAL_AREA_ZOOM = 10.2;
+
 const MARINA_CATEGORY = '5';
 
-/** Named areas that are regulations or parts of structures, not places. */
-const EXCLUDED_NAME_PATTERN = /\b(anchorage|zone|area|pylon|tower|pier [a-z])\b/i;
+/** Named areas that are regulations, parts of structures, or too large to have a position. */
+const EXCLUDED_NAME_PATTERN = /\b(anchorage|zone|area|pylon|tower|pier [a-z]|urban cluster|ocean$)\b/i;
 
-/** Added to the rank, so that a town wins over a creek that appears at the same zoom. */
-const KIND_RANKS: Record<ChartPlaceKind, number> = {
-  town: 0,
-  island: 0,
-  bay: 5,
-  marina: 10,
-  point: 10,
-  cove: 15,
-  channel: 20,
-  land: 25,
-  water: 25,
+/** `rankOffset` lets an island win over a creek that appears at the same zoom. */
+const KIND_PROMINENCE: Record<ChartPlaceKind, { minZoom: number; rankOffset: number }> = {
+  town: { minZoom: 4, rankOffset: 5 },
+  island: { minZoom: 7, rankOffset: 0 },
+  bay: { minZoom: 7, rankOffset: 5 },
+  point: { minZoom: 9, rankOffset: 15 },
+  channel: { minZoom: 9, rankOffset: 15 },
+  water: { minZoom: 10, rankOffset: 25 },
+  cove: { minZoom: 12, rankOffset: 10 },
+  marina: { minZoom: 13, rankOffset: 0 },
+  land: { minZoom: 13, rankOffset: 25 },
 };
 
 export interface PlacePoint extends ChartPoint {
   feature: ChartPlaceName;
+  /** True when the cell holds only a part of the named area. */
+  isCutByCellEdge: boolean;
 }
 
 function classifyWater(name: string): ChartPlaceKind {
@@ -81,6 +87,9 @@ function classifyPlace(
 
 /** A name appears earlier the larger its area, and the smaller the scale of the cell that has it. */
 export function extractPlaceNames(features: S57Feature[], maxZoom: number): PlacePoint[] {
+  const edgeKeys = new Set(
+    filterByClass(features, 'M_COVR').flatMap(getRegion).flat().map(getPointKey),
+  );
   return features.flatMap(source => {
     const name = source.attributes.OBJNAM?.trim().replace(/\s+/g, ' ');
     const placeKind = name && !EXCLUDED_NAME_PATTERN.test(name) && classifyPlace(source, name);
@@ -88,12 +97,20 @@ export function extractPlaceNames(features: S57Feature[], maxZoom: number): Plac
     if (!name || !placeKind || !position) {
       return [];
     }
-    const minZoom = clamp(
-      findZoomForWidth(getRegion(source), MIN_NAMED_AREA_WIDTH),
+    const region = getRegion(source);
+    const areaZoom = findZoomForWidth(region, MIN_NAMED_AREA_WIDTH);
+    if (['point', 'land'].includes(placeKind) && areaZoom < MIN_LOCAL_AREA_ZOOM) {
+      return [];
+    }
+    const sizeZoom = clamp(
+      areaZoom,
       maxZoom - MAX_ZOOM_OFFSET,
       maxZoom - MIN_ZOOM_OFFSET,
     );
-    const rank = Math.max(0, Math.round(minZoom * 10)) + KIND_RANKS[placeKind];
-    return [{ position, feature: { kind: 'placeName', name, placeKind }, rank, minZoom }];
+    const minZoom = Math.max(sizeZoom, KIND_PROMINENCE[placeKind].minZoom);
+    const rank = Math.round(minZoom * 10) + KIND_PROMINENCE[placeKind].rankOffset;
+    const isCutByCellEdge = region.flat().some(point => edgeKeys.has(getPointKey(point)));
+    const feature: ChartPlaceName = { kind: 'placeName', name, placeKind };
+    return [{ position, feature, rank, minZoom, isCutByCellEdge }];
   });
 }

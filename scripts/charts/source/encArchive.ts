@@ -4,8 +4,10 @@ import path from 'node:path';
 
 import StreamZip from 'node-stream-zip';
 
+import { doBoxesOverlap } from '../../../domain/charts/box';
 import type { ChartBounds } from '../../../domain/charts/chartScene';
 import { describeError } from '../describeError';
+import { convertBoundsToBox } from '../units';
 
 const CATALOG_ENTRY_NAME = 'ENC_ROOT/CATALOG.031';
 const FIELD_TERMINATOR = '\x1e';
@@ -71,6 +73,11 @@ export async function listCells(archivePath: string): Promise<CellSource[]> {
   } catch (error) {
     throw new Error(`Cannot read the archive ${archivePath}: ${describeError(error)}`);
   }
+}
+
+export function filterCellsByBounds(sources: CellSource[], bounds: ChartBounds): CellSource[] {
+  const box = convertBoundsToBox(bounds);
+  return sources.filter(source => doBoxesOverlap(convertBoundsToBox(source.bounds), box));
 }
 
 export async function extractCell(source: CellSource, outputDirectory: string): Promise<void> {

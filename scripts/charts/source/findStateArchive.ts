@@ -15,7 +15,8 @@ const MAX_DOWNLOAD_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 export interface SourceOptions {
   /** Holds `<STATE>_ENCs.zip` files. When it does not exist, they are downloaded. */
   encDirectory: string;
-  baseUrl: string;
+  /** Null forbids downloads. */
+  baseUrl: string | null;
   cacheDirectory: string;
   log(message: string): void;
 }
@@ -52,7 +53,7 @@ async function downloadArchive(
 /** Returns the path of a state's archive: the local one, a recent download, or a new download. */
 export async function findStateArchive(state: string, options: SourceOptions): Promise<string> {
   const fileName = `${state}_ENCs.zip`;
-  if (existsSync(options.encDirectory)) {
+  if (existsSync(options.encDirectory) || options.baseUrl === null) {
     const localPath = path.join(options.encDirectory, fileName);
     if (!existsSync(localPath)) {
       throw new Error(`No chart source: ${localPath} does not exist`);

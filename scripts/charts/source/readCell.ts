@@ -1,4 +1,5 @@
 /// <reference types="gdal3.js" />
+/// <reference path="./gdalNode.d.ts" />
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
@@ -63,7 +64,7 @@ async function convertCell(source: CellSource, outputPath: string): Promise<void
   }
 }
 
-export function parseCell(geoJsonLines: string): S57Cell {
+function parseCell(geoJsonLines: string): S57Cell {
   const [{ properties: dataset }, ...features] = geoJsonLines
     .trim()
     .split('\n')

@@ -1,5 +1,5 @@
 /** Tiles are generalized in square blocks, so that a shape looks the same in each of its tiles. */
-import { getBounds } from 'clipper2-ts';
+import { getBounds, Rect64Utils } from 'clipper2-ts';
 import { range } from 'es-toolkit';
 
 import { doBoxesOverlap, expandBox, isPointInBox } from '../../../domain/charts/box';
@@ -67,12 +67,26 @@ export function listCoveredBlocks(coverage: Region, zoom: number): Block[] {
     .filter(({ column, row }) => clipRegion(coverage, createSquare(column, row, size)).length > 0);
 }
 
-function filterByBox(paths: Path[], box: Box): Path[] {
-  return paths.filter(path => doBoxesOverlap(getBounds(path), box));
+/** Applies `clip` only to the paths that cross the edge of `box`. */
+function clipPaths(paths: Path[], box: Box, clip: (paths: Path[], mask: Region) => Path[]): Path[] {
+  const innerPaths: Path[] = [];
+  const crossingPaths: Path[] = [];
+  for (const path of paths) {
+    const pathBox = getBounds(path);
+    if (Rect64Utils.containsRect(box, pathBox)) {
+      innerPaths.push(path);
+    } else if (doBoxesOverlap(box, pathBox)) {
+      crossingPaths.push(path);
+    }
+  }
+  return [
+    ...innerPaths,
+    ...(crossingPaths.length > 0 ? clip(crossingPaths, createBoxRegion(box)) : []),
+  ];
 }
 
 function clipRegion(region: Region, box: Box): Region {
-  return intersectRegions(filterByBox(region, box), createBoxRegion(box));
+  return clipPaths(region, box, intersectRegions);
 }
 
 export function clipContent(
@@ -83,7 +97,7 @@ export function clipContent(
     surfaces: surfaces.map(region => clipRegion(region, box)),
     lineGroups: lineGroups.map(({ kind, paths }) => ({
       kind,
-      paths: keepLinesInside(filterByBox(paths, box), createBoxRegion(box)),
+      paths: clipPaths(paths, box, keepLinesInside),
     })),
     points: points.filter(({ position }) => isPointInBox(position.x, position.y, box)),
   };

@@ -1,3 +1,4 @@
+/// <reference path="./vtPbf.d.ts" />
 import { getBounds, translatePaths } from 'clipper2-ts';
 import { groupBy, mapValues, range } from 'es-toolkit';
 import { fromGeojsonVt } from 'vt-pbf';

@@ -2,15 +2,21 @@ import { area, stripDuplicates } from 'clipper2-ts';
 import simplify from 'simplify-js';
 
 import type { ChartLineKind } from '../../../domain/charts/chartFeatures';
+import { MIN_HARBOR_ZOOM } from '../../../domain/charts/tileFormat';
 import { LAND_INDEX } from '../features/chartContent';
 import type { ChartContent } from '../features/chartContent';
-import { bufferLines, closeRing, offsetRegion } from '../geometry';
+import { bufferLines, closeRing, offsetRegion, uniteRegions } from '../geometry';
 import type { Path, Point, Region } from '../geometry';
 import { getZoomDivisor, UNITS_PER_POINT } from '../units';
 
-const LAND_TOLERANCE = 0.4 * UNITS_PER_POINT;
-const WATER_TOLERANCE = 0.7 * UNITS_PER_POINT;
+/** An overview has far more shoreline on the screen, so it is simplified more. */
+const OVERVIEW_TOLERANCES = { land: 0.55 * UNITS_PER_POINT, water: 0.9 * UNITS_PER_POINT };
+const HARBOR_TOLERANCES = { land: 0.4 * UNITS_PER_POINT, water: 0.7 * UNITS_PER_POINT };
 const LINE_TOLERANCE = 0.5 * UNITS_PER_POINT;
+
+/** Islets or shoals up to this size are joined across gaps of twice `CLUSTER_RADIUS`. */
+const MAX_CLUSTERED_AREA = 30 * UNITS_PER_POINT ** 2;
+const CLUSTER_RADIUS = 1.5 * UNITS_PER_POINT;
 
 const MIN_LINE_ZOOMS: Partial<Record<ChartLineKind, number>> = {
   pier: 13,
@@ -24,7 +30,7 @@ const MIN_LINE_ZOOMS: Partial<Record<ChartLineKind, number>> = {
 
 /**
  * Returns a simpler region that contains `region`. Simplifying moves a boundary inward by at most
- * `tolerance`, so the result is moved outward by as much. Its rings may overlap.
+ * `tolerance`, so the result is moved outward by as much.
  */
 export function simplifyOutward(region: Region, tolerance: number): Region {
   const rings: Region = [];
@@ -37,7 +43,16 @@ export function simplifyOutward(region: Region, tolerance: number): Region {
       collapsedRings.push(stripDuplicates(outline, false));
     }
   }
-  return [...offsetRegion(rings, tolerance), ...bufferLines(collapsedRings, tolerance)];
+  const widenedRings = [
+    ...offsetRegion(rings, tolerance),
+    ...bufferLines(collapsedRings, tolerance),
+  ];
+  return uniteRegions(widenedRings, clusterSmallRings(widenedRings));
+}
+
+function clusterSmallRings(region: Region): Region {
+  const smallRings = region.filter(ring => area(ring) > 0 && area(ring) <= MAX_CLUSTERED_AREA);
+  return offsetRegion(offsetRegion(smallRings, CLUSTER_RADIUS), -CLUSTER_RADIUS);
 }
 
 function roundPoint({ x, y }: Point): Point {
@@ -51,13 +66,14 @@ export function generalizeContent(
   maxZoom: number,
 ): ChartContent {
   const divisor = getZoomDivisor(zoom);
+  const tolerances = zoom < MIN_HARBOR_ZOOM ? OVERVIEW_TOLERANCES : HARBOR_TOLERANCES;
   const scalePoint = ({ x, y }: Point): Point => ({ x: x / divisor, y: y / divisor });
   const isShown = (minZoom = 0): boolean => zoom >= Math.min(minZoom, maxZoom);
   return {
     surfaces: content.surfaces.map((region, index) =>
       simplifyOutward(
         region.map(ring => ring.map(scalePoint)),
-        index === LAND_INDEX ? LAND_TOLERANCE : WATER_TOLERANCE,
+        index === LAND_INDEX ? tolerances.land : tolerances.water,
       ),
     ),
     lineGroups: content.lineGroups

@@ -1,9 +1,5 @@
-import { measureLength } from '../geometry';
+import { getPointKey, measureLength } from '../geometry';
 import type { Path, Point } from '../geometry';
-
-function getPointKey({ x, y }: Point): string {
-  return `${x},${y}`;
-}
 
 /** Joins lines that meet end to end. */
 export function joinLines(lines: Path[]): Path[] {

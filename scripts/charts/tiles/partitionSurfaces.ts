@@ -12,11 +12,11 @@ import {
 import type { Polygon, Region } from '../geometry';
 import { UNITS_PER_POINT } from '../units';
 
-const MIN_DEEP_AREA = 60 * UNITS_PER_POINT ** 2;
-const MIN_DEEP_WIDTH = 1.5 * UNITS_PER_POINT;
+const MIN_DEEP_AREA = 100 * UNITS_PER_POINT ** 2;
+const MIN_DEEP_WIDTH = 2 * UNITS_PER_POINT;
 
 /** The shallowest water can only merge into the shore, so it is kept down to a smaller size. */
-const MIN_SHALLOW_AREA = 14 * UNITS_PER_POINT ** 2;
+const MIN_SHALLOW_AREA = 20 * UNITS_PER_POINT ** 2;
 const MIN_SHALLOW_WIDTH = 0.9 * UNITS_PER_POINT;
 
 /** Intersections are rounded to integers, which leaves slivers up to this wide. */

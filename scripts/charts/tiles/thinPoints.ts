@@ -1,21 +1,19 @@
 import { groupBy } from 'es-toolkit';
 
 import type { ChartPointFeature } from '../../../domain/charts/chartFeatures';
+import { MIN_HARBOR_ZOOM } from '../../../domain/charts/tileFormat';
 import type { ChartPoint } from '../features/chartContent';
 import { isPointInRegion } from '../geometry';
 import type { Region } from '../geometry';
 import { UNITS_PER_POINT } from '../units';
 
-/** Below this zoom the chart is an overview, with symbols farther apart. */
-const MIN_HARBOR_ZOOM = 13;
-
 /** The least distance between two points of one kind, in screen points. */
 const SPACINGS: Record<ChartPointFeature['kind'], { overview: number; harbor: number }> = {
-  aid: { overview: 22, harbor: 0 },
+  aid: { overview: 26, harbor: 0 },
   hazard: { overview: 110, harbor: 40 },
   zone: { overview: 120, harbor: 80 },
   laneArrow: { overview: 24, harbor: 24 },
-  sounding: { overview: 56, harbor: 52 },
+  sounding: { overview: 44, harbor: 46 },
   placeName: { overview: 64, harbor: 48 },
 };
 
