@@ -1,7 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 
 import { setPlatform } from '../../../tests/support/nativePlatform';
-import { createNativeLocation } from './nativeLocation';
+import { createNativeLocation, WATCH_RESTART_DELAY_MS } from './nativeLocation';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
@@ -18,6 +18,13 @@ function startWatch() {
   const [emitPosition, emitError, options] = jest.mocked(Geolocation.watchPosition).mock.lastCall;
   return { onFix, onError, unsubscribe, emitPosition, emitError, options };
 }
+
+jest.useFakeTimers();
+
+beforeEach(() => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+});
 
 it('converts a position to a fix with an integer time', () => {
   const { emitPosition, onFix } = startWatch();
@@ -73,4 +80,35 @@ it('clears the watch on unsubscribe', () => {
   startWatch().unsubscribe();
 
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
+});
+
+describe('after an error', () => {
+  let watch;
+
+  beforeEach(() => {
+    watch = startWatch();
+    watch.emitError({ code: 2, message: 'Location not available' });
+  });
+
+  it('restarts the watch', () => {
+    jest.advanceTimersByTime(WATCH_RESTART_DELAY_MS);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not restart a watch that delivers a fix', () => {
+    watch.emitPosition({ coords: COORDINATES, timestamp: 0 });
+
+    jest.advanceTimersByTime(WATCH_RESTART_DELAY_MS);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not restart after unsubscribe', () => {
+    watch.unsubscribe();
+
+    jest.advanceTimersByTime(WATCH_RESTART_DELAY_MS);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
 });
