@@ -3,6 +3,7 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import {
   getFirestore as getFirestoreLite,
+  setLogLevel as setLiteLogLevel,
   type Firestore as FirestoreLite,
 } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
@@ -21,6 +22,8 @@ export function createFirebaseServices(
   persistence: Persistence,
   appName?: string,
 ): FirebaseServices {
+  // At any other level, a failed request writes its body, with names and positions, to the log.
+  setLiteLogLevel('silent');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
