@@ -2,7 +2,13 @@ import { difference, intersection } from 'es-toolkit';
 
 import type { PushPayload } from '../push/push';
 import { isClosed, type FloatPlan } from './floatPlan';
-import { getOverdueAt, getWarningAt, REMINDER_INTERVAL_MS, type DueNotice } from './schedule';
+import {
+  getLatestReminderAt,
+  getOverdueAt,
+  getWarningAt,
+  REMINDER_INTERVAL_MS,
+  type DueNotice,
+} from './schedule';
 import { formatRoute } from './summary';
 import { CLOSED_PLAN_ACCESS_MS } from './transitions';
 import { formatZonedDateTime, formatZonedTime } from './zonedTime';
@@ -20,10 +26,15 @@ export function createEventId(plan: FloatPlan, eventName: string): string {
   return `${PLAN_EVENT_PREFIX}${plan.id}-${plan.updatedAt}-${eventName}`;
 }
 
-function createPayload(plan: FloatPlan, eventName: string, content: MessageContent): PushPayload {
+/** Returns the id of the latest alert to contacts at `now`. An edit does not change it. */
+export function createOverdueEventId(plan: FloatPlan, now: number): string {
+  return `${PLAN_EVENT_PREFIX}${plan.id}-overdue-${getLatestReminderAt(plan, now)}`;
+}
+
+function createPayload(plan: FloatPlan, eventId: string, content: MessageContent): PushPayload {
   return {
     ...content,
-    eventId: createEventId(plan, eventName),
+    eventId,
     target: { type: 'floatPlan', id: plan.id },
     subjectUserId: plan.userId,
   };
@@ -36,7 +47,7 @@ function formatReturnTime(plan: FloatPlan): string {
 export function createWarningPayload(plan: FloatPlan): PushPayload {
   const returnTime = formatZonedTime(plan.expectedReturnAt, plan.timeZone, getWarningAt(plan));
   const overdueTime = formatZonedTime(getOverdueAt(plan), plan.timeZone, getWarningAt(plan));
-  return createPayload(plan, 'warning', {
+  return createPayload(plan, createEventId(plan, 'warning'), {
     channel: 'alerts',
     title: `You’re due back at ${returnTime}`,
     body: `Mark your float plan returned or add time. We alert your contacts at ${overdueTime}.`,
@@ -45,7 +56,7 @@ export function createWarningPayload(plan: FloatPlan): PushPayload {
 }
 
 export function createNoContactsPayload(plan: FloatPlan, now: number): PushPayload {
-  return createPayload(plan, 'noContacts', {
+  return createPayload(plan, createEventId(plan, 'noContacts'), {
     channel: 'alerts',
     title: 'Nobody is watching your float plan',
     body: 'Its last contact is no longer in your crew. Add a contact or share the plan.',
@@ -59,13 +70,13 @@ export function listNoticeMessages(plan: FloatPlan, { type, dueAt }: DueNotice):
     return [{ userIds: [plan.userId], payload: createWarningPayload(plan) }];
   }
   const expiresAt = dueAt + REMINDER_INTERVAL_MS;
-  const contactPayload = createPayload(plan, `overdue-${dueAt}`, {
+  const contactPayload = createPayload(plan, createOverdueEventId(plan, dueAt), {
     channel: 'alerts',
     title: `${plan.displayName} is ${type === 'reminder' ? 'still overdue' : 'overdue'}`,
     body: `Due back at ${formatReturnTime(plan)}. Open the float plan to see what to do.`,
     expiresAt,
   });
-  const ownerPayload = createPayload(plan, `ownerOverdue-${dueAt}`, {
+  const ownerPayload = createPayload(plan, createEventId(plan, `ownerOverdue-${dueAt}`), {
     channel: 'alerts',
     title: 'Your float plan is overdue',
     body: 'If you’re OK, mark it returned or add time, so that nobody starts a search.',
@@ -79,7 +90,7 @@ export function listNoticeMessages(plan: FloatPlan, { type, dueAt }: DueNotice):
 
 function createAddedPayload(plan: FloatPlan): PushPayload {
   const isOverdue = plan.state === 'overdue';
-  return createPayload(plan, 'added', {
+  return createPayload(plan, createEventId(plan, 'added'), {
     channel: isOverdue ? 'alerts' : 'updates',
     title: `${plan.displayName} added you to ${isOverdue ? 'an overdue' : 'a'} float plan`,
     body: `${formatRoute(plan)}. Due back at ${formatReturnTime(plan)}.`,
@@ -88,7 +99,7 @@ function createAddedPayload(plan: FloatPlan): PushPayload {
 }
 
 function createRemovedPayload(plan: FloatPlan): PushPayload {
-  return createPayload(plan, 'removed', {
+  return createPayload(plan, createEventId(plan, 'removed'), {
     channel: 'updates',
     title: `${plan.displayName} took you off a float plan`,
     body: 'You won’t get any more alerts about it.',
@@ -102,7 +113,7 @@ function createUpdatePayload(previousPlan: FloatPlan, plan: FloatPlan): PushPayl
   const channel = previousPlan.state === 'overdue' ? 'alerts' : 'updates';
   if (isClosed(plan) && !isClosed(previousPlan)) {
     const isReturned = plan.state === 'returned';
-    return createPayload(plan, plan.state, {
+    return createPayload(plan, createEventId(plan, plan.state), {
       channel,
       title: isReturned
         ? `All clear: ${plan.displayName} is back`
@@ -115,7 +126,7 @@ function createUpdatePayload(previousPlan: FloatPlan, plan: FloatPlan): PushPayl
     plan.expectedReturnAt !== previousPlan.expectedReturnAt &&
     plan.updatedAt < getOverdueAt(plan)
   ) {
-    return createPayload(plan, 'rescheduled', {
+    return createPayload(plan, createEventId(plan, 'rescheduled'), {
       channel,
       title: `${plan.displayName} has a new return time`,
       body: `Now due back at ${formatReturnTime(plan)}.`,

@@ -21,6 +21,7 @@ const NAMES = [
 const searchPlaces = createPlaceSearch(
   createGazetteer([
     ...NAMES.map(name => buildPlace(name)),
+    buildPlace('Berkeley Yacht Harbor', { kind: 'marina' }),
     buildPlace('Portland', { lat: 45.52, lon: -122.68, region: 'Oregon', regionCode: 'OR' }),
     buildPlace('Portland', { lat: 43.66, lon: -70.26, region: 'Maine', regionCode: 'ME' }),
   ]),
@@ -36,6 +37,7 @@ it.each([
   ['a wrong first letter', 'zausalito', 'Sausalito'],
   ['swapped letters', 'suasalito', 'Sausalito'],
   ['another word order', 'bonita point', 'Point Bonita'],
+  ['the kind in place of the name', 'berkeley marina', 'Berkeley Yacht Harbor'],
   ['St for Saint', 'St. Francis', 'Saint Francis Yacht Club'],
   ['Saint for St', 'saint helena', 'St. Helena'],
   ['Pt for Point', 'pt bonita', 'Point Bonita'],

@@ -13,7 +13,7 @@ const MIN_TYPO_WORD_LENGTH = 4;
 const LOCAL_DISTANCE_M = 10_000;
 
 /** The lowest total cost ranks first. Ten times the distance adds a cost of 1. */
-const COSTS = { exactWord: 0, extraWord: 0.3, prefix: 0.7, regionWord: 1, typo: 2.2 };
+const COSTS = { exactWord: 0, extraWord: 0.3, prefix: 0.7, kindOrRegion: 1, typo: 2.2 };
 
 type TermIndex = SearchableMap<number[]>;
 
@@ -54,7 +54,7 @@ function matchWord(termIndex: TermIndex, word: string): Map<number, number> {
 
 /**
  * Returns a search function. The first word of a query must match a place's name, and each other
- * word its name or its region, as in `portland maine`.
+ * word its name, kind or region, as in `berkeley marina` and `portland maine`.
  */
 export function createPlaceSearch(gazetteer: Gazetteer): (search: PlaceSearch) => Place[] {
   const termIndex: TermIndex = SearchableMap.from(gazetteer.postings);
@@ -63,11 +63,12 @@ export function createPlaceSearch(gazetteer: Gazetteer): (search: PlaceSearch) =
     return tokenizeName(`${region} ${regionCode}`);
   });
 
-  function matchRegion(placeIndex: number, word: string): number {
+  function matchKindOrRegion(placeIndex: number, word: string): number {
     const regionWords = getRegionWords(gazetteer.regionIndexes[placeIndex]);
-    return regionWords.some(regionWord => regionWord.startsWith(word))
-      ? COSTS.regionWord
-      : Infinity;
+    const isMatch =
+      word === gazetteer.kinds[placeIndex] ||
+      regionWords.some(regionWord => regionWord.startsWith(word));
+    return isMatch ? COSTS.kindOrRegion : Infinity;
   }
 
   function calculateDistanceCost(placeIndex: number, near: PlaceSearch['near']): number {
@@ -86,7 +87,7 @@ export function createPlaceSearch(gazetteer: Gazetteer): (search: PlaceSearch) =
     for (const placeIndex of nameCosts.at(0)?.keys() ?? []) {
       const textCost = words.reduce(
         (total, word, wordIndex) =>
-          total + (nameCosts[wordIndex].get(placeIndex) ?? matchRegion(placeIndex, word)),
+          total + (nameCosts[wordIndex].get(placeIndex) ?? matchKindOrRegion(placeIndex, word)),
         COSTS.extraWord * Math.max(gazetteer.wordCounts[placeIndex] - words.length, 0),
       );
       if (textCost < Infinity) {

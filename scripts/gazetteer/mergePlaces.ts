@@ -6,7 +6,8 @@ import { PLACE_NAME_MAX_LENGTH } from '../../domain/places/place';
 import { tokenizeName } from '../../domain/places/searchTerms';
 import { createSpatialIndex } from '../../domain/places/spatialIndex';
 
-const DUPLICATE_TOWN_RADIUS_KM = 15;
+/** A chart names a whole built-up area after one town, so its label can be far from that town. */
+const DUPLICATE_TOWN_RADIUS_KM = 50;
 
 function isSameName(left: string, right: string): boolean {
   return tokenizeName(left).join(' ') === tokenizeName(right).join(' ');

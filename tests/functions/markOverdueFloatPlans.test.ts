@@ -1,6 +1,8 @@
 import { closePlan, extendPlan } from '../../domain/floatPlans/transitions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { closeFloatPlan } from '../../functions/src/floatPlans/closeFloatPlan';
 import { markOverdueFloatPlans } from '../../functions/src/floatPlans/markOverdueFloatPlans';
+import { retryPushDeliveries } from '../../functions/src/push/pushJobs';
 import { buildFix, buildPosition, LAPSED_PLAN, NOW } from '../support/builders';
 import {
   buildActivePlan,
@@ -78,6 +80,31 @@ it('sends the alert of a run that failed after marking the plan overdue', async 
   await runJobAt(OVERDUE_AT + 2 * MINUTE_MS);
 
   expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
+});
+
+describe('an alert that the push gateway rejected', () => {
+  const retryAt = OVERDUE_AT + 2 * MINUTE_MS;
+
+  beforeEach(async () => {
+    context.pushSender.failingTokens.add('contact.phone');
+    await runJobAt(OVERDUE_AT);
+    context.pushSender.failingTokens.clear();
+  });
+
+  it('is retried', async () => {
+    await retryPushDeliveries(context, retryAt);
+
+    expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
+  });
+
+  it('is not retried after the all-clear', async () => {
+    const input = { planId: 'plan', state: 'returned' } as const;
+    await closeFloatPlan(context, { userId: 'owner', input, now: OVERDUE_AT + 1 });
+
+    await retryPushDeliveries(context, retryAt);
+
+    expect(listPushTitles('contact')).toEqual(['All clear: Sam Carter is back']);
+  });
 });
 
 it('alerts about other plans when one is corrupt', async () => {

@@ -1,5 +1,10 @@
-import { listChangeMessages, type PlanMessage } from '../../../domain/floatPlans/messages';
+import {
+  createOverdueEventId,
+  listChangeMessages,
+  type PlanMessage,
+} from '../../../domain/floatPlans/messages';
 import type { ServerContext } from '../core/context';
+import { cancelPushRetries } from '../push/cancelPushRetries';
 import { notifyUsers } from '../push/notifyUsers';
 import type { PlanChange } from './planStore';
 
@@ -19,7 +24,13 @@ export async function sendChangeMessages(
   change: PlanChange | null,
   now: number,
 ): Promise<void> {
-  if (change !== null) {
-    await sendMessages(context, listChangeMessages(change.previousPlan, change.plan), now);
+  if (change === null) {
+    return;
+  }
+  const { previousPlan, plan } = change;
+  await sendMessages(context, listChangeMessages(previousPlan, plan), now);
+  if (previousPlan.state === 'overdue' && plan.state !== 'overdue') {
+    // A retried overdue alert would otherwise arrive after the all-clear.
+    await cancelPushRetries(context.firestore, createOverdueEventId(previousPlan, now));
   }
 }

@@ -1,0 +1,165 @@
+import type { Page } from '@playwright/test';
+
+import { storeCrewPair } from '../../dev/seed/storeCrewPair';
+import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import {
+  expect,
+  firestore,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  test,
+  updatePhone,
+} from '../e2e/support';
+import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from '../e2e/support/floatPlans';
+import { buildFix, PLUS_PLAN } from '../support/builders';
+import { captureScreen } from './captureScreen';
+
+const SAUSALITO = { lat: 37.858, lon: -122.474 };
+const OWNER = { ...PLUS_PLAN, visibility: 'hidden' } as const;
+const LONG_NAME = 'Maximiliana Featherstonehaughs';
+const CLIPPER_COVE = { destLabel: 'Clipper Cove', destLat: 37.815, destLon: -122.367 };
+
+function buildOverdueFields() {
+  return {
+    state: 'overdue',
+    expectedReturnAt: Date.now() - 47 * MINUTE_MS,
+    lastPosition: buildFix({ lat: 37.848, lon: -122.45, recordedAt: Date.now() - 72 * MINUTE_MS }),
+  };
+}
+
+/** Captures the screen with `text` scrolled into view. */
+async function captureAtText(page: Page, text: string | RegExp, name: string) {
+  await getText(page, text).scrollIntoViewIfNeeded();
+  await captureScreen(page, `floatPlans-${name}`);
+}
+
+test('editor and place picker', async ({ createBoater, openPhone }) => {
+  const owner = await createBoater(OWNER);
+  const page = await openPhone(owner, { gps: SAUSALITO });
+  await openFloatPlans(page);
+  await captureAtText(page, 'No float plans yet', 'empty');
+  await pressButton(page, 'New float plan');
+  await pressButton(page, 'Activate');
+  await captureAtText(page, 'Choose where you’re going.', 'editor-errors');
+
+  for (const displayName of ['Dana Wu', LONG_NAME]) {
+    await storeCrewPair(firestore, { user: owner }, { user: await createBoater({ displayName }) });
+  }
+  await pressButton(page, /^Departure/);
+  await captureAtText(page, 'Find a place', 'search-empty');
+  await getField(page, 'Place or coordinates').fill('Xyzzyx reef');
+  await captureAtText(page, 'No places found', 'search-no-results');
+  await pressButton(page, 'Pick on the map');
+  await captureAtText(page, /Sausalito/, 'map-picker');
+  await pressButton(page, 'Use this position');
+  await pressButton(page, /^Destination/);
+  await getField(page, 'Place or coordinates').fill('richmond');
+  await captureAtText(page, /^Richmond$/, 'search-results');
+  await pressButton(page, /^Richmond California/);
+  await page.getByRole('switch', { name: 'Dana Wu' }).click();
+  await captureAtText(page, /^Trip$/, 'editor');
+
+  await pressButton(page, 'Add passenger');
+  await getField(page, 'Passenger 1').fill('Lee Park');
+  await getField(page, 'Boat type').fill('sailboat');
+  await getField(page, 'Length (ft)').fill('27');
+  await getField(page, 'Your phone').fill('415');
+  await pressButton(page, 'Activate');
+  await captureAtText(page, /Enter a phone number/, 'editor-details');
+  await getField(page, 'Your phone').fill('415 555 0142');
+  await pressButton(page, 'Activate');
+  await captureAtText(page, 'Activate this plan?', 'activation');
+
+  await updatePhone(page, { network: 'offline' });
+  await pressButton(page, 'Activate');
+  await expect(getText(page, /Can’t reach Sternlight. Check/)).toBeVisible();
+  await captureAtText(page, /You can fill this in now/, 'editor-offline');
+  await pressButton(page, /Destination$/);
+  await getField(page, 'Place or coordinates').fill('tiburon');
+  await captureAtText(page, 'Search needs a signal', 'search-offline');
+});
+
+test('the owner’s plans', async ({ createBoater, openPhone }) => {
+  const owner = await createBoater(OWNER);
+  const contacts = await Promise.all(
+    ['Dana Wu', 'Maya Reyes'].map(displayName => createBoater({ displayName })),
+  );
+  const planReference = await storeFloatPlan(owner, contacts, { receiptUserIds: [contacts[0].id] });
+  await storeFloatPlan(owner, contacts, {
+    ...CLIPPER_COVE,
+    state: 'draft',
+    expectedReturnAt: Date.now() + 2 * DAY_MS,
+  });
+  await storeFloatPlan(owner, contacts, { state: 'returned', closedAt: Date.now() - 6 * DAY_MS });
+  const page = await openPhone(owner, { gps: SAUSALITO });
+  await captureAtText(page, /^Due back in/, 'map-chip');
+  await openFloatPlans(page);
+  await captureAtText(page, 'Your plan', 'list');
+  await pressButton(page, /Draft$/);
+  await captureAtText(page, /Nobody is watching yet/, 'draft');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Returned$/);
+  await captureAtText(page, 'The watch has ended.', 'returned');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Active$/);
+  await captureAtText(page, 'Watch confirmed', 'active');
+  await captureAtText(page, 'Cancel plan', 'active-details');
+  await planReference.update(buildOverdueFields());
+  await captureAtText(page, /We alert your contacts every hour/, 'overdue-owner');
+  await planReference.update({
+    state: 'active',
+    expectedReturnAt: Date.now() + 12 * MINUTE_MS,
+    lastPosition: null,
+    notifyUserIds: [],
+  });
+  await captureAtText(page, /^No contacts$/, 'no-contacts');
+  await planReference.update({ notifyUserIds: [contacts[0].id] });
+  await expect(getText(page, 'Watch confirmed')).toBeVisible();
+  await updatePhone(page, { network: 'offline' });
+  await pressButton(page, 'Add 1 hour');
+  await captureAtText(page, 'Not sent yet', 'pending');
+});
+
+test('the contact’s plans', async ({ createBoater, openPhone }) => {
+  const owner = await createBoater({ ...OWNER, displayName: LONG_NAME });
+  const contact = await createBoater({ displayName: 'Dana Wu' });
+  const page = await openPhone(contact, { permissions: { location: 'blocked' } });
+  await openFloatPlans(page);
+  await captureAtText(page, 'No float plans yet', 'locked');
+
+  const planReference = await storeFloatPlan(owner, [contact], {
+    notes: 'VHF on 16, flares and 4 life jackets.',
+  });
+  await pressButton(page, /Active$/);
+  await captureAtText(page, /we alert you and show you/, 'watched');
+  await pressButton(page, /^2 passengers/);
+  await expect(getButton(page, 'Call Lee Park')).toBeVisible();
+  await captureScreen(page, 'floatPlans-passengers');
+  await pressButton(page, 'Close');
+  await planReference.update({ expectedReturnAt: Date.now() - 20 * MINUTE_MS });
+  await expect(getText(page, 'What to do')).toBeVisible();
+  await updatePhone(page, { network: 'offline' });
+  await captureAtText(page, 'Saved copy.', 'watched-offline');
+  await updatePhone(page, { network: 'online' });
+
+  await planReference.update(buildOverdueFields());
+  await pressButton(page, 'Back');
+  await captureAtText(page, /^Overdue$/, 'list-overdue');
+  await pressButton(page, 'Back');
+  await captureAtText(page, 'Maximiliana is overdue', 'trips-entry-overdue');
+  await openTab(page, 'Map');
+  await captureAtText(page, 'Maximiliana is overdue', 'map-chip-overdue');
+  await pressFloatPlanChip(page);
+  await captureAtText(page, /^Overdue$/, 'overdue');
+  await captureAtText(page, /^Last position, /, 'overdue-position');
+  await planReference.update({ state: 'returned', closedAt: Date.now(), lastPosition: null });
+  await captureAtText(page, /no longer need to keep watch/, 'all-clear');
+  await planReference.delete();
+  await captureAtText(page, 'This plan is no longer available', 'unavailable');
+  await updatePhone(page, { network: 'offline' });
+  await captureAtText(page, 'Can’t load float plans', 'load-error');
+});
