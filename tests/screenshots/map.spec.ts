@@ -106,26 +106,26 @@ test('chart cards', async ({ createBoater, openPhone }) => {
   await pressButton(page, /^Harding Rock.*Buoy/);
   await captureScreen(page, 'map-card-aid');
 
-  await pressButton(page, 'Close');
-  await getButton(page, /^(Wreck|Rock|Obstruction)$/).dispatchEvent('click');
+  await getButton(page, 'Wreck').press('Enter');
+  await page.getByRole('heading', { name: 'Wreck' }).waitFor();
   await captureScreen(page, 'map-card-hazard');
 });
 
 test('map before the first fix', async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater(), { gps: null });
-  await getText(page, 'Waiting for GPS.').waitFor();
+  await getText(page, 'Waiting for GPS').waitFor();
   await captureScreen(page, 'map-waiting-for-fix');
 });
 
 test('map with an old fix', async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), {
     gps: OFF_ALCATRAZ,
-    preparePage: newPage => newPage.clock.install({ time: Date.now() - 3 * MINUTE_MS }),
+    preparePage: newPage => newPage.clock.install(),
   });
   await page.getByRole('img', { name: 'Your boat' }).waitFor();
   await updatePhone(page, { gps: null });
   await page.clock.fastForward(3 * MINUTE_MS);
-  await getText(page, /Your last position/).waitFor();
+  await getText(page, /No GPS for/).waitFor();
   await captureScreen(page, 'map-old-fix');
 });
 

@@ -16,6 +16,10 @@
   text-align: start;
   pointer-events: none;
 }
+/* Leaflet's own rule would raise an SVG above the text that follows it. */
+.leaflet-map-pane .map-marker svg {
+  z-index: auto;
+}
 button.map-marker {
   cursor: pointer;
   pointer-events: auto;

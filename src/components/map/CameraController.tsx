@@ -61,7 +61,10 @@ export function CameraController({ mapRef }: CameraControllerProps): null {
   useEffect(() => {
     if (canMoveCamera && isAwaitingOwnFix) {
       const crewPositions = Object.values(selectCrewPositions(store.getState()));
-      mapRef.current?.framePoints(getOverviewPoints(crewPositions, chartBounds), CONTROLS_MARGIN);
+      const points = getOverviewPoints(crewPositions, chartBounds);
+      if (points !== null) {
+        mapRef.current?.framePoints(points, CONTROLS_MARGIN);
+      }
       isOverviewShown.current = true;
     }
   }, [canMoveCamera, isAwaitingOwnFix, crewBoatCount, chartBounds, mapRef, store]);

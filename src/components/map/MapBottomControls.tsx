@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppSelector } from '../../store/hooks';
+import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { spacing } from '../../theme';
 import { CrewChip } from '../boats/CrewChip';
 import { SosButton } from '../sos/SosButton';
@@ -14,16 +16,18 @@ interface MapBottomControlsProps {
 }
 
 export function MapBottomControls({ isCompact }: MapBottomControlsProps): ReactElement {
+  // The emergency guidance that replaces the SOS button leaves no room for the chip beside it.
+  const isCrewChipTrailing = useAppSelector(selectIsLocationDenied);
   return (
     <View style={styles.controls}>
       {!isCompact && (
         <View style={[styles.column, styles.leadingColumn]}>
-          <CrewChip />
+          {!isCrewChipTrailing && <CrewChip />}
           <TripControl />
         </View>
       )}
       <View style={[styles.column, styles.trailingColumn]}>
-        {!isCompact && <RecenterButton />}
+        {!isCompact && (isCrewChipTrailing ? <CrewChip /> : <RecenterButton />)}
         <SosButton />
       </View>
     </View>

@@ -104,6 +104,7 @@ export function MapCanvas({
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
+        zoomControlEnabled={false}
         moveOnMarkerPress={false}
         onPress={({ nativeEvent }) => handlePress(convertToCoordinates(nativeEvent.coordinate))}
         onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart?.()}

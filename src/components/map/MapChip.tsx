@@ -8,7 +8,7 @@ import { AppText, Icon, Touchable, type IconName } from '../common';
 interface MapChipProps {
   icon: IconName;
   label: string;
-  onPress: () => void;
+  onPress?: () => void;
   /** Any tone except `primary` also tints the chip and its label. */
   tone?: Tone;
   accessibilityLabel?: string;
@@ -24,20 +24,27 @@ export function MapChip({
 }: MapChipProps): ReactElement {
   const { colors } = useTheme();
   const tint = tone === 'primary' ? null : TONE_COLORS[tone];
-  return (
+  const pill = (
+    <View
+      style={[
+        styles.chip,
+        { backgroundColor: colors[tint?.container ?? 'surface'], borderColor: colors.outline },
+      ]}
+    >
+      <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
+      <AppText variant="label" color={tint?.content} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+  return onPress ? (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
-      <View
-        style={[
-          styles.chip,
-          { backgroundColor: colors[tint?.container ?? 'surface'], borderColor: colors.outline },
-        ]}
-      >
-        <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
-        <AppText variant="label" color={tint?.content} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
+      {pill}
     </Touchable>
+  ) : (
+    <View aria-live="polite" style={styles.touchTarget}>
+      {pill}
+    </View>
   );
 }
 

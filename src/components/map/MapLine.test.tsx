@@ -30,6 +30,17 @@ describe('MapLine', () => {
     expect(renderDashedLine([])).not.toHaveBeenCalled();
   });
 
+  it('lengthens the dashes of a 10,000 km line on iOS', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    const polyline = renderDashedLine([
+      { lat: 0, lon: 0 },
+      { lat: 0, lon: 90 },
+    ]);
+
+    expect(polyline.mock.lastCall[0].lineDashPattern[0]).toBeGreaterThan(2900);
+  });
+
   it.each([
     { os: 'ios', unit: 'metres', expected: [700, 500] },
     { os: 'android', unit: 'physical pixels', expected: [21, 15] },

@@ -8,7 +8,7 @@ import { VisibilityChip } from '../crew/VisibilityChip';
 import { FloatPlanChip } from '../floatPlans/FloatPlanChip';
 import { IncomingSosChips } from '../sos/IncomingSosChips';
 import { FollowChip } from './FollowChip';
-import { LocationNotice } from './LocationNotice';
+import { LocationChip } from './LocationChip';
 import { OwnStats } from './OwnStats';
 import { ScaleBar } from './ScaleBar';
 
@@ -16,7 +16,7 @@ import { ScaleBar } from './ScaleBar';
 export const STATS_ROW_HEIGHT = 64;
 
 interface MapTopControlsProps {
-  /** Leaves out the chips and notices, to make room for a card or a sheet. */
+  /** Leaves out the chips, to make room for a card. */
   isCompact: boolean;
   onOpenLayers: () => void;
 }
@@ -29,12 +29,12 @@ export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps)
         <IconButton icon="layers" label="Map layers" isFloating onPress={onOpenLayers} />
       </View>
       <IncomingSosChips />
-      {!isCompact && <LocationNotice />}
       <View style={styles.chipsRow}>
         <View style={styles.chips}>
           {!isCompact && (
             <>
               <VisibilityChip />
+              <LocationChip />
               <FloatPlanChip />
               <FollowChip />
               <NearbyLimitNotice />
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   chipsRow: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  chips: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import { DEFAULT_CENTER, getOverviewPoints, getSurroundingPoints } from './overviewPoints';
+import { getOverviewPoints } from './overviewPoints';
 
 const NEW_YORK_BOUNDS = { west: -75, south: 40, east: -73, north: 41 };
 
@@ -16,7 +16,7 @@ describe('getOverviewPoints', () => {
     ]);
   });
 
-  it('uses the default centre without crew or a chart', () => {
-    expect(getOverviewPoints([], undefined)).toEqual(getSurroundingPoints(DEFAULT_CENTER));
+  it('keeps the default centre without crew or a chart', () => {
+    expect(getOverviewPoints([], undefined)).toBeNull();
   });
 });

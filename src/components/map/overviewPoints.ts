@@ -14,11 +14,14 @@ export function getSurroundingPoints(center: Coordinates): Coordinates[] {
   );
 }
 
-/** Returns what to frame for a user with no position: the crew, or else charted water. */
+/**
+ * Returns what to frame for a user with no position: the crew, or else the chart. Null keeps the
+ * camera at `DEFAULT_CENTER`.
+ */
 export function getOverviewPoints(
   crewPositions: Coordinates[],
   chartBounds: ChartMetadata['bounds'] | undefined,
-): Coordinates[] {
+): Coordinates[] | null {
   if (crewPositions.length > 0) {
     return crewPositions;
   }
@@ -32,5 +35,5 @@ export function getOverviewPoints(
       ];
     }
   }
-  return getSurroundingPoints(DEFAULT_CENTER);
+  return null;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { COURSE_VECTOR_MINUTES } from '../../../domain/nearby/courseVector';
@@ -7,12 +8,13 @@ import { LegendCard } from '../../components/chart/LegendCard';
 import { AID_ENTRIES, HAZARD_ENTRIES, TRAFFIC_ENTRIES } from '../../components/chart/legendEntries';
 import { useChartMetadata } from '../../components/chart/useChartArchive';
 import { useChartPalette } from '../../components/chart/useChartPalette';
-import { AppText, Card, Notice, Screen, SectionLabel } from '../../components/common';
+import { AppText, Button, Card, Notice, Screen, SectionLabel } from '../../components/common';
 import { BoatLegendCard } from '../../components/map/BoatLegendCard';
 import { useAppSelector } from '../../store/hooks';
 import { selectMapStyle } from '../../store/slices/mapSlice';
 
 export function MapLegendScreen(): ReactElement {
+  const navigation = useNavigation();
   const palette = useChartPalette(useAppSelector(selectMapStyle));
   const metadata = useChartMetadata();
 
@@ -51,6 +53,11 @@ export function MapLegendScreen(): ReactElement {
       <AppText variant="caption" color="textSecondary">
         {`${formatChartCredit(metadata)} Seamark tiles ${SEAMARK_CREDIT}.`}
       </AppText>
+      <Button
+        label="Data credits"
+        variant="outline"
+        onPress={() => navigation.navigate('DataCredits')}
+      />
     </Screen>
   );
 }

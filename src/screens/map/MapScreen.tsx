@@ -48,7 +48,9 @@ export function MapScreen(): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const isCardOpen = cardHeight > 0;
-  const coveredHeight = isLayersSheetOpen ? Math.max(sheetHeight - tabBarHeight, 0) : cardHeight;
+  const padding = isLayersSheetOpen
+    ? { top: insets.top, bottom: Math.max(sheetHeight - tabBarHeight, 0) }
+    : { top: insets.top + STATS_ROW_HEIGHT, bottom: cardHeight };
 
   useFocusEffect(
     useCallback(() => {
@@ -73,7 +75,7 @@ export function MapScreen(): ReactElement {
       <MarineMap
         ref={mapRef}
         initialPoints={initialPoints}
-        padding={{ top: insets.top + STATS_ROW_HEIGHT, bottom: coveredHeight }}
+        padding={padding}
         onPress={closeCard}
         onChartMarkerPress={openChartCard}
         onGestureStart={() => dispatch(followTargetChanged(null))}
@@ -93,10 +95,9 @@ export function MapScreen(): ReactElement {
       </MarineMap>
       <StatusBarFade />
       <CameraController mapRef={mapRef} />
-      <MapTopControls
-        isCompact={isCardOpen || isLayersSheetOpen}
-        onOpenLayers={() => setIsLayersSheetOpen(true)}
-      />
+      {!isLayersSheetOpen && (
+        <MapTopControls isCompact={isCardOpen} onOpenLayers={() => setIsLayersSheetOpen(true)} />
+      )}
       <MapBottomControls isCompact={isCardOpen} />
       <View
         onLayout={({ nativeEvent }) => setCardHeight(Math.round(nativeEvent.layout.height))}
@@ -114,6 +115,6 @@ export function MapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   card: { maxHeight: '55%' },
 });
