@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { range, sumBy } from 'es-toolkit';
 
 import { NOW } from '../../tests/support/builders';
-import { buildLocationFix, buildMovingFix } from '../../tests/support/tripBuilders';
+import {
+  buildLocationFix,
+  buildMovingFix,
+  listElapsedSeconds,
+} from '../../tests/support/tripBuilders';
 import { calculateDestination } from '../geo/geodesy';
 import { HOUR_MS, SECOND_MS } from '../time';
 import { createFixFilter, filterFix } from './fixFilter';
@@ -18,10 +22,6 @@ function runFilter(fixes: (LocationFix & { receivedAt?: number })[]) {
     filter = result.filter;
     return result.acceptedFixes.map(accepted => ({ ...accepted, ...accepted.fix }));
   });
-}
-
-function listElapsedSeconds(fixes: { recordedAt: number }[]) {
-  return fixes.map(({ recordedAt }) => (recordedAt - NOW) / SECOND_MS);
 }
 
 function displaceFix(fix: LocationFix, distanceM = 2000, bearingDeg = 0) {

@@ -1,18 +1,16 @@
 import { range } from 'es-toolkit';
 
-import { NOW } from '../../tests/support/builders';
-import { buildLocationFix, buildMovingFix } from '../../tests/support/tripBuilders';
-import { SECOND_MS } from '../time';
-import { replayFixes, type RecordedTrack } from './replayFixes';
-
-function listPointSeconds({ points }: RecordedTrack) {
-  return points.map(({ recordedAt }) => (recordedAt - NOW) / SECOND_MS);
-}
+import {
+  buildLocationFix,
+  buildMovingFix,
+  listElapsedSeconds,
+} from '../../tests/support/tripBuilders';
+import { replayFixes } from './replayFixes';
 
 it('records a point every 15 seconds under way, and one at the end', () => {
   const track = replayFixes(range(51).map(second => buildMovingFix(second)));
 
-  expect(listPointSeconds(track)).toEqual([0, 15, 30, 45, 50]);
+  expect(listElapsedSeconds(track.points)).toEqual([0, 15, 30, 45, 50]);
 });
 
 it('leaves a first fix that is an outlier out of the track', () => {
@@ -20,7 +18,7 @@ it('leaves a first fix that is an outlier out of the track', () => {
 
   const track = replayFixes([buildLocationFix(0, { lat: 41.2 }), ...laterFixes]);
 
-  expect(listPointSeconds(track)).toEqual([1, 16]);
+  expect(listElapsedSeconds(track.points)).toEqual([1, 16]);
 });
 
 it('measures the short way across the antimeridian', () => {
@@ -54,7 +52,7 @@ describe('at anchor with fixes that alternate 8 m apart', () => {
   });
 
   it('records a point every 60 seconds', () => {
-    expect(listPointSeconds(replayFixes(fixes))).toEqual([...range(0, 480, 60), 479]);
+    expect(listElapsedSeconds(replayFixes(fixes).points)).toEqual([...range(0, 480, 60), 479]);
   });
 });
 

@@ -8,7 +8,7 @@ import { EMPTY_TRIP_TOTALS, type TripTotals } from './trip';
 
 const CLOCK_WINDOW_RADIUS = 5;
 
-export interface RecordedTrack {
+interface RecordedTrack {
   totals: TripTotals;
   points: TrackPoint[];
 }

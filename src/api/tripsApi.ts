@@ -81,20 +81,31 @@ export async function deleteTrip(firebase: FirebaseServices, tripId: string): Pr
   await callEndpoint(firebase, deleteTripEndpoint, { tripId });
 }
 
+async function fetchTrips(
+  firebase: FirebaseServices,
+  userId: string,
+  constraints: lite.QueryConstraint[],
+): Promise<Trip[]> {
+  const trips = lite.collection(firebase.firestoreLite, 'users', userId, 'trips');
+  const { docs } = await awaitRequest(lite.getDocs(lite.query(trips, ...constraints)));
+  return docs.map(snapshot => snapshot.data() as Trip);
+}
+
 /** Returns the newest trips that started before `startedBefore`, or the newest of all for null. */
-export async function fetchTripPage(
+export function fetchTripPage(
   firebase: FirebaseServices,
   userId: string,
   startedBefore: number | null,
 ): Promise<Trip[]> {
-  const pageQuery = lite.query(
-    lite.collection(firebase.firestoreLite, 'users', userId, 'trips'),
+  return fetchTrips(firebase, userId, [
     lite.orderBy('startedAt', 'desc'),
     ...(startedBefore === null ? [] : [lite.startAfter(startedBefore)]),
     lite.limit(TRIP_PAGE_SIZE),
-  );
-  const { docs } = await awaitRequest(lite.getDocs(pageQuery));
-  return docs.map(snapshot => snapshot.data() as Trip);
+  ]);
+}
+
+export function fetchActiveTrips(firebase: FirebaseServices, userId: string): Promise<Trip[]> {
+  return fetchTrips(firebase, userId, [lite.where('state', '==', 'active')]);
 }
 
 export async function fetchTrack(firebase: FirebaseServices, trip: TripKey): Promise<TrackPoint[]> {

@@ -36,3 +36,8 @@ export function buildTrackPoint(seq: number, overrides: Partial<TrackPoint> = {}
 export function buildTrack(pointCount: number): TrackPoint[] {
   return range(pointCount).map(seq => buildTrackPoint(seq));
 }
+
+/** Returns the seconds from `NOW` to each `recordedAt`. */
+export function listElapsedSeconds(records: { recordedAt: number }[]): number[] {
+  return records.map(({ recordedAt }) => (recordedAt - NOW) / SECOND_MS);
+}

@@ -1,5 +1,6 @@
 import { combineSubscriptions, type Unsubscribe } from '../../utils/subscription';
 import type { ListenerContext } from './context';
+import { startActiveTripsListener } from './tracking/activeTripsListener';
 import { startBackgroundTracking } from './tracking/backgroundTracking';
 import { createFixPipeline } from './tracking/fixPipeline';
 import { startForegroundTracking } from './tracking/foregroundTracking';
@@ -12,6 +13,7 @@ export function startTrackingListeners(context: ListenerContext): Unsubscribe {
   return combineSubscriptions([
     startBackgroundTracking(context, pipeline),
     startForegroundTracking(context, pipeline),
+    startActiveTripsListener(context),
     startPositionUploads(context),
     startTrackArchiving(context),
     startTripUploads(context),

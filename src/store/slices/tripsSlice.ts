@@ -228,6 +228,10 @@ export function selectDeletedTripIds(state: RootState): string[] {
   return state.trips.deletedTripIds;
 }
 
+export function selectAreActiveTripsKnown(state: RootState): boolean {
+  return state.trips.serverActiveTrips !== null;
+}
+
 /** Returns an active trip that another device of the account started. */
 export function selectRemoteTrip({ trips }: RootState): Trip | null {
   const remoteTrip = trips.serverActiveTrips?.find(

@@ -4,11 +4,10 @@ import { calculateClockErrorMs } from '../../../../domain/position/clock';
 import { createPosition, type Position } from '../../../../domain/position/position';
 import { isFixDue } from '../../../../domain/position/uploadInterval';
 import { deletePosition, fetchServerTime, storePosition } from '../../../api/positionApi';
-import { subscribeToActiveTrips } from '../../../api/tripsApi';
-import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscription';
+import type { Unsubscribe } from '../../../utils/subscription';
 import type { RootState } from '../../rootReducer';
 import { selectIsVisibilityRestrictionPending } from '../../slices/commandsSlice';
-import { selectHasLocationPermission, selectIsForeground } from '../../slices/deviceSlice';
+import { selectHasLocationPermission } from '../../slices/deviceSlice';
 import {
   clockChecked,
   positionUploadAnswered,
@@ -20,11 +19,10 @@ import { selectUser } from '../../slices/sessionSlice';
 import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../slices/sosSlice';
 import {
   selectActiveTrip,
+  selectAreActiveTripsKnown,
   selectRemoteTrip,
-  serverActiveTripsChanged,
 } from '../../slices/tripsSlice';
 import type { ListenerContext } from '../context';
-import { observeState } from '../observeState';
 import { startUploadLoop } from '../uploadLoop';
 import { submitWrite } from './submitWrite';
 
@@ -39,7 +37,7 @@ function selectIsPublishingDevice(state: RootState): boolean {
   if (selectActiveTrip(state) !== null) {
     return true;
   }
-  return state.trips.serverActiveTrips !== null && selectRemoteTrip(state) === null;
+  return selectAreActiveTripsKnown(state) && selectRemoteTrip(state) === null;
 }
 
 function selectCanPublish(state: RootState): boolean {
@@ -101,24 +99,8 @@ export function startPositionUploads(context: ListenerContext): Unsubscribe {
     store.dispatch(positionWithdrawn());
   }
 
-  function watchActiveTrips(): Unsubscribe {
-    function markUnknown(): void {
-      store.dispatch(serverActiveTripsChanged(null));
-    }
-    const unsubscribe = subscribeToActiveTrips(firebase, userId, {
-      onData: trips => store.dispatch(serverActiveTripsChanged(trips)),
-      onStale: markUnknown,
-    });
-    return combineSubscriptions([unsubscribe, markUnknown]);
-  }
-
-  return combineSubscriptions([
-    startUploadLoop(store, {
-      selectNextItem,
-      uploadItem: item => (item === 'withdrawal' ? withdrawPosition() : publishPosition(item)),
-    }),
-    observeState(store, selectIsForeground, isForeground =>
-      isForeground ? watchActiveTrips() : undefined,
-    ),
-  ]);
+  return startUploadLoop(store, {
+    selectNextItem,
+    uploadItem: item => (item === 'withdrawal' ? withdrawPosition() : publishPosition(item)),
+  });
 }
