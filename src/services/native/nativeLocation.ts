@@ -14,6 +14,8 @@ const WATCH_OPTIONS = {
   enableHighAccuracy: true,
   // With the default of 100 m, an anchored boat would get no fixes.
   distanceFilter: 0,
+  // By default, Android begins with a cached fix of any age.
+  maximumAge: 0,
   interval: FIX_INTERVAL_MS,
   fastestInterval: FIX_INTERVAL_MS,
 };
