@@ -16,7 +16,7 @@ import { startInterval, type Unsubscribe } from '../utils/subscription';
 import type { FirebaseServices } from './firebase';
 import { subscribeToDocument, subscribeToQuery, type Observer } from './subscriptions';
 
-/** The rules deny a cutoff older than 20 minutes, which a query's reaches after 10. */
+/** A query's cutoff starts 10 minutes old, and the rules deny one older than 20 minutes. */
 export const CELL_RESUBSCRIBE_INTERVAL_MS = 8 * MINUTE_MS;
 
 export function subscribeToPosition(

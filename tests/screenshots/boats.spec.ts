@@ -20,12 +20,12 @@ test('boats on the map', async ({ createBoater, openPhone }) => {
   const user = await createCrewScene(createBoater, CENTER);
   const page = await openPhone(user, { gps: { ...CENTER, speedMph: 2.2, headingDeg: 48 } });
   await storePosition(await createBoater({ displayName: 'Priya Nair', boatName: 'Kestrel' }), {
-    ...offsetByMiles(CENTER, 1.4, 105),
+    ...offsetByMiles(CENTER, 1.5, 140),
     speedMph: 18,
     headingDeg: 150,
   });
   await storePosition(await createBoater({ displayName: 'Luis Ferreira' }), {
-    ...offsetByMiles(CENTER, 1.2, 255),
+    ...offsetByMiles(CENTER, 1.7, 250),
     speedMph: 2,
     recordedAt: Date.now() - 6 * MINUTE_MS,
   });
@@ -43,7 +43,7 @@ test('boats on the map', async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Close');
 
   for (const index of range(MAX_BOATS_PER_CELL)) {
-    await storePosition(await createBoater(), offsetByMiles(CENTER, 1.9 + index / 1000, 345));
+    await storePosition(await createBoater(), offsetByMiles(CENTER, 0.9 + index / 1000, 0));
   }
   await pressButton(page, 'Map layers');
   await page.getByRole('switch', { name: 'Marine traffic' }).click();

@@ -2,6 +2,7 @@ import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import type { User } from '../../domain/user/user';
 import { createInviteCode } from '../../functions/src/crew/createInviteCode';
 import { redeemInviteCode } from '../../functions/src/crew/redeemInviteCode';
+import { ACCOUNT_KEY_PREFIX } from '../../src/services/storage';
 import {
   firestore,
   getField,
@@ -104,6 +105,18 @@ test('a full crew after a lapse, with location denied', async ({ createBoater, o
   await openTab(page, 'Crew');
   await getText(page, 'Your crew is full').waitFor();
   await captureScreen(page, 'crew-locked');
+});
+
+test('a crew that is not cached while requests time out', async ({ createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater());
+  await openTab(page, 'Crew');
+  await getText(page, 'No crew yet — invite someone.').waitFor();
+  await updatePhone(page, { network: 'timeout' });
+  await page.addInitScript(key => sessionStorage.removeItem(key), `${ACCOUNT_KEY_PREFIX}crew`);
+  await page.reload();
+  await openTab(page, 'Crew');
+  await getText(page, 'Can’t load your crew').waitFor();
+  await captureScreen(page, 'crew-load-error');
 });
 
 test('who can see me', async ({ area, createBoater, openPhone }) => {

@@ -49,9 +49,9 @@ export async function createCrewScene(
   await storeCrewPair(firestore, { user }, { user: maya, shareLocation: true });
   await storeCrewPair(firestore, { user }, { user: staleMember, shareLocation: true });
   await storePosition(maya, { ...offsetByMiles(center, 1.9, 35), speedMph: 7.4, headingDeg: 330 });
-  await storePosition(jonah, { ...offsetByMiles(center, 1.4, 305), speedMph: 3.1, headingDeg: 70 });
+  await storePosition(jonah, { ...offsetByMiles(center, 2, 320), speedMph: 3.1, headingDeg: 70 });
   await storePosition(staleMember, {
-    ...offsetByMiles(center, 1.3, 190),
+    ...offsetByMiles(center, 2.2, 190),
     recordedAt: Date.now() - 25 * MINUTE_MS,
   });
   return user;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   formatBearing,
@@ -14,7 +13,7 @@ import { selectFollowedBoatId } from '../../store/slices/boatLayout';
 import { selectBoatPosition, selectOwnFix } from '../../store/slices/boatsSlice';
 import { selectActiveMember } from '../../store/slices/crewSlice';
 import { followTargetChanged } from '../../store/slices/mapSlice';
-import { BoatPhoto, Button, ButtonRow, SheetPanel, StatStrip } from '../common';
+import { Button, ButtonRow, SheetPanel, StatStrip } from '../common';
 import { BoatCardHeader } from './BoatCardHeader';
 
 interface BoatCardProps {
@@ -46,7 +45,7 @@ export function BoatCard({ userId, onClose }: BoatCardProps): ReactElement | nul
     : UNKNOWN_MEASUREMENT;
   return (
     <SheetPanel hasBottomInset={false} onClose={onClose}>
-      <BoatCardHeader position={position} isCrew={member !== null} onClose={onClose} />
+      <BoatCardHeader position={position} member={member} onClose={onClose} />
       <StatStrip
         stats={[
           { label: 'Speed', ...formatSpeed(position.speedMph) },
@@ -72,13 +71,6 @@ export function BoatCard({ userId, onClose }: BoatCardProps): ReactElement | nul
           />
         )}
       </ButtonRow>
-      {member && (
-        <BoatPhoto url={member.boatPhotoUrl} boatName={member.boatName} style={styles.photo} />
-      )}
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { height: 104 },
-});

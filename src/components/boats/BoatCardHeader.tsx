@@ -1,32 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { CrewMember } from '../../../domain/crew/crew';
 import { formatAge } from '../../../domain/format/time';
 import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { AppText, Avatar, Badge, IconButton } from '../common';
+import { AppText, Avatar, Badge, BoatPhoto, IconButton } from '../common';
+
+const AVATAR_SIZE = 56;
 
 interface BoatCardHeaderProps {
   position: Position;
-  isCrew: boolean;
+  /** Null for a boater outside the user's crew. */
+  member: CrewMember | null;
   onClose: () => void;
 }
 
-export function BoatCardHeader({ position, isCrew, onClose }: BoatCardHeaderProps): ReactElement {
+export function BoatCardHeader({ position, member, onClose }: BoatCardHeaderProps): ReactElement {
   const now = useNow();
   const { userId, displayName, boatName, recordedAt } = position;
   const age = formatAge(recordedAt, now);
   return (
     <View style={styles.header}>
-      <Avatar userId={userId} displayName={displayName} size={52} />
+      <View>
+        <Avatar userId={userId} displayName={displayName} size={AVATAR_SIZE} />
+        <BoatPhoto url={member?.boatPhotoUrl ?? null} boatName={boatName} style={styles.photo} />
+      </View>
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <AppText role="heading" variant="heading" numberOfLines={2} style={styles.name}>
             {displayName}
           </AppText>
-          <Badge label={isCrew ? 'Crew' : 'Nearby'} tone={isCrew ? 'primary' : 'neutral'} />
+          <Badge label={member ? 'Crew' : 'Nearby'} tone={member ? 'primary' : 'neutral'} />
         </View>
         <AppText
           variant="detail"
@@ -48,8 +55,10 @@ export function BoatCardHeader({ position, isCrew, onClose }: BoatCardHeaderProp
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Covers the avatar, which shows when the photo cannot be loaded.
+  photo: { position: 'absolute', width: AVATAR_SIZE, height: AVATAR_SIZE },
   text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
   closeButton: { marginHorizontal: -spacing.md },
 });

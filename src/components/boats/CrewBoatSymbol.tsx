@@ -21,26 +21,29 @@ export function CrewBoatSymbol({ userId, content }: CrewBoatSymbolProps): ReactE
   const fill = content.isStale ? markerColors.stale : getAvatarColor(userId);
   return (
     <View style={styles.symbol}>
-      <Svg
-        width={CREW_SYMBOL_SIZE}
-        height={CREW_SYMBOL_SIZE}
-        viewBox="-30 -30 60 60"
-        style={StyleSheet.absoluteFill}
+      <View>
+        <Svg width={CREW_SYMBOL_SIZE} height={CREW_SYMBOL_SIZE} viewBox="-30 -30 60 60">
+          <Circle cy={1} r={22} fill={lightColors.textPrimary} fillOpacity={0.18} />
+          {content.headingDeg !== null && (
+            <Path
+              d={HEADING_POINTER_PATH}
+              transform={`rotate(${content.headingDeg})`}
+              fill={fill}
+              stroke={markerColors.outline}
+              strokeWidth={1.5}
+              strokeLinejoin="round"
+            />
+          )}
+          <Circle r={19} fill={fill} stroke={markerColors.outline} strokeWidth={3} />
+        </Svg>
+      </View>
+      <AppText
+        variant="label"
+        color="onBrand"
+        isBold
+        allowFontScaling={false}
+        style={styles.initials}
       >
-        <Circle cy={1} r={22} fill={lightColors.textPrimary} fillOpacity={0.18} />
-        {content.headingDeg !== null && (
-          <Path
-            d={HEADING_POINTER_PATH}
-            transform={`rotate(${content.headingDeg})`}
-            fill={fill}
-            stroke={markerColors.outline}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
-          />
-        )}
-        <Circle r={19} fill={fill} stroke={markerColors.outline} strokeWidth={3} />
-      </Svg>
-      <AppText variant="label" color="onBrand" isBold allowFontScaling={false}>
         {getInitials(content.displayName)}
       </AppText>
     </View>
@@ -48,10 +51,6 @@ export function CrewBoatSymbol({ userId, content }: CrewBoatSymbolProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  symbol: {
-    width: CREW_SYMBOL_SIZE,
-    height: CREW_SYMBOL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  initials: { position: 'absolute' },
+  symbol: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -39,7 +39,7 @@ export function CrewChip(): ReactElement | null {
       aria-label={label}
       accessibilityHint="Shows your crew on the map"
       onPress={() => dispatch(frameCrew())}
-      style={[styles.chip, { backgroundColor: colors.surface }]}
+      style={[styles.chip, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
       <View style={styles.avatars}>
         {shownBoats.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName }) => (
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingLeft: 5,
     paddingRight: 14,
+    borderWidth: 1,
     borderRadius: radii.round,
     ...shadows.floating,
   },

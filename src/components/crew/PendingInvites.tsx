@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { isReceivedInvite } from '../../../domain/crew/crew';
@@ -23,20 +24,20 @@ export function PendingInvites(): ReactElement | null {
     return null;
   }
 
+  const [receivedInvites, sentInvites] = partition(invites, isReceivedInvite);
   return (
     <>
       <SectionLabel>Pending invites</SectionLabel>
-      {invites.map(invite =>
-        isReceivedInvite(invite) ? (
-          <ReceivedInviteCard
-            key={invite.userId}
-            inviter={invite}
-            onAccepted={() => navigation.navigate('CrewJoined', { memberId: invite.userId })}
-          />
-        ) : (
-          <SentInviteCard key={invite.userId} invite={invite} />
-        ),
-      )}
+      {receivedInvites.map(invite => (
+        <ReceivedInviteCard
+          key={invite.userId}
+          inviter={invite}
+          onAccepted={() => navigation.navigate('CrewJoined', { memberId: invite.userId })}
+        />
+      ))}
+      {sentInvites.map(invite => (
+        <SentInviteCard key={invite.userId} invite={invite} />
+      ))}
       {hasUsableCode && <InviteCodeCard crew={crew} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,21 +6,27 @@ import { formatCount, formatList } from '../../../domain/format/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectCrewLoadStatus } from '../../store/slices/crewSlice';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
-import { selectSharingSummary } from '../../store/slices/sharingSummary';
+import { selectSharingSummary, type SharingSummary } from '../../store/slices/sharingSummary';
 import { Notice } from '../common';
 import { LocationOffNotice } from './LocationOffNotice';
 
+function listViewers(summary: SharingSummary): string[] {
+  return compact([
+    summary.visibility === 'visible' && 'nearby boaters',
+    summary.viewerCount > 0 && formatCount(summary.viewerCount, 'crew member'),
+    summary.isPlanOverdue && 'your float plan contacts',
+    summary.isSosActive && 'anyone who gets your SOS',
+  ]);
+}
+
 /** States in one sentence who can see the user. Renders nothing while the crew is unknown. */
 export function SharingSummaryNotice(): ReactElement | null {
-  const { visibility, viewerCount, isPending } = useAppSelector(selectSharingSummary);
+  const summary = useAppSelector(selectSharingSummary);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const isCrewLoaded = useAppSelector(selectCrewLoadStatus) === 'loaded';
-  const viewers = [
-    ...(visibility === 'visible' ? ['Nearby boaters'] : []),
-    ...(viewerCount > 0 ? [formatCount(viewerCount, 'crew member')] : []),
-  ];
+  const viewers = listViewers(summary);
 
-  if (isPending) {
+  if (summary.isPending) {
     return (
       <Notice
         icon="schedule"
@@ -47,7 +54,7 @@ export function SharingSummaryNotice(): ReactElement | null {
     <Notice
       icon="visibility"
       tone="primary"
-      title={formatList(viewers)}
+      title={upperFirst(formatList(viewers))}
       message="can see your position now."
       style={styles.notice}
     />

@@ -12,13 +12,18 @@ import { PendingInvites } from '../../components/crew/PendingInvites';
 import { PendingRemovalNotice } from '../../components/crew/PendingRemovalNotice';
 import { useCanAddMember } from '../../components/crew/useCanAddMember';
 import { useAppSelector } from '../../store/hooks';
-import { selectActiveMembers, selectPendingRemovals } from '../../store/slices/crewSlice';
+import {
+  selectActiveMembers,
+  selectInvites,
+  selectPendingRemovals,
+} from '../../store/slices/crewSlice';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
 import { spacing } from '../../theme';
 
 export function CrewScreen(): ReactElement {
   const navigation = useNavigation();
   const members = useAppSelector(selectActiveMembers);
+  const invites = useAppSelector(selectInvites);
   const removedMembers = useAppSelector(selectPendingRemovals);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const canAddMember = useCanAddMember();
@@ -70,9 +75,11 @@ export function CrewScreen(): ReactElement {
             <EmptyState
               icon="people"
               title="No crew yet — invite someone."
-              message="Your crew are the friends and family who can follow you on the water and hear from you first when you need help."
+              message="Friends and family in your crew can follow each other on the water."
             >
-              <Button label="Invite someone" icon="person-add" onPress={startInvite} />
+              {invites.length === 0 && (
+                <Button label="Invite someone" icon="person-add" onPress={startInvite} />
+              )}
             </EmptyState>
           </CrewLoadState>
         }

@@ -84,6 +84,7 @@ export function changeTrustedContact(memberId: string, trustedContact: boolean):
 /** Also declines a received invite and cancels a sent one. */
 export function removeCrewMember(memberId: string): AppThunk {
   return (dispatch, getState) => {
+    // A pending command that starts sharing would be sent before the removal.
     if (selectPendingSharingInputs(getState()).some(input => input.memberId === memberId)) {
       dispatch(stopSharing(memberId));
     }
