@@ -13,7 +13,7 @@ import {
 } from '../slices/incomingSosSlice';
 import { showToast } from '../slices/toastSlice';
 import type { ListenerContext } from './context';
-import { observeState } from './observeState';
+import { observeKeys } from './observeKeys';
 
 /** Follows the alerts sent to this user. It does not depend on push, which can fail. */
 export function startIncomingSosListeners({
@@ -44,10 +44,8 @@ export function startIncomingSosListeners({
       onData: entries => store.dispatch(incomingEntriesReceived(entries)),
       onStale: () => store.dispatch(incomingEntriesBecameStale()),
     }),
-    observeState(store, selectSubscribedAlertIds, alertIds =>
-      combineSubscriptions(
-        alertIds.map(alertId => subscribeToSosAlert(firebase, alertId, { onData: handleAlert })),
-      ),
+    observeKeys(store, selectSubscribedAlertIds, alertId =>
+      subscribeToSosAlert(firebase, alertId, { onData: handleAlert }),
     ),
   ]);
 }
