@@ -1,8 +1,8 @@
-import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { listCellRanges } from '../../../domain/geo/cellRanges';
 import type { Coordinates } from '../../../domain/geo/coordinates';
-import { listCoveringCells, MAX_CELLS_PER_QUERY } from '../../../domain/geo/geohash';
+import { listCoveringCells } from '../../../domain/geo/geohash';
 import { NEARBY_RADIUS_M } from '../../../domain/position/position';
 import { getSosPosition, type SosAlert } from '../../../domain/sos/sosAlert';
 import {
@@ -24,10 +24,11 @@ export async function listCandidatePositions(
   now: number,
 ): Promise<RecipientPosition[]> {
   const results = await Promise.all(
-    chunk(listCoveringCells(origin, NEARBY_RADIUS_M), MAX_CELLS_PER_QUERY).map(cells =>
+    listCellRanges(listCoveringCells(origin, NEARBY_RADIUS_M)).map(({ firstCell, lastCell }) =>
       firestore
         .collection('positions')
-        .where('geohashCell', 'in', cells)
+        .where('geohashCell', '>=', firstCell)
+        .where('geohashCell', '<=', lastCell)
         .where('recordedAt', '>=', now - MAX_RECIPIENT_FIX_AGE_MS)
         .select('userId', 'lat', 'lon', 'recordedAt')
         .get(),

@@ -3,11 +3,13 @@ import type { SosKind } from '../../../domain/sos/sosAlert';
 import type { SosRequest } from '../../../domain/sos/sosEndpoints';
 import { createSosAlert } from '../../../domain/sos/sosTransitions';
 import { buildFix, buildUser, NOW } from '../../../tests/support/builders';
+import { queueTripPoints } from '../../../tests/support/queueTripPoints';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
 import { fixAccepted } from '../slices/locationSlice';
 import { selectOwnSos, sosMadePublic, sosResolved, sosStarted } from '../slices/sosSlice';
 import type { AppRuntime } from '../store';
 import { startSosUploads } from './sosUploads';
+import { startTrackArchiving } from './tracking/trackArchiving';
 
 const mockCallable = jest.fn();
 jest.mock('firebase/functions', () => ({ httpsCallable: () => mockCallable }));
@@ -85,6 +87,16 @@ describe('when requests never settle', () => {
 
     const [firstRequest, secondRequest] = listRequests();
     expect(secondRequest).toEqual(firstRequest);
+  });
+
+  it('keeps the SOS across a restart with 20,000 points queued', async () => {
+    const runtime = await startSos();
+    startTrackArchiving(runtime);
+
+    queueTripPoints(runtime.store, 20_000);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getStatus(await runtime.restartApp())).toBe('undelivered');
   });
 
   it('keeps a pending resolution across a restart', async () => {
