@@ -1,8 +1,8 @@
-import { round } from 'es-toolkit';
 import { z } from 'zod';
 
 import { emptySchema, idSchema, type Endpoint } from '../endpoint';
 import { coordinatesSchema } from '../geo/coordinates';
+import { roundCoordinates } from '../geo/roundCoordinates';
 import { NEARBY_RADIUS_M } from '../position/position';
 import { DAY_MS, timestampSchema } from '../time';
 import { listStoredCells } from './alertCells';
@@ -72,10 +72,7 @@ export interface HazardReport {
 }
 
 export function createHazardAlert(alertId: string, hazard: Hazard): SafetyAlert {
-  const center = {
-    lat: round(hazard.coordinates.lat, PUBLISHED_DECIMAL_PLACES),
-    lon: round(hazard.coordinates.lon, PUBLISHED_DECIMAL_PLACES),
-  };
+  const center = roundCoordinates(hazard.coordinates, PUBLISHED_DECIMAL_PLACES);
   return {
     ...center,
     id: alertId,

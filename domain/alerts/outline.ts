@@ -88,10 +88,7 @@ export function listOutlineVertices(outline: EncodedPolygon[]): Coordinates[] {
 }
 
 /** Simplifies a polygon for drawing, and omits the holes that are too small to see. */
-export function generalizePolygon(
-  polygon: EncodedPolygon,
-  toleranceDeg: number,
-): { exterior: Ring; holes: Ring[] } {
+export function generalizePolygon(polygon: EncodedPolygon, toleranceDeg: number): Ring[] {
   const [exterior, ...holes] = decodePolygon(polygon).rings.map(ring =>
     simplifyRing(ring, toleranceDeg),
   );
@@ -99,5 +96,5 @@ export function generalizePolygon(
     const { minLat, maxLat, minLng, maxLng } = getBounds(hole);
     return Math.max(maxLat - minLat, maxLng - minLng) >= MIN_HOLE_SIZE_IN_TOLERANCES * toleranceDeg;
   });
-  return { exterior, holes: visibleHoles };
+  return [exterior, ...visibleHoles];
 }

@@ -9,11 +9,27 @@ import { NOW } from '../../tests/support/builders';
 import { isInViewport, listAlertAreas } from './mapOverlay';
 import { layOutWeatherMarkers } from './weatherMarkers';
 
+const NO_CONTENT = { areas: [], observations: [], hazards: [] };
+
+it('moves an alert’s marker away from a hazard at the alert’s centre', () => {
+  const alert = buildWeatherAlert({ geometry: buildSquare(BAY, 0.05) });
+  const areas = listAlertAreas([alert], BAY_VIEWPORT, NOW);
+  const hazard = { lat: alert.lat, lon: alert.lon };
+
+  const { alerts } = layOutWeatherMarkers(
+    { ...NO_CONTENT, areas, hazards: [hazard] },
+    BAY_VIEWPORT,
+    NOW,
+  );
+
+  expect(alerts[0].coordinates).not.toEqual(hazard);
+});
+
 it('puts an alert’s marker in the viewport when the alert’s centre is outside it', () => {
   const alert = buildWeatherAlert({ geometry: buildSquare({ ...BAY, lon: -123 }, 1) });
   const areas = listAlertAreas([alert], BAY_VIEWPORT, NOW);
 
-  const [marker] = layOutWeatherMarkers(areas, [], BAY_VIEWPORT, NOW).alerts;
+  const [marker] = layOutWeatherMarkers({ ...NO_CONTENT, areas }, BAY_VIEWPORT, NOW).alerts;
 
   expect(isInViewport(marker.coordinates, BAY_VIEWPORT)).toBe(true);
 });
@@ -26,8 +42,7 @@ it('keeps the stronger wind of two overlapping stations', () => {
   });
 
   const { stations } = layOutWeatherMarkers(
-    [],
-    [buildObservation(), windyStation],
+    { ...NO_CONTENT, observations: [buildObservation(), windyStation] },
     BAY_VIEWPORT,
     NOW,
   );
@@ -38,5 +53,7 @@ it('keeps the stronger wind of two overlapping stations', () => {
 it('omits a station without wind or waves', () => {
   const station = buildObservation({ windSpeedMps: null, waterTemperatureC: 12 });
 
-  expect(layOutWeatherMarkers([], [station], BAY_VIEWPORT, NOW).stations).toEqual([]);
+  expect(
+    layOutWeatherMarkers({ ...NO_CONTENT, observations: [station] }, BAY_VIEWPORT, NOW).stations,
+  ).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
+import { CollisionGrid } from '../charts/collisionGrid';
 import type { Coordinates } from '../geo/coordinates';
 import { wrapLongitude } from '../geo/geodesy';
-import { projectToWorld, type Viewport, type WorldPoint } from '../geo/viewport';
+import { projectToWorld, type Viewport } from '../geo/viewport';
 import { isInViewport, type AlertArea } from './mapOverlay';
 import { isObservationRecent, type WeatherObservation } from './observation';
 import { decodePolygon, isInsidePolygon } from './outline';
@@ -24,28 +25,16 @@ const CANDIDATE_FRACTIONS = [0.65, 0.35, 0.75, 0.5].flatMap(y =>
   [0.35, 0.65, 0.15].map(x => ({ x, y })),
 );
 
+interface OverlayContent {
+  areas: AlertArea[];
+  observations: WeatherObservation[];
+  /** The hazard markers that are already on the map. */
+  hazards: Coordinates[];
+}
+
 interface WeatherMarkers {
   stations: WeatherObservation[];
   alerts: { alert: SafetyAlert; coordinates: Coordinates }[];
-}
-
-type ReserveBox = (coordinates: Coordinates, size: MarkerSize) => boolean;
-
-/** Returns a function that reserves a marker's box, or returns false when it overlaps another. */
-function createBoxReserver(zoom: number): ReserveBox {
-  const boxes: (WorldPoint & MarkerSize)[] = [];
-  return (coordinates, size) => {
-    const box = { ...projectToWorld(coordinates, zoom), ...size };
-    const isFree = boxes.every(
-      other =>
-        Math.abs(box.x - other.x) >= (box.width + other.width) / 2 ||
-        Math.abs(box.y - other.y) >= (box.height + other.height) / 2,
-    );
-    if (isFree) {
-      boxes.push(box);
-    }
-    return isFree;
-  };
 }
 
 /** Returns the points in both `area` and `viewport`. The alert's own centre is preferred. */
@@ -62,14 +51,24 @@ function listMarkerPositions({ alert, polygon }: AlertArea, viewport: Viewport):
 
 /** Lays out one marker per weather event, then stations with wind or waves, without overlaps. */
 export function layOutWeatherMarkers(
-  areas: AlertArea[],
-  observations: WeatherObservation[],
+  { areas, observations, hazards }: OverlayContent,
   viewport: Viewport,
   now: number,
 ): WeatherMarkers {
-  const reserveBox = createBoxReserver(viewport.zoom);
+  const grid = new CollisionGrid();
   const markers: WeatherMarkers = { stations: [], alerts: [] };
 
+  function reserveBox(coordinates: Coordinates, { width, height }: MarkerSize): boolean {
+    const { x, y } = projectToWorld(coordinates, viewport.zoom);
+    return grid.reserveBox({
+      left: x - width / 2,
+      top: y - height / 2,
+      right: x + width / 2,
+      bottom: y + height / 2,
+    });
+  }
+
+  hazards.forEach(hazard => reserveBox(hazard, ALERT_MARKER_SIZE));
   for (const area of areas) {
     const hasMarker = markers.alerts.some(({ alert }) => alert.eventKey === area.alert.eventKey);
     if (!hasMarker && markers.alerts.length < MAX_ALERT_MARKER_COUNT) {

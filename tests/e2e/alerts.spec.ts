@@ -24,6 +24,7 @@ import {
 async function storeAdvisory(center: Coordinates) {
   const alert = buildWeatherAlert({
     id: `weather-${randomUUID()}`,
+    eventKey: 'XDEV.SC.Y.0001',
     geometry: buildSquare(center),
     validUntil: Date.now() + HOUR_MS,
   });
@@ -84,6 +85,27 @@ test('a hazard reported offline is sent when the connection returns', async ({
   await expect(getText(page, 'Reported by you')).toBeVisible();
 });
 
+test('a hazard can be reported at a position picked on the map', async ({
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater());
+  await openTab(page, 'Alerts');
+  await pressButton(page, 'Report hazard');
+  await page.getByRole('radio', { name: 'Shallow water' }).click();
+  const positionText = getText(page, /° .* S, /);
+  const ownPosition = await positionText.innerText();
+
+  await page
+    .locator('.leaflet-container')
+    .last()
+    .click({ position: { x: 100, y: 20 } });
+  await expect(positionText).not.toHaveText(ownPosition);
+  await pressButton(page, 'Send report');
+
+  await expect(getButton(page, /Shallow water [\d.]+ mi NW.*Reported by you/)).toBeVisible();
+});
+
 test('a report without a fix needs a position picked on the map', async ({
   createBoater,
   openPhone,
@@ -110,6 +132,19 @@ test('moving into a weather alert notifies the boater', async ({
 
   await expect(page.getByRole('tab', { name: 'Alerts, 1 active' })).toBeVisible();
   expect(await listNotificationTitles(page)).toEqual(['Small Craft Advisory']);
+});
+
+test('pressing the notification opens the alert', async ({ area, createBoater, openPhone }) => {
+  await storeAdvisory(area);
+  const page = await openPhone(await createBoater());
+  await expect.poll(() => listNotifications(page)).toHaveLength(1);
+
+  await page.evaluate(() => {
+    const { notifications } = window.simulatedPhone.fakes;
+    notifications.pressNotification(notifications.entries.getValue()[0]);
+  });
+
+  await expect(getText(page, 'What: West winds 25 kt.')).toBeVisible();
 });
 
 test('an open alert follows its update', async ({ area, createBoater, openPhone }) => {

@@ -118,6 +118,16 @@ test('without alerts', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-offline-empty');
 });
 
+test('before the first check', async ({ createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: null });
+  await openTab(page, 'Alerts');
+  await captureScreen(page, 'alerts-no-position');
+
+  await updatePhone(page, { network: 'timeout', gps: { ...BAY, speedMph: 0, headingDeg: 0 } });
+  await expect(getText(page, 'Not checked yet.')).toBeVisible();
+  await captureScreen(page, 'alerts-never-checked');
+});
+
 test('location denied', async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater(), { permissions: { location: 'blocked' } });
   await openTab(page, 'Alerts');

@@ -32,5 +32,5 @@ export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 240, borderRadius: radii.card },
+  map: { height: 260, borderRadius: radii.card },
 });

@@ -5,11 +5,15 @@ import type { ReactElement } from 'react';
 
 import type { AlertsStatus } from '../../../domain/alerts/alertsStatus';
 import { formatAge } from '../../../domain/format/time';
+import { roundCoordinates } from '../../../domain/geo/roundCoordinates';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppSelector } from '../../store/hooks';
-import { useAreaNameQuery } from '../../store/queries/areaNameQuery';
+import { useLookUpPlaceNameQuery } from '../../store/placeQueries';
 import { selectAreaCoordinates, selectWeatherCheckedAt } from '../../store/slices/alertsSelectors';
 import { AppText } from '../common';
+
+/** About 1 km, so that a moving boat seldom repeats the lookup. */
+const LOOKUP_DECIMAL_PLACES = 2;
 
 interface AlertsSubtitleProps {
   status: AlertsStatus;
@@ -21,8 +25,8 @@ export function AlertsSubtitle({ status }: AlertsSubtitleProps): ReactElement | 
   const isFocused = useIsFocused();
   const coordinates = useAppSelector(selectAreaCoordinates);
   const checkedAt = useAppSelector(selectWeatherCheckedAt);
-  const { currentData: areaName } = useAreaNameQuery(
-    isFocused && coordinates ? coordinates : skipToken,
+  const { currentData: areaName } = useLookUpPlaceNameQuery(
+    isFocused && coordinates ? roundCoordinates(coordinates, LOOKUP_DECIMAL_PLACES) : skipToken,
   );
 
   const checkText =

@@ -4,7 +4,12 @@ import { listVisibleHazards } from '../../../domain/alerts/mapOverlay';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectKnownAlerts } from '../../store/slices/alertsSelectors';
-import { mapSelectionChanged, selectMapViewport } from '../../store/slices/mapSlice';
+import {
+  mapSelectionChanged,
+  selectMapSelection,
+  selectMapViewport,
+} from '../../store/slices/mapSlice';
+import { SelectionRing } from '../map/SelectionRing';
 import { AlertMarker } from './AlertMarker';
 
 /** The reported hazards in the Map screen's viewport. */
@@ -13,12 +18,17 @@ export function HazardReportMarkers(): ReactElement | null {
   const now = useAlertClock();
   const viewport = useAppSelector(selectMapViewport);
   const alerts = useAppSelector(selectKnownAlerts);
+  const selectedId = useAppSelector(selectMapSelection)?.id;
   if (viewport === null) {
     return null;
   }
+
+  const hazards = listVisibleHazards(alerts, viewport, now);
+  const selectedHazard = hazards.find(({ id }) => id === selectedId);
   return (
     <>
-      {listVisibleHazards(alerts, viewport, now).map(alert => (
+      {selectedHazard && <SelectionRing coordinates={selectedHazard} />}
+      {hazards.map(alert => (
         <AlertMarker
           key={alert.id}
           alert={alert}

@@ -38,23 +38,27 @@ export function StationMarker({ observation, onPress }: StationMarkerProps): Rea
         <View
           style={[
             styles.label,
-            { backgroundColor: colors.surface, borderColor: colors.outlineStrong },
+            { backgroundColor: colors.brand, borderColor: colors.onBrandSecondary },
           ]}
         >
           {windText !== null && (
             <View style={styles.reading}>
               <View style={{ transform: [{ rotate: `${windFromDeg ?? 0}deg` }] }}>
-                <Icon name={windFromDeg === null ? 'air' : 'south'} size={14} color="primary" />
+                <Icon
+                  name={windFromDeg === null ? 'air' : 'south'}
+                  size={14}
+                  color="onBrandSecondary"
+                />
               </View>
-              <AppText variant="caption" isBold allowFontScaling={false}>
+              <AppText variant="caption" color="onBrand" isBold allowFontScaling={false}>
                 {windText}
               </AppText>
             </View>
           )}
           {wavesText !== null && (
             <View style={styles.reading}>
-              <Icon name="waves" size={14} color="primary" />
-              <AppText variant="caption" isBold allowFontScaling={false}>
+              <Icon name="waves" size={14} color="onBrandSecondary" />
+              <AppText variant="caption" color="onBrand" isBold allowFontScaling={false}>
                 {wavesText}
               </AppText>
             </View>

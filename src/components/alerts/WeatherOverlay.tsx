@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { listAlertAreas } from '../../../domain/alerts/mapOverlay';
+import { listAlertAreas, listVisibleHazards } from '../../../domain/alerts/mapOverlay';
 import { layOutWeatherMarkers } from '../../../domain/alerts/weatherMarkers';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectKnownAlerts, selectKnownObservations } from '../../store/slices/alertsSelectors';
-import { mapSelectionChanged, selectMapViewport } from '../../store/slices/mapSlice';
+import {
+  mapSelectionChanged,
+  selectIsOverlayOn,
+  selectMapViewport,
+} from '../../store/slices/mapSlice';
 import { AlertMarker } from './AlertMarker';
 import { AlertPolygon } from './AlertPolygon';
 import { StationMarker } from './StationMarker';
@@ -17,12 +21,14 @@ export function WeatherOverlay(): ReactElement | null {
   const viewport = useAppSelector(selectMapViewport);
   const alerts = useAppSelector(selectKnownAlerts);
   const observations = useAppSelector(selectKnownObservations);
+  const areHazardsShown = useAppSelector(state => selectIsOverlayOn(state, 'hazards'));
   if (viewport === null) {
     return null;
   }
 
   const areas = listAlertAreas(alerts, viewport, now);
-  const markers = layOutWeatherMarkers(areas, observations, viewport, now);
+  const hazards = areHazardsShown ? listVisibleHazards(alerts, viewport, now) : [];
+  const markers = layOutWeatherMarkers({ areas, observations, hazards }, viewport, now);
   return (
     <>
       {areas.map(({ key, alert, polygon }) => (

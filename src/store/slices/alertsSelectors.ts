@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { isEqual, round, unionBy } from 'es-toolkit';
+import { isEqual, unionBy } from 'es-toolkit';
 
 import { listQueryCells } from '../../../domain/alerts/alertCells';
 import { getAlertsStatus, type AlertsStatus } from '../../../domain/alerts/alertsStatus';
@@ -7,6 +7,7 @@ import { applyHazardInputs, syncHazardReportEndpoint } from '../../../domain/ale
 import { MAX_STATION_DISTANCE_M } from '../../../domain/alerts/observation';
 import { isInAlertArea, type SafetyAlert } from '../../../domain/alerts/safetyAlert';
 import type { Coordinates } from '../../../domain/geo/coordinates';
+import { roundCoordinates } from '../../../domain/geo/roundCoordinates';
 import type { RootState } from '../rootReducer';
 import { createPendingInputsSelector } from './commandsSlice';
 import { selectIsOffline } from './connectivitySlice';
@@ -22,8 +23,7 @@ const selectPendingHazardInputs = createPendingInputsSelector(syncHazardReportEn
 
 export const selectAreaCoordinates = createSelector(
   [selectLatestFix],
-  (fix): Coordinates | null =>
-    fix && { lat: round(fix.lat, AREA_DECIMAL_PLACES), lon: round(fix.lon, AREA_DECIMAL_PLACES) },
+  (fix): Coordinates | null => fix && roundCoordinates(fix, AREA_DECIMAL_PLACES),
   STABLE_RESULT,
 );
 
