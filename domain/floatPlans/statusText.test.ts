@@ -1,7 +1,7 @@
 import { buildCrewMember, NOW } from '../../tests/support/builders';
 import { buildActivePlan, OVERDUE_AT, RETURN_AT } from '../../tests/support/floatPlanBuilders';
 import { MINUTE_MS } from '../time';
-import { formatContactHeadline, formatOwnerGuidance } from './statusText';
+import { formatContactHeadline, formatCountdown, formatOwnerGuidance } from './statusText';
 
 describe('formatContactHeadline', () => {
   it.each([
@@ -16,6 +16,17 @@ describe('formatContactHeadline', () => {
     expect(formatContactHeadline(buildActivePlan({ state: 'overdue' }), NOW)).toBe(
       'Sam is overdue',
     );
+  });
+});
+
+describe('formatCountdown', () => {
+  it.each([
+    ['4 h', 'active', NOW],
+    ['15 min ago', 'active', OVERDUE_AT],
+    ['15 min late', 'overdue', OVERDUE_AT],
+    ['Overdue', 'overdue', NOW],
+  ] as const)('says "%s" of an %s plan', (expected, state, now) => {
+    expect(formatCountdown(buildActivePlan({ state }), now)).toBe(expected);
   });
 });
 

@@ -9,8 +9,17 @@ import { getPlanStatus } from './status';
 import { formatZonedTime } from './zonedTime';
 
 /** Returns the time until, or since, the return time, as at least one minute. */
-export function formatTimeFromReturn(plan: FloatPlan, now: number): string {
+function formatTimeFromReturn(plan: FloatPlan, now: number): string {
   return formatDuration(Math.max(Math.abs(plan.expectedReturnAt - now), MINUTE_MS));
+}
+
+/** Says "late" only when the server has marked the plan overdue. */
+export function formatCountdown(plan: FloatPlan, now: number): string {
+  const duration = formatTimeFromReturn(plan, now);
+  if (plan.state === 'overdue') {
+    return now < plan.expectedReturnAt ? 'Overdue' : `${duration} late`;
+  }
+  return now < plan.expectedReturnAt ? duration : `${duration} ago`;
 }
 
 /** Returns the state of an open plan in a few words, for its owner. */

@@ -5,7 +5,7 @@ import { isOpen, type FloatPlan } from './floatPlan';
 
 const MAX_PLAN_DAYS = 90;
 
-export interface FieldError {
+interface FieldError {
   field: 'expectedReturnAt' | 'notifyUserIds';
   message: string;
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time';
 import { getOverdueAt } from './schedule';
-import { formatZonedTime } from './zonedTime';
+import { formatZonedTime, getLocalTimeZone } from './zonedTime';
 
 const NEW_YORK = 'America/New_York';
 const expectedReturnAt = Date.parse('2026-11-01T05:50Z');
@@ -31,4 +31,10 @@ it('compares days in the given time zone', () => {
   const sameUtcDay = Date.parse('2026-11-01T03:00Z');
 
   expect(formatZonedTime(expectedReturnAt, NEW_YORK, sameUtcDay)).toContain('Nov 1');
+});
+
+it('uses the local time zone in place of an unknown one', () => {
+  const localTime = formatZonedTime(expectedReturnAt, getLocalTimeZone(), expectedReturnAt);
+
+  expect(formatZonedTime(expectedReturnAt, 'Atlantic/Atlantis', expectedReturnAt)).toBe(localTime);
 });

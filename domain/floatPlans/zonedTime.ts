@@ -1,8 +1,24 @@
 import { attempt } from 'es-toolkit';
 
-function formatInZone(timestamp: number, options: Intl.DateTimeFormatOptions): string {
+/** Returns null when this system's time zone database lacks `options.timeZone`. */
+function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat | null {
+  const [, formatter] = attempt(() => new Intl.DateTimeFormat('en-US', options));
+  return formatter;
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  return createFormatter({ timeZone }) !== null;
+}
+
+function formatInZone(
+  timestamp: number,
+  { timeZone, ...fields }: Intl.DateTimeFormatOptions,
+): string {
+  // A contact's older phone may not know the owner's zone, such as Europe/Kyiv. It uses its own.
+  const formatter =
+    createFormatter({ ...fields, timeZone }) ?? new Intl.DateTimeFormat('en-US', fields);
   // Some ICU versions put a narrow no-break space before AM and PM.
-  return new Intl.DateTimeFormat('en-US', options).format(timestamp).replace(/\s/g, ' ');
+  return formatter.format(timestamp).replace(/\s/g, ' ');
 }
 
 function formatZonedClock(timestamp: number, timeZone: string): string {
@@ -29,11 +45,6 @@ export function formatZonedTime(timestamp: number, timeZone: string, now: number
   return formatZonedDate(timestamp, timeZone) === formatZonedDate(now, timeZone)
     ? formatZonedClock(timestamp, timeZone)
     : formatZonedDateTime(timestamp, timeZone);
-}
-
-export function isValidTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => formatZonedClock(0, timeZone));
-  return error === null;
 }
 
 /** Returns the IANA name of the device's time zone. */

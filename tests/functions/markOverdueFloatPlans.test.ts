@@ -19,8 +19,8 @@ jest.mock('firebase-functions/logger');
 const { context, storePlan, readPlan, listPushTitles } = setUpFloatPlanContext();
 const OVERDUE_TITLE = 'Sam Carter is overdue';
 const REMINDER_TITLE = 'Sam Carter is still overdue';
-/** Formatting this plan's messages throws. */
-const CORRUPT_PLAN = buildActivePlan({ timeZone: 'invalid' });
+/** Alerting this plan's contacts throws. */
+const CORRUPT_PLAN = buildActivePlan({ watcherIds: 7 as never });
 
 async function runJobAt(...times: number[]) {
   for (const now of times) {
@@ -75,7 +75,7 @@ it('sends one alert after three hours of missed runs', async () => {
 it('sends the alert of a run that failed after marking the plan overdue', async () => {
   await storePlan(CORRUPT_PLAN);
   await runJobAt(OVERDUE_AT);
-  await storePlan({ ...(await readPlan()), timeZone: 'UTC' });
+  await storePlan({ ...(await readPlan()), watcherIds: ['contact'] });
 
   await runJobAt(OVERDUE_AT + 2 * MINUTE_MS);
 

@@ -17,7 +17,7 @@ import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from '../e2e/suppo
 import { buildFix, PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
 
-const SAUSALITO = { lat: 37.858, lon: -122.474 };
+const SAUSALITO = { lat: 37.858, lon: -122.478 };
 const OWNER = { ...PLUS_PLAN, visibility: 'hidden' } as const;
 const LONG_NAME = 'Maximiliana Featherstonehaughs';
 const CLIPPER_COVE = { destLabel: 'Clipper Cove', destLat: 37.815, destLon: -122.367 };
@@ -53,7 +53,7 @@ test('editor and place picker', async ({ createBoater, openPhone }) => {
   await getField(page, 'Place or coordinates').fill('Xyzzyx reef');
   await captureAtText(page, 'No places found', 'search-no-results');
   await pressButton(page, 'Pick on the map');
-  await captureAtText(page, /Sausalito/, 'map-picker');
+  await captureAtText(page, 'Use this position', 'map-picker');
   await pressButton(page, 'Use this position');
   await pressButton(page, /^Destination/);
   await getField(page, 'Place or coordinates').fill('richmond');

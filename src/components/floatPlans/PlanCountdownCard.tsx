@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import { calculateProgress } from '../../../domain/floatPlans/status';
-import { formatTimeFromReturn } from '../../../domain/floatPlans/statusText';
+import { formatCountdown } from '../../../domain/floatPlans/statusText';
 import { formatZonedTime } from '../../../domain/floatPlans/zonedTime';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
@@ -25,7 +25,7 @@ export function PlanCountdownCard({
 }: PlanCountdownCardProps): ReactElement {
   const { colors } = useTheme();
   const isOverdue = plan.state === 'overdue';
-  const isLate = isOverdue || now >= plan.expectedReturnAt;
+  const hasTimeLeft = !isOverdue && now < plan.expectedReturnAt;
   const secondaryColor = isOverdue ? 'onDanger' : 'onBrandSecondary';
   return (
     <Card style={[styles.card, { backgroundColor: isOverdue ? colors.danger : colors.brand }]}>
@@ -42,10 +42,9 @@ export function PlanCountdownCard({
         adjustsFontSizeToFit
         style={styles.countdown}
       >
-        {formatTimeFromReturn(plan, now)}
-        {isLate && ' late'}
+        {formatCountdown(plan, now)}
       </AppText>
-      {!isLate && (
+      {hasTimeLeft && (
         <View style={styles.track}>
           <View style={[styles.remaining, { backgroundColor: colors.onBrand }]} />
           <View

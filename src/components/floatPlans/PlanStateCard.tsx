@@ -17,7 +17,7 @@ export function PlanStateCard({ plan, guidance }: PlanStateCardProps): ReactElem
   const { label, icon, tone } = PLAN_STATUS_STYLES[plan.state];
   const subtitle =
     plan.closedAt === null
-      ? `Due back at ${formatZonedDateTime(plan.expectedReturnAt, plan.timeZone)}`
+      ? `Due ${formatZonedDateTime(plan.expectedReturnAt, plan.timeZone)}`
       : formatZonedDateTime(plan.closedAt, plan.timeZone);
   return (
     <Card style={styles.card}>

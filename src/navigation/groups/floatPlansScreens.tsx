@@ -10,7 +10,7 @@ import { Stack } from '../stack';
 
 interface PlacePickerParams {
   field: RouteField;
-  /** Where the picker starts. Null starts at the user's position. */
+  /** Where the picker starts, or null when the route has no point yet. */
   nearbyPoint: Coordinates | null;
 }
 

@@ -66,7 +66,7 @@ export function PlaceSearchScreen({
         icon="map"
         variant="tonal"
         isCompact
-        onPress={() => openMap(nearbyPoint)}
+        onPress={() => openMap(origin)}
       />
       <PlaceResults
         query={query.trim()}

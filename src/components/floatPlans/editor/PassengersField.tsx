@@ -13,6 +13,9 @@ export function PassengersField({ control }: PassengersFieldProps): ReactElement
   const { fields, append, remove } = useFieldArray({ control, name: 'passengers' });
   return (
     <Card>
+      <AppText variant="detail" color="textSecondary">
+        {`Everyone aboard besides you, up to ${MAX_PASSENGERS}.`}
+      </AppText>
       {fields.map(({ id }, index) => (
         <Fragment key={id}>
           <FormField

@@ -5,6 +5,18 @@ import { spacing } from '../../../theme';
 import { AppText, Card, FormField } from '../../common';
 import type { PlanFormControl } from './planFormControl';
 
+const BOAT_FIELDS = [
+  { name: 'boatType', label: 'Boat type', placeholder: 'e.g. sailboat' },
+  { name: 'boatLengthFt', label: 'Length (ft)', inputMode: 'decimal' },
+  { name: 'boatColor', label: 'Color', placeholder: 'e.g. white hull' },
+  {
+    name: 'boatRegistration',
+    label: 'Registration',
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+  },
+] as const;
+
 interface RescueDetailsFieldsProps {
   control: PlanFormControl;
 }
@@ -22,48 +34,12 @@ export function RescueDetailsFields({ control }: RescueDetailsFieldsProps): Reac
         inputMode="tel"
         autoComplete="tel"
       />
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <FormField
-            control={control}
-            name="boatType"
-            label="Boat type"
-            placeholder="e.g. sailboat"
-            autoCapitalize="none"
-            autoComplete="off"
-          />
-        </View>
-        <View style={styles.cell}>
-          <FormField
-            control={control}
-            name="boatLengthFt"
-            label="Length (ft)"
-            inputMode="decimal"
-            autoComplete="off"
-          />
-        </View>
-      </View>
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <FormField
-            control={control}
-            name="boatColor"
-            label="Color"
-            placeholder="e.g. white hull"
-            autoCapitalize="none"
-            autoComplete="off"
-          />
-        </View>
-        <View style={styles.cell}>
-          <FormField
-            control={control}
-            name="boatRegistration"
-            label="Registration"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-          />
-        </View>
+      <View style={styles.grid}>
+        {BOAT_FIELDS.map(fieldProps => (
+          <View key={fieldProps.name} style={styles.cell}>
+            <FormField control={control} autoCapitalize="none" autoComplete="off" {...fieldProps} />
+          </View>
+        ))}
       </View>
       <FormField
         control={control}
@@ -77,6 +53,6 @@ export function RescueDetailsFields({ control }: RescueDetailsFieldsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { width: '45%', flexGrow: 1 },
 });
