@@ -1,5 +1,7 @@
 import type { SocialSignInService } from '../../src/services/socialSignIn';
 
+const FULL_NAME = 'Alex Rivera';
+
 /** The Auth emulator accepts a JSON object of claims in place of a signed ID token. */
 export const fakeSocialSignIn: SocialSignInService = {
   async requestCredential(provider) {
@@ -7,10 +9,16 @@ export const fakeSocialSignIn: SocialSignInService = {
       sub: `${provider}-user`,
       email: `${provider}@sternlight.test`,
       email_verified: true,
-      name: 'Alex Rivera',
+      ...(provider === 'google' && { name: FULL_NAME }),
     });
     return provider === 'google'
       ? { provider, idToken }
-      : { provider, idToken, rawNonce: 'nonce', authorizationCode: 'authorization-code' };
+      : {
+          provider,
+          idToken,
+          rawNonce: 'nonce',
+          authorizationCode: 'authorization-code',
+          fullName: FULL_NAME,
+        };
   },
 };

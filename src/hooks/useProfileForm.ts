@@ -11,10 +11,11 @@ export type ProfileForm = UseFormReturn<z.input<typeof profileFormSchema>, unkno
 export function useProfileForm(): ProfileForm {
   const user = useAppSelector(selectUser);
   const account = useAppSelector(selectAccount);
+  const appleName = useAppSelector(state => state.session.appleName);
   return useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: {
-      displayName: user?.displayName ?? account?.suggestedName ?? '',
+      displayName: user?.displayName ?? account?.suggestedName ?? appleName,
       boatName: user?.boatName ?? '',
     },
   });

@@ -4,14 +4,20 @@ import { signInWith } from '../../api/authApi';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SocialProvider } from '../../services/socialSignIn';
+import { useAppDispatch } from '../../store/hooks';
+import { appleNameReceived } from '../../store/slices/sessionSlice';
 import { AppText, ErrorNotice } from '../common';
 import { SocialButton } from './SocialButton';
 
 export function SocialSignInButtons(): ReactElement {
+  const dispatch = useAppDispatch();
   const { firebase, socialSignIn } = useServices();
   const { runAction, isPending, errorMessage } = useAsyncAction(
     async (provider: SocialProvider) => {
       const credential = await socialSignIn.requestCredential(provider);
+      if (credential?.provider === 'apple') {
+        dispatch(appleNameReceived(credential.fullName));
+      }
       if (credential !== null) {
         await signInWith(firebase, credential);
       }

@@ -18,14 +18,14 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
   appleAuth: {
     performRequest: jest.fn(),
     Operation: { LOGIN: 1 },
-    Scope: { EMAIL: 0 },
+    Scope: { EMAIL: 0, FULL_NAME: 1 },
     Error: { CANCELED: '1001' },
   },
   appleAuthAndroid: {
     configure: jest.fn(),
     signIn: jest.fn(),
     ResponseType: { ALL: 'ALL' },
-    Scope: { EMAIL: 'EMAIL' },
+    Scope: { ALL: 'ALL' },
     Error: { SIGNIN_CANCELLED: 'E_SIGNIN_CANCELLED_ERROR' },
   },
 }));
@@ -36,6 +36,7 @@ const APPLE_CREDENTIAL = {
   idToken: 'token',
   rawNonce: 'nonce',
   authorizationCode: 'code',
+  fullName: 'Sam Carter',
 };
 
 beforeEach(() => {
@@ -84,11 +85,12 @@ describe('Google', () => {
 });
 
 describe('Apple on iOS', () => {
-  it('returns the token, raw nonce and authorization code', async () => {
+  it('returns the token, raw nonce, authorization code and name', async () => {
     appleAuth.performRequest.mockResolvedValue({
       identityToken: 'token',
       nonce: 'nonce',
       authorizationCode: 'code',
+      fullName: { givenName: 'Sam', familyName: 'Carter' },
     });
 
     expect(await requestCredential('apple')).toEqual(APPLE_CREDENTIAL);
@@ -111,8 +113,13 @@ describe('Apple on iOS', () => {
 describe('Apple on Android', () => {
   beforeEach(() => setPlatform('android'));
 
-  it('returns the token, raw nonce and authorization code', async () => {
-    appleAuthAndroid.signIn.mockResolvedValue({ id_token: 'token', nonce: 'nonce', code: 'code' });
+  it('returns the token, raw nonce, authorization code and name', async () => {
+    appleAuthAndroid.signIn.mockResolvedValue({
+      id_token: 'token',
+      nonce: 'nonce',
+      code: 'code',
+      user: { name: { firstName: 'Sam', lastName: 'Carter' } },
+    });
 
     expect(await requestCredential('apple')).toEqual(APPLE_CREDENTIAL);
   });

@@ -1,5 +1,6 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { compact } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import type { SocialCredential, SocialSignInService } from '../socialSignIn';
@@ -31,13 +32,14 @@ async function requestGoogleCredential(): Promise<SocialCredential | null> {
 async function requestAppleCredentialOnIos(): Promise<SocialCredential> {
   const response = await appleAuth.performRequest({
     requestedOperation: appleAuth.Operation.LOGIN,
-    requestedScopes: [appleAuth.Scope.EMAIL],
+    requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
   });
   return {
     provider: 'apple',
     idToken: requireField('identityToken', response.identityToken),
     rawNonce: response.nonce,
     authorizationCode: requireField('authorizationCode', response.authorizationCode),
+    fullName: compact([response.fullName?.givenName, response.fullName?.familyName]).join(' '),
   };
 }
 
@@ -46,7 +48,7 @@ async function requestAppleCredentialOnAndroid(): Promise<SocialCredential> {
     clientId: getSetting('APPLE_SERVICES_ID'),
     redirectUri: getSetting('APPLE_REDIRECT_URL'),
     responseType: appleAuthAndroid.ResponseType.ALL,
-    scope: appleAuthAndroid.Scope.EMAIL,
+    scope: appleAuthAndroid.Scope.ALL,
   });
   const response = await appleAuthAndroid.signIn();
   return {
@@ -54,6 +56,7 @@ async function requestAppleCredentialOnAndroid(): Promise<SocialCredential> {
     idToken: requireField('id_token', response.id_token),
     rawNonce: requireField('nonce', response.nonce),
     authorizationCode: response.code,
+    fullName: compact([response.user?.name?.firstName, response.user?.name?.lastName]).join(' '),
   };
 }
 

@@ -14,6 +14,8 @@ interface SessionState {
   isOnboarding: boolean;
   /** Held here until onboarding creates the profile. */
   safetyAckAt: number | null;
+  /** The name from the latest Apple sign-in, which prefills a new profile. */
+  appleName: string;
 }
 
 const initialState: SessionState = {
@@ -22,6 +24,7 @@ const initialState: SessionState = {
   user: null,
   isOnboarding: false,
   safetyAckAt: null,
+  appleName: '',
 };
 
 export const PERSISTED_SESSION_KEYS: (keyof SessionState)[] = [
@@ -55,6 +58,9 @@ export const sessionSlice = createSlice({
     safetyNoticeAcknowledged(state, { payload: safetyAckAt }: PayloadAction<number>) {
       state.safetyAckAt = safetyAckAt;
     },
+    appleNameReceived(state, { payload: name }: PayloadAction<string>) {
+      state.appleName = name;
+    },
     onboardingCompleted(state) {
       state.isOnboarding = false;
     },
@@ -73,6 +79,7 @@ export const {
   sessionEnded,
   userReceived,
   safetyNoticeAcknowledged,
+  appleNameReceived,
   onboardingCompleted,
 } = sessionSlice.actions;
 
