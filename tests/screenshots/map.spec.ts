@@ -11,6 +11,7 @@ import {
   storePosition,
   test,
   updatePhone,
+  waitForPosition,
 } from '../e2e/support';
 import { PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
@@ -107,7 +108,7 @@ test('chart cards', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'map-card-aid');
 
   await getButton(page, 'Wreck').press('Enter');
-  await page.getByRole('heading', { name: 'Wreck' }).waitFor();
+  await page.getByRole('heading', { name: 'Wreck' }).click();
   await captureScreen(page, 'map-card-hazard');
 });
 
@@ -118,12 +119,15 @@ test('map before the first fix', async ({ createBoater, openPhone }) => {
 });
 
 test('map with an old fix', async ({ createBoater, openPhone }) => {
-  const page = await openPhone(await createBoater({ visibility: 'crew' }), {
+  const user = await createBoater({ visibility: 'crew' });
+  const page = await openPhone(user, {
     gps: OFF_ALCATRAZ,
     preparePage: newPage => newPage.clock.install(),
   });
-  await page.getByRole('img', { name: 'Your boat' }).waitFor();
+  await waitForPosition(user);
   await updatePhone(page, { gps: null });
+  // A request that is in flight during the jump would time out.
+  await page.waitForTimeout(3000);
   await page.clock.fastForward(3 * MINUTE_MS);
   await getText(page, /No GPS for/).waitFor();
   await captureScreen(page, 'map-old-fix');

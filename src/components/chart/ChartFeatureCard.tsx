@@ -30,14 +30,11 @@ export function ChartFeatureCard({
   const palette = useChartPalette(useAppSelector(selectMapStyle));
   const metadata = useChartMetadata();
   const { fix, isCurrent } = useOwnFix();
-  const subtitle = compact([
-    feature.name !== null && formatFeatureType(feature),
-    fix && isCurrent && `${formatRelativePosition(fix, coordinates)} of you`,
-  ]).join(' · ');
-  const facts = [
+  const facts = compact([
     ...listFeatureFacts(feature),
+    fix && isCurrent && { label: 'From you', value: formatRelativePosition(fix, coordinates) },
     { label: 'Position', value: formatCoordinates(coordinates) },
-  ];
+  ]);
 
   return (
     <SheetPanel hasBottomInset={false} onClose={onClose}>
@@ -49,9 +46,9 @@ export function ChartFeatureCard({
           <AppText role="heading" variant="heading">
             {formatFeatureName(feature)}
           </AppText>
-          {subtitle !== '' && (
+          {feature.name !== null && (
             <AppText variant="detail" color="textSecondary">
-              {subtitle}
+              {formatFeatureType(feature)}
             </AppText>
           )}
         </View>
@@ -93,6 +90,6 @@ const styles = StyleSheet.create({
   close: { marginHorizontal: -spacing.md },
   facts: { gap: spacing.xs },
   fact: { flexDirection: 'row', gap: spacing.sm },
-  factLabel: { minWidth: sizes.control + spacing.xs },
+  factLabel: { minWidth: 68 },
   fill: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   EMPTY_CHART_SCENE,
@@ -42,8 +42,7 @@ export function useChartScene(viewport: Viewport): ChartScene | null {
     const layers = getChartLayers(style, overlays, viewport.zoom);
     void loadScene(chartStorage, viewport, layers).then(loadedScene => {
       if (isLatestRequest) {
-        // A press of the SOS button interrupts the rendering of a transition.
-        startTransition(() => setScene(loadedScene));
+        setScene(loadedScene);
       }
     });
     return () => {

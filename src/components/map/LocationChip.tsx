@@ -7,6 +7,9 @@ import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { MapChip } from './MapChip';
 import { useOwnFix } from './useOwnFix';
 
+/** Android reports the permission as granted while the system's Location switch is off. */
+const NO_FIX_HINT = 'Check that Location is on';
+
 /** Says why the user's own boat is missing from the map, or out of date. */
 export function LocationChip(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -24,11 +27,11 @@ export function LocationChip(): ReactElement | null {
     );
   }
   if (fix === null) {
-    return <MapChip icon="location-searching" label="Waiting for GPS…" />;
+    return <MapChip icon="location-searching" label="Waiting for GPS…" hint={NO_FIX_HINT} />;
   }
   if (!isCurrent) {
     const label = `No GPS for ${formatDuration(now - fix.recordedAt)}`;
-    return <MapChip tone="warning" icon="location-disabled" label={label} />;
+    return <MapChip tone="warning" icon="location-disabled" label={label} hint={NO_FIX_HINT} />;
   }
   return null;
 }

@@ -8,6 +8,8 @@ import { AppText, Icon, Touchable, type IconName } from '../common';
 interface MapChipProps {
   icon: IconName;
   label: string;
+  /** A second, smaller line. */
+  hint?: string;
   onPress?: () => void;
   /** Any tone except `primary` also tints the chip and its label. */
   tone?: Tone;
@@ -18,6 +20,7 @@ interface MapChipProps {
 export function MapChip({
   icon,
   label,
+  hint,
   onPress,
   tone = 'primary',
   accessibilityLabel = label,
@@ -32,9 +35,16 @@ export function MapChip({
       ]}
     >
       <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
-      <AppText variant="label" color={tint?.content} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="label" color={tint?.content} numberOfLines={1}>
+          {label}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="caption" color={tint?.content ?? 'textSecondary'}>
+            {hint}
+          </AppText>
+        )}
+      </View>
     </View>
   );
   return onPress ? (
@@ -65,5 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     ...shadows.floating,
   },
-  label: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });
