@@ -1,8 +1,8 @@
+import type { SubscriptionState } from '../../domain/billing/subscription';
 import type { Billing, PurchaseResult } from '../../src/services/billing';
 import { createObservableValue, type ObservableValue } from './observableValue';
 
-/** A fake proof's token is this prefix followed by the purchase's `accountToken`. */
-export const FAKE_PROOF_PREFIX = 'fake-purchase:';
+const TOKEN_PREFIX = 'fake-purchase';
 
 /** How the store answers a purchase. With `failed`, `restore` rejects too. */
 export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
@@ -13,22 +13,32 @@ export interface FakeBilling extends Billing {
   isStoreReachable: ObservableValue<boolean>;
   /** What the store account holds. */
   currentPurchase: ObservableValue<PurchaseResult>;
-  /** Completes the pending purchase, as a parent's approval or a late payment does. */
-  approvePendingPurchase(): void;
+  /** Changes the latest purchase in the store. `renewing` also approves a pending one. */
+  setSubscriptionState(state: SubscriptionState): void;
 }
 
-export function createFakePurchase(accountToken: string): PurchaseResult {
+export function createFakePurchase(
+  accountToken: string,
+  state: SubscriptionState = 'renewing',
+): PurchaseResult {
   return {
     state: 'purchased',
-    proof: { store: 'appStore', token: `${FAKE_PROOF_PREFIX}${accountToken}` },
+    proof: { store: 'appStore', token: `${TOKEN_PREFIX}:${accountToken}:${state}` },
   };
+}
+
+export function parseFakeToken(
+  token: string,
+): { accountToken: string; state: SubscriptionState } | null {
+  const [prefix, accountToken, state] = token.split(':');
+  return prefix === TOKEN_PREFIX ? { accountToken, state: state as SubscriptionState } : null;
 }
 
 export function createFakeBilling(): FakeBilling {
   const outcome = createObservableValue<StoreOutcome>('purchased');
   const isStoreReachable = createObservableValue(true);
   const currentPurchase = createObservableValue<PurchaseResult>({ state: 'none' });
-  let lastAccountToken = '';
+  let lastAccountToken: string | null = null;
 
   function assertReachable(): void {
     if (!isStoreReachable.getValue()) {
@@ -47,9 +57,9 @@ export function createFakeBilling(): FakeBilling {
     outcome,
     isStoreReachable,
     currentPurchase,
-    approvePendingPurchase() {
-      if (currentPurchase.getValue().state === 'pending') {
-        currentPurchase.setValue(createFakePurchase(lastAccountToken));
+    setSubscriptionState(state) {
+      if (lastAccountToken !== null) {
+        currentPurchase.setValue(createFakePurchase(lastAccountToken, state));
       }
     },
     async getStatus() {
@@ -57,7 +67,6 @@ export function createFakeBilling(): FakeBilling {
       return {
         offer: { priceText: '$4.99', period: { unit: 'month', count: 1 } },
         currentPurchase: currentPurchase.getValue(),
-        managementUrl: 'https://sternlight.test/subscriptions',
       };
     },
     async purchase(accountToken) {

@@ -1,5 +1,6 @@
 import type { BillingDependencies } from '../../functions/src/billing/dependencies';
+import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
 
 export function createDevBillingDependencies(): BillingDependencies {
-  return {};
+  return { loadReceiptVerifier: async () => fakeReceiptVerifier, billingSecrets: [] };
 }

@@ -22,8 +22,6 @@ export interface BillingStatus {
   offer: SubscriptionOffer;
   /** Never `cancelled`. The App Store reports a pending purchase as `none` until it is approved. */
   currentPurchase: PurchaseResult;
-  /** The store's page for changing or cancelling the subscription. */
-  managementUrl: string;
 }
 
 /** The device's store account. Each method rejects when the store fails or is unreachable. */

@@ -1,14 +1,9 @@
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { PLUS_PRODUCT_ID, type PurchaseProof } from '../../../domain/billing/purchaseProof';
+import { PLUS_PRODUCT_ID, type StoreName } from '../../../domain/billing/purchaseProof';
 import type { Billing, BillingPeriod, PurchaseResult } from '../billing';
 import NativeStoreBilling, { type StorePurchase } from './specs/NativeStoreBilling';
-
-const MANAGEMENT_URLS: Record<PurchaseProof['store'], string> = {
-  appStore: 'https://apps.apple.com/account/subscriptions',
-  playStore: 'https://play.google.com/store/account/subscriptions',
-};
 
 const PERIOD_UNITS: Record<string, BillingPeriod['unit']> = {
   D: 'day',
@@ -22,7 +17,7 @@ const storePurchaseSchema = z.union([
   z.object({ state: z.enum(['pending', 'cancelled', 'none']) }),
 ]);
 
-function getStore(): PurchaseProof['store'] {
+function getStore(): StoreName {
   return Platform.OS === 'ios' ? 'appStore' : 'playStore';
 }
 
@@ -50,7 +45,6 @@ export const nativeBilling: Billing = {
     return {
       offer: { priceText, period: parsePeriod(isoPeriod) },
       currentPurchase: parsePurchase(storePurchase),
-      managementUrl: MANAGEMENT_URLS[getStore()],
     };
   },
   purchase: async accountToken =>
