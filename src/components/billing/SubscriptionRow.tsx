@@ -1,16 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useHasPlus } from '../../hooks/useHasPlus';
+import type { PlanStatus } from '../../../domain/billing/planText';
+import type { Tone } from '../../theme';
 import { ListRow } from '../common';
+import { usePlanSummary } from './usePlanSummary';
+
+const STATUS_TONES: Record<PlanStatus, Tone> = {
+  free: 'primary',
+  active: 'success',
+  paymentDue: 'warning',
+  lapsed: 'neutral',
+};
 
 export function SubscriptionRow(): ReactElement {
   const navigation = useNavigation();
-  const hasPlus = useHasPlus();
+  const { status, isSubscribed, description } = usePlanSummary();
   return (
     <ListRow
       icon="workspace-premium"
-      title={hasPlus ? 'Sternlight Plus' : 'Free plan'}
+      tone={STATUS_TONES[status]}
+      title={isSubscribed ? 'Sternlight Plus' : 'Free plan'}
+      subtitle={description}
       onPress={() => navigation.navigate('Upgrade')}
     />
   );
