@@ -3,7 +3,7 @@ import type { FilteredFix } from './position';
 
 const MOVING_THRESHOLD_MPH = 1;
 export const MOVING_INTERVAL_MS = 15 * SECOND_MS;
-export const STATIONARY_INTERVAL_MS = 60 * SECOND_MS;
+const STATIONARY_INTERVAL_MS = 60 * SECOND_MS;
 
 export function isMoving(speedMph: number): boolean {
   return speedMph > MOVING_THRESHOLD_MPH;

@@ -8,7 +8,7 @@ import type { Trip } from './trip';
 const MAX_TITLE_LENGTH = 200;
 
 const FALLBACK_MESSAGES: Record<FallbackReason, string> = {
-  permissionDenied: 'Sternlight isn’t allowed to use your location in the background.',
+  permissionDenied: 'Background location is off in your phone’s settings.',
   planLapsed: 'Your Plus plan has ended.',
   serviceFailed: 'Background tracking couldn’t start.',
 };

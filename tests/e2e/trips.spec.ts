@@ -81,7 +81,7 @@ test('acceptance 10: a Plus trip without background permission runs in the foreg
 
   await startTrip(page);
 
-  await expect(getText(page, /location in the background\. This trip pauses/)).toBeVisible();
+  await expect(getText(page, /Background location is off.*This trip pauses/)).toBeVisible();
   await expect(getText(page, 'Recording while open')).toBeVisible();
   await expect.poll(() => readTrip(user)).toMatchObject({ state: 'active', mode: 'foreground' });
 });

@@ -23,6 +23,8 @@ const OFF_ALCATRAZ = { lat: 37.8295, lon: -122.4335, speedMph: 6.2, headingDeg: 
 const QUERY_URL = /:runQuery/;
 
 function storeSampleTrips({ id }: User) {
+  // Sample trips depart at local times, which must be those of the browser.
+  process.env.TZ = test.info().project.use.timezoneId;
   const samples = [...SAILING_TRIPS, ...KAYAK_TRIPS];
   return Promise.all(samples.map(sample => storeSampleTrip(firestore, id, sample, Date.now())));
 }

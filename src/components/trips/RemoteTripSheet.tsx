@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatAge } from '../../../domain/format/time';
+import { formatClockTime } from '../../../domain/format/time';
 import type { Trip } from '../../../domain/trips/trip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
@@ -37,7 +37,7 @@ export function RemoteTripSheet({ trip, onClose }: RemoteTripSheetProps): ReactE
       <Notice
         icon="location-disabled"
         title="This device isn’t sharing your position."
-        message={`It comes from the device that started a trip ${formatAge(trip.startedAt, now)}.`}
+        message={`It comes from the device that has been on a trip since ${formatClockTime(trip.startedAt, now)}.`}
       />
       <AppText color="textSecondary">
         End the trip on that device if you can. If it’s lost, off or signed out, end it here. The

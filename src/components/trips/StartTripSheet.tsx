@@ -14,7 +14,7 @@ const TITLE = 'Start a trip';
 const BACKGROUND_ROW = {
   icon: 'route',
   title: 'Background tracking',
-  subtitle: 'Keeps recording with the screen off',
+  subtitle: 'Records with the screen off',
 } as const;
 
 interface StartTripSheetProps {

@@ -12,7 +12,7 @@ import { listElapsedSeconds } from '../../../../tests/support/tripBuilders';
 import { splitSegments } from '../../../../domain/trips/track';
 import { selectPendingCommands } from '../../slices/commandsSlice';
 import { userReceived } from '../../slices/sessionSlice';
-import { sosStarted } from '../../slices/sosSlice';
+import { sosResolved, sosStarted } from '../../slices/sosSlice';
 import { selectLatestToast } from '../../slices/toastSlice';
 import { selectActiveLocalTrip, tripEnded } from '../../slices/tripsSlice';
 import { startTrip } from '../../thunks/tripThunks';
@@ -114,7 +114,9 @@ describe('when the background permission is denied', () => {
   it('tells the user that the trip pauses', async () => {
     await startBackgroundTrip();
 
-    expect(selectLatestToast(phone.store.getState())?.message).toMatch(/background.*pauses/);
+    expect(selectLatestToast(phone.store.getState())?.message).toMatch(
+      /Background location.*pauses/,
+    );
   });
 });
 
@@ -137,4 +139,23 @@ it('keeps publishing the position of a free user’s SOS with the screen off', a
   await emitFixes(phone, 20);
 
   expect(listElapsedSeconds(server.positions)).toEqual([0, 15]);
+});
+
+it('stops the service when the SOS ends', () => {
+  phone.store.dispatch(sosStarted('public', ''));
+
+  phone.store.dispatch(sosResolved());
+
+  expect(getBackgroundPurpose()).toBeNull();
+});
+
+it('retries a failed start for an SOS when the app returns to the foreground', async () => {
+  jest.spyOn(phone.services.backgroundLocation, 'start').mockRejectedValueOnce(new Error('Denied'));
+  phone.services.device.isForeground.setValue(false);
+  phone.store.dispatch(sosStarted('public', ''));
+  await advanceTime(0);
+
+  phone.services.device.isForeground.setValue(true);
+
+  expect(getBackgroundPurpose()).toBe('sos');
 });

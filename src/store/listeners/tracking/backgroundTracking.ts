@@ -3,7 +3,11 @@ import type { BackgroundPurpose } from '../../../services/location';
 import { logWarning } from '../../../utils/log';
 import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscription';
 import type { RootState } from '../../rootReducer';
-import { selectHasLocationPermission, selectPermissions } from '../../slices/deviceSlice';
+import {
+  selectHasLocationPermission,
+  selectIsForeground,
+  selectPermissions,
+} from '../../slices/deviceSlice';
 import { selectUser } from '../../slices/sessionSlice';
 import { selectIsSosActive } from '../../slices/sosSlice';
 import { selectActiveTrip } from '../../slices/tripsSlice';
@@ -44,8 +48,12 @@ export function startBackgroundTracking(
   { store, services }: ListenerContext,
   { handleFix }: FixPipeline,
 ): Unsubscribe {
+  let hasStartFailed = false;
+
   function startService(purpose: BackgroundPurpose): void {
+    hasStartFailed = false;
     services.backgroundLocation.start(purpose, handleFix).catch(error => {
+      hasStartFailed = true;
       logWarning(`Failed to start background location for purpose ${purpose}`, error);
       if (selectIsBackgroundTripActive(store.getState())) {
         store.dispatch(fallBackToForeground('serviceFailed'));
@@ -69,6 +77,12 @@ export function startBackgroundTracking(
     observeState(store, selectBackgroundPurpose, purpose =>
       purpose === null ? stopService() : startService(purpose),
     ),
+    observeState(store, selectIsForeground, isForeground => {
+      const purpose = selectBackgroundPurpose(store.getState());
+      if (isForeground && hasStartFailed && purpose !== null) {
+        startService(purpose);
+      }
+    }),
     stopService,
   ]);
 }

@@ -4,7 +4,7 @@ import { fixAccepted, selectLatestFix } from '../../slices/locationSlice';
 import { recordingPaused } from '../../slices/tripsSlice';
 import type { AppRuntime } from '../../store';
 
-/** The way from the foreground and background location services into the store. */
+/** Filters the fixes of the foreground and background location services into the store. */
 export interface FixPipeline {
   handleFix: (fix: LocationFix) => void;
   /** Marks a gap: the next fix does not continue from the last. */

@@ -12,6 +12,7 @@ import {
   buildTrip,
   listElapsedSeconds,
 } from '../../../../tests/support/tripBuilders';
+import { buildSosAlert } from '../../../../tests/support/sosBuilders';
 import { RefusalError } from '../../../../domain/refusal';
 import { HOUR_MS } from '../../../../domain/time';
 import { deletePosition, storePosition } from '../../../api/positionApi';
@@ -19,7 +20,7 @@ import { commandConfirmed, selectPendingCommands } from '../../slices/commandsSl
 import { permissionsChecked } from '../../slices/deviceSlice';
 import { selectClockErrorMs } from '../../slices/locationSlice';
 import { userReceived } from '../../slices/sessionSlice';
-import { sosStarted } from '../../slices/sosSlice';
+import { activeAlertReceived, sosStarted } from '../../slices/sosSlice';
 import { changeVisibility } from '../../thunks/sessionThunks';
 import { startTrip } from '../../thunks/tripThunks';
 
@@ -154,6 +155,14 @@ describe('while another device has an active trip', () => {
 
     expect(server.positions).toHaveLength(1);
   });
+});
+
+it('uploads nothing during an SOS from another device', async () => {
+  phone.store.dispatch(activeAlertReceived({ alert: buildSosAlert(), now: Date.now() }));
+
+  await emitFixes(phone, 30);
+
+  expect(server.positions).toEqual([]);
 });
 
 describe('while the active trips of the account are unknown', () => {
