@@ -8,7 +8,7 @@ const ESM_PACKAGES = [
 // prettier-ignore
 const REACT_NATIVE_PACKAGES = [
   '@?firebase', '@?react-native', '@react-navigation', '@reduxjs', 'immer', 'react-redux',
-  'react-error-boundary',
+  'react-error-boundary', 'uuid',
 ];
 
 function ignoreAllExcept(packagePrefixes) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Subscription } from '../billing/subscription';
 import { emptySchema, type Endpoint } from '../endpoint';
 
 export const DISPLAY_NAME_MIN_LENGTH = 2;
@@ -38,6 +39,8 @@ export interface User extends PublicProfile {
   authSubject: string;
   plan: 'free' | 'plus';
   planExpiresAt: number | null;
+  /** Written by the server. Absent before the first purchase. */
+  subscription?: Subscription | null;
   visibility: Visibility;
   safetyAckAt: number;
   createdAt: number;

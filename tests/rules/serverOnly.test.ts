@@ -8,6 +8,7 @@ const { getClient, storeDocuments } = setUpRulesEnvironment();
 describe.each([
   'boatPhotos/owner',
   'accountDeletions/owner',
+  'purchases/owner',
   'users/owner/rateLimits/inviteCode',
   'unknown/owner',
 ])('%s', path => {

@@ -5,6 +5,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import type { AppleAuthorization } from '../../../domain/user/accountDeletion';
 import { deleteAlertsData } from '../alerts/userData';
+import { deleteBillingData } from '../billing/userData';
 import type { CallRequest, ServerContext } from '../core/context';
 import { processDocuments } from '../core/paging';
 import { deleteCrewData } from '../crew/userData';
@@ -34,6 +35,7 @@ async function stopSignInAndSharing(
 ): Promise<void> {
   await Promise.all([
     deleteLogin(context, userId),
+    deleteBillingData(context, userId),
     deleteCrewData(context, userId, now),
     deleteFloatPlansData(context, userId, now),
     deleteSosData(context, userId),

@@ -28,7 +28,6 @@ function startFeatureListeners(context: ListenerContext): Unsubscribe {
     startAlertsListeners(context),
     startFloatPlansListeners(context),
     startShareLinksListeners(context),
-    startBillingListeners(context),
   ]);
 }
 
@@ -36,6 +35,7 @@ function startAccountListeners(context: ListenerContext): Unsubscribe {
   return combineSubscriptions([
     startProfileListener(context),
     startConnectivityListeners(context),
+    startBillingListeners(context),
     observeState(context.store, selectIsOnboarded, isOnboarded =>
       isOnboarded ? startFeatureListeners(context) : undefined,
     ),
