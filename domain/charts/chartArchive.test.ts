@@ -6,6 +6,7 @@ import {
   buildPoint,
   buildRectangle,
   buildSounding,
+  buildTestArchive,
   buildTestChart,
   getGridCoordinates,
 } from '../../tests/support/chartFixtures';
@@ -138,6 +139,17 @@ describe('a chart of 800 islets, each with a buoy and a sounding', () => {
   it('overlaps no symbol or label', () => {
     expect(countOverlaps(scene, 14)).toBe(0);
   });
+});
+
+it('loads a scene after a read has failed once', async () => {
+  const readRange = jest.fn(await buildTestArchive(buildCell([])));
+  const chart = await openChartArchive(readRange);
+  readRange.mockRejectedValueOnce(new Error('Read failed'));
+  await expect(chart.loadScene(createViewport(CENTER, 17), ALL_LAYERS)).rejects.toThrow();
+
+  const scene = await chart.loadScene(createViewport(CENTER, 17), ALL_LAYERS);
+
+  expect(scene.coverage).toBe('full');
 });
 
 it('lists the tiles on both sides of the antimeridian', () => {

@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { PMTiles } from 'pmtiles';
+import { PMTiles, ResolvedValueCache } from 'pmtiles';
 import type { Source } from 'pmtiles';
 
 import type { ChartBounds, ChartLayers, ChartScene, ChartViewport } from './chartScene';
@@ -26,7 +26,8 @@ export function createPmtiles(readRange: ReadRange): PMTiles {
     getKey: () => 'chart',
     getBytes: async (offset, length) => ({ data: await readRange(offset, length) }),
   };
-  return new PMTiles(source);
+  // The default cache keeps a failed read of a directory, so one failure would be permanent.
+  return new PMTiles(source, new ResolvedValueCache());
 }
 
 /** Rejects when the archive is missing or unreadable. */

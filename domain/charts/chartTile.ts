@@ -1,16 +1,21 @@
 import Pbf from 'pbf';
 
-import type { Box } from './box';
 import type { ChartLineKind, ChartPointFeature, ChartSurface } from './chartFeatures';
 import type { ChartArea, ChartLine } from './chartScene';
-import { unpackBox } from './tileFormat';
-import type { PointLayerName, TileAddress, TileLayerName } from './tileFormat';
-import { readLayer, readLayerOffsets, readPaths, readPoint, readStringValue } from './vectorTile';
-import type { EncodedFeature } from './vectorTile';
+import { unpackShapeSummary } from './tileFormat';
+import type { PointLayerName, ShapeSummary, TileAddress, TileLayerName } from './tileFormat';
+import {
+  createTileProjection,
+  readLayer,
+  readLayerOffsets,
+  readPaths,
+  readPoint,
+  readStringValue,
+} from './vectorTile';
+import type { EncodedFeature, TileProjection } from './vectorTile';
 
 export interface TileShape<Shape> {
-  /** In tile units. */
-  box: Box;
+  summary: ShapeSummary;
   /** Returns the same object on every call. */
   decode(): Shape;
 }
@@ -30,8 +35,10 @@ export interface TilePoint {
 export class ChartTile {
   readonly id: string;
   private readonly pbf: Pbf;
+  private readonly projection: TileProjection;
   private readonly layerOffsets: Map<string, number>;
   private readonly layers = new Map<TileLayerName, unknown[]>();
+  private readonly valuesByOffset = new Map<number, unknown>();
 
   constructor(
     readonly address: TileAddress,
@@ -39,6 +46,7 @@ export class ChartTile {
   ) {
     this.id = `${address.zoom}/${address.x}/${address.y}`;
     this.pbf = new Pbf(bytes);
+    this.projection = createTileProjection(address);
     this.layerOffsets = readLayerOffsets(this.pbf);
   }
 
@@ -46,7 +54,7 @@ export class ChartTile {
     return this.getLayer(kind, ({ id, geometryOffset }, valueOffset) => {
       let area: ChartArea | undefined;
       return {
-        box: unpackBox(id),
+        summary: unpackShapeSummary(id),
         decode: () => (area ??= this.decodeArea(geometryOffset, valueOffset)),
       };
     });
@@ -55,16 +63,17 @@ export class ChartTile {
   getLines(kind: ChartLineKind): TileShape<ChartLine>[] {
     return this.getLayer(kind, ({ id, geometryOffset }) => {
       let line: ChartLine | undefined;
-      return { box: unpackBox(id), decode: () => (line ??= this.decodeLine(geometryOffset, kind)) };
+      return {
+        summary: unpackShapeSummary(id),
+        decode: () => (line ??= this.decodeLine(geometryOffset, kind)),
+      };
     });
   }
 
   getPoints(kind: PointLayerName): TilePoint[] {
     return this.getLayer(kind, ({ id, geometryOffset }, valueOffset) => {
       const { x, y } = readPoint(this.pbf, geometryOffset);
-      let feature: ChartPointFeature | undefined;
-      const decode = (): ChartPointFeature =>
-        (feature ??= this.decodeValue<ChartPointFeature>(valueOffset));
+      const decode = (): ChartPointFeature => this.decodeValue(valueOffset);
       return { key: geometryOffset, x, y, rank: id, decode };
     });
   }
@@ -90,11 +99,16 @@ export class ChartTile {
   }
 
   private decodeValue<Value>(valueOffset: number): Value {
-    return JSON.parse(readStringValue(this.pbf, valueOffset));
+    let value = this.valuesByOffset.get(valueOffset);
+    if (value === undefined) {
+      value = JSON.parse(readStringValue(this.pbf, valueOffset));
+      this.valuesByOffset.set(valueOffset, value);
+    }
+    return value as Value;
   }
 
   private decodeArea(geometryOffset: number, valueOffset: number): ChartArea {
-    const rings = readPaths(this.pbf, geometryOffset, this.address);
+    const rings = readPaths(this.pbf, geometryOffset, this.projection);
     return {
       id: `${this.id}/${geometryOffset}`,
       surface: this.decodeValue(valueOffset),
@@ -104,7 +118,7 @@ export class ChartTile {
   }
 
   private decodeLine(geometryOffset: number, kind: ChartLineKind): ChartLine {
-    const coordinates = readPaths(this.pbf, geometryOffset, this.address)[0];
+    const coordinates = readPaths(this.pbf, geometryOffset, this.projection)[0];
     return { id: `${this.id}/${geometryOffset}`, kind, coordinates };
   }
 }

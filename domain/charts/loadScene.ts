@@ -7,8 +7,8 @@ import type { LoadTile } from './tileCache';
 import { MAX_TILE_ZOOM } from './tileFormat';
 import { loadVisibleTiles } from './visibleTiles';
 
-/** Tiles of zoom 13 serve the map from zoom 12.75 up to 13.75. */
-const TILE_ZOOM_BIAS = 0.25;
+/** Tiles of zoom 13 serve the map from zoom 12.65 up to 13.65. */
+const TILE_ZOOM_BIAS = 0.35;
 
 export function getTileZoom(zoom: number): number {
   return Math.min(Math.floor(zoom + TILE_ZOOM_BIAS), MAX_TILE_ZOOM);

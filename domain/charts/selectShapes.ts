@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { doBoxesOverlap, expandBox } from './box';
 import type { ChartLineKind, ChartSurface } from './chartFeatures';
 import { MAX_SHAPE_COUNT, MAX_VERTEX_COUNT } from './chartScene';
@@ -9,8 +11,8 @@ import type { VisibleTile } from './visibleTiles';
 const VIEWPORT_MARGIN = 16;
 
 /** Areas may take this much of the scene, and lines take the rest. */
-const MAX_AREA_COUNT = 300;
-const MAX_AREA_VERTEX_COUNT = 11_000;
+const MAX_AREA_COUNT = 320;
+const MAX_AREA_VERTEX_COUNT = 11_500;
 
 const AREA_KINDS: { kind: ChartSurface['kind']; layer: keyof ChartLayers }[] = [
   { kind: 'depth', layer: 'depthAreas' },
@@ -37,7 +39,7 @@ function findVisibleShapes<Shape>(
   getShapes: (tile: ChartTile) => TileShape<Shape>[],
 ): TileShape<Shape>[] {
   const box = expandBox(viewBox, VIEWPORT_MARGIN / scale);
-  return getShapes(tile).filter(shape => doBoxesOverlap(shape.box, box));
+  return getShapes(tile).filter(shape => doBoxesOverlap(shape.summary, box));
 }
 
 export function countAreaVertices(areas: ChartArea[]): number {
@@ -55,11 +57,10 @@ export function selectAreas(visibleTiles: VisibleTile[], layers: ChartLayers): C
       findVisibleShapes(visibleTile, tile => tile.getAreas(kind)),
     ),
   );
-  if (shapes.length > MAX_AREA_COUNT) {
-    return null;
-  }
-  const areas = shapes.map(shape => shape.decode());
-  return countAreaVertices(areas) <= MAX_AREA_VERTEX_COUNT ? areas : null;
+  const isWithinBudget =
+    shapes.length <= MAX_AREA_COUNT &&
+    sumBy(shapes, ({ summary }) => summary.vertexCount) <= MAX_AREA_VERTEX_COUNT;
+  return isWithinBudget ? shapes.map(shape => shape.decode()) : null;
 }
 
 /** Returns the most prominent lines that fit in the scene beside `areas`. */
@@ -71,7 +72,7 @@ export function selectLines(
   const candidates = LINE_KINDS.filter(({ layer }) => layers[layer]).flatMap(({ kind, weight }) =>
     visibleTiles.flatMap(visibleTile =>
       findVisibleShapes(visibleTile, tile => tile.getLines(kind)).map(shape => {
-        const { left, top, right, bottom } = shape.box;
+        const { left, top, right, bottom } = shape.summary;
         return { shape, prominence: (right - left + bottom - top) * visibleTile.scale * weight };
       }),
     ),
@@ -81,10 +82,9 @@ export function selectLines(
   const lines: ChartLine[] = [];
   let vertexCount = countAreaVertices(areas);
   for (const { shape } of candidates.slice(0, MAX_SHAPE_COUNT - areas.length)) {
-    const line = shape.decode();
-    if (vertexCount + line.coordinates.length <= MAX_VERTEX_COUNT) {
-      vertexCount += line.coordinates.length;
-      lines.push(line);
+    if (vertexCount + shape.summary.vertexCount <= MAX_VERTEX_COUNT) {
+      vertexCount += shape.summary.vertexCount;
+      lines.push(shape.decode());
     }
   }
   return lines;

@@ -29,24 +29,34 @@ export interface TileAddress {
   y: number;
 }
 
-const BOX_STEP = 32;
-const BOX_RADIX = 256;
+/** What the reader needs to select a shape without decoding it. */
+export interface ShapeSummary extends Box {
+  vertexCount: number;
+}
 
-/** Packs a box in tile units into one integer, rounding it outward. */
-export function packBox({ left, top, right, bottom }: Box): number {
+const BOX_STEP = 64;
+const RADIX = 128;
+
+/** Packs a summary into one integer, rounding its box, which is in tile units, outward. */
+export function packShapeSummary({ vertexCount, left, top, right, bottom }: ShapeSummary): number {
   return [
+    vertexCount,
     Math.floor(left / BOX_STEP),
     Math.floor(top / BOX_STEP),
     Math.ceil(right / BOX_STEP),
     Math.ceil(bottom / BOX_STEP),
-  ].reduce((packedBox, digit) => packedBox * BOX_RADIX + digit);
+  ].reduce((packedValue, digit) => packedValue * RADIX + digit);
 }
 
-export function unpackBox(packedBox: number): Box {
+export function unpackShapeSummary(packedValue: number): ShapeSummary {
+  const withoutBottom = Math.floor(packedValue / RADIX);
+  const withoutRight = Math.floor(withoutBottom / RADIX);
+  const withoutTop = Math.floor(withoutRight / RADIX);
   return {
-    left: Math.floor(packedBox / BOX_RADIX / BOX_RADIX / BOX_RADIX) * BOX_STEP,
-    top: (Math.floor(packedBox / BOX_RADIX / BOX_RADIX) % BOX_RADIX) * BOX_STEP,
-    right: (Math.floor(packedBox / BOX_RADIX) % BOX_RADIX) * BOX_STEP,
-    bottom: (packedBox % BOX_RADIX) * BOX_STEP,
+    vertexCount: Math.floor(withoutTop / RADIX),
+    left: (withoutTop % RADIX) * BOX_STEP,
+    top: (withoutRight % RADIX) * BOX_STEP,
+    right: (withoutBottom % RADIX) * BOX_STEP,
+    bottom: (packedValue % RADIX) * BOX_STEP,
   };
 }

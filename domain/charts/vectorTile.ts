@@ -2,6 +2,7 @@
  * Reads Mapbox Vector Tiles lazily. General readers decode every string and allocate a point for
  * every vertex first, which takes most of the time on an engine with no JIT.
  */
+/* eslint-disable no-bitwise -- The format packs its integers bit by bit. */
 import Pbf from 'pbf';
 
 import type { ChartVertex } from './chartScene';
@@ -33,7 +34,7 @@ export function readLayerOffsets(pbf: Pbf): Map<string, number> {
     const offset = pbf.pos;
     const end = pbf.readVarint() + pbf.pos;
     let key = pbf.readVarint();
-    while (Math.floor(key / 8) !== LAYER_FIELDS.name && pbf.pos < end) {
+    while (key >> 3 !== LAYER_FIELDS.name && pbf.pos < end) {
       pbf.skip(key);
       key = pbf.readVarint();
     }
@@ -83,31 +84,69 @@ export function readPoint(pbf: Pbf, offset: number): { x: number; y: number } {
   return { x: pbf.readSVarint(), y: pbf.readSVarint() };
 }
 
+/**
+ * Converts tile units to degrees. The latitude follows the parabola through the exact values at the
+ * top, middle and bottom of the tile, which is within 0.03 points from zoom 6.
+ */
+export interface TileProjection {
+  west: number;
+  longitudeSlope: number;
+  north: number;
+  latitudeSlope: number;
+  latitudeCurvature: number;
+}
+
+export function createTileProjection({ zoom, x, y }: TileAddress): TileProjection {
+  const tileCount = 2 ** zoom;
+  const north = unprojectLatitude(y / tileCount);
+  const middle = unprojectLatitude((y + 0.5) / tileCount);
+  const south = unprojectLatitude((y + 1) / tileCount);
+  return {
+    west: unprojectLongitude(x / tileCount),
+    longitudeSlope: 360 / tileCount / TILE_EXTENT,
+    north,
+    latitudeSlope: (4 * middle - 3 * north - south) / TILE_EXTENT,
+    latitudeCurvature: (2 * north - 4 * middle + 2 * south) / TILE_EXTENT ** 2,
+  };
+}
+
 /** Returns the rings of a polygon, not closed, or the parts of a line. */
-export function readPaths(pbf: Pbf, offset: number, address: TileAddress): ChartVertex[][] {
-  const worldExtent = TILE_EXTENT * 2 ** address.zoom;
+export function readPaths(pbf: Pbf, offset: number, projection: TileProjection): ChartVertex[][] {
+  const { west, longitudeSlope, north, latitudeSlope, latitudeCurvature } = projection;
+  const bytes = pbf.buf;
   const paths: ChartVertex[][] = [];
   let path: ChartVertex[] = [];
-  let x = address.x * TILE_EXTENT;
-  let y = address.y * TILE_EXTENT;
+  let x = 0;
+  let y = 0;
   pbf.pos = offset;
   const end = pbf.readVarint() + pbf.pos;
   while (pbf.pos < end) {
     const commandInteger = pbf.readVarint();
-    const command = commandInteger % 8;
+    const command = commandInteger & 7;
     if (command === MOVE_TO) {
       path = [];
       paths.push(path);
     }
-    const vertexCount = command === CLOSE_PATH ? 0 : Math.floor(commandInteger / 8);
-    for (let index = 0; index < vertexCount; index++) {
-      x += pbf.readSVarint();
-      y += pbf.readSVarint();
+    // Most of a scene's time is spent in this loop, so it makes no calls to read a step. A step is
+    // at most `TILE_EXTENT`, which is a zigzag varint of one or two bytes.
+    let position = pbf.pos;
+    for (let count = command === CLOSE_PATH ? 0 : commandInteger >> 3; count > 0; count--) {
+      let stepX = bytes[position++];
+      if (stepX > 0x7f) {
+        stepX = (stepX & 0x7f) | (bytes[position++] << 7);
+      }
+      let stepY = bytes[position++];
+      if (stepY > 0x7f) {
+        stepY = (stepY & 0x7f) | (bytes[position++] << 7);
+      }
+      x += (stepX >> 1) ^ (0 - (stepX & 1));
+      y += (stepY >> 1) ^ (0 - (stepY & 1));
       path.push({
-        latitude: unprojectLatitude(y / worldExtent),
-        longitude: unprojectLongitude(x / worldExtent),
+        latitude: north + y * (latitudeSlope + y * latitudeCurvature),
+        longitude: west + x * longitudeSlope,
       });
     }
+    pbf.pos = position;
   }
   return paths;
 }

@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY } from '../paths';
 import { createFileRangeReader } from './createFileRangeReader';
 import type { CellSource } from './source/encArchive';
 
-const CODE_DIRECTORIES = ['scripts/charts', 'domain/charts'];
+const FORMAT_FILES = ['domain/charts/chartFeatures.ts', 'domain/charts/tileFormat.ts'];
 
 /** Stored in the archive's metadata, so it cannot disagree with the archive. */
 export interface BuildRecord {
@@ -21,11 +21,15 @@ export interface BuildRecord {
 export async function hashBuildInputs(sources: CellSource[], bounds: ChartBounds): Promise<string> {
   const hash = createHash('sha1');
   hash.update(JSON.stringify([bounds, sources.map(({ checksum }) => checksum)]));
-  for (const directory of CODE_DIRECTORIES.map(name => path.join(ROOT_DIRECTORY, name))) {
-    const fileNames = await readdir(directory, { recursive: true });
-    for (const fileName of fileNames.filter(name => /(?<!\.test)\.ts$/.test(name)).sort()) {
-      hash.update(await readFile(path.join(directory, fileName)));
-    }
+  const fileNames = await readdir(__dirname, { recursive: true });
+  const codePaths = [
+    ...fileNames
+      .filter(name => /(?<!\.test)\.ts$/.test(name))
+      .map(name => path.join(__dirname, name)),
+    ...FORMAT_FILES.map(name => path.join(ROOT_DIRECTORY, name)),
+  ];
+  for (const codePath of codePaths.sort()) {
+    hash.update(await readFile(codePath));
   }
   return hash.digest('hex');
 }

@@ -15,7 +15,7 @@ import {
   Rect64Utils,
 } from 'clipper2-ts';
 import type { PolyPath64 } from 'clipper2-ts';
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import type { Box } from '../../domain/charts/box';
 
@@ -97,7 +97,7 @@ export function isPointInRegion(point: Point, region: Region): boolean {
   const enclosingRings = region.filter(
     ring => pointInPolygon(point, ring) !== PointInPolygonResult.IsOutside,
   );
-  return enclosingRings.length % 2 === 1;
+  return sumBy(enclosingRings, ring => Math.sign(area(ring))) > 0;
 }
 
 function clipLines(clipType: ClipType, lines: Path[], region: Region): Path[] {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Geometry, Position } from 'geojson';
 
 import { openChartArchive } from '../../domain/charts/chartArchive';
-import type { ChartArchive } from '../../domain/charts/chartArchive';
+import type { ChartArchive, ReadRange } from '../../domain/charts/chartArchive';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import { createMetadata } from '../../scripts/charts/buildArchive';
 import { planChart, summarizeCell } from '../../scripts/charts/planChart';
@@ -85,8 +85,8 @@ export function buildCell(
   };
 }
 
-/** Runs the steps of the chart build on `cells` in this process, and opens the result. */
-export async function buildTestChart(...cells: S57Cell[]): Promise<ChartArchive> {
+/** Runs the steps of the chart build on `cells` in this process. */
+export async function buildTestArchive(...cells: S57Cell[]): Promise<ReadRange> {
   const plan = planChart(
     cells.map((cell, index) => summarizeCell(String(index), cell, WORLD_BOUNDS)),
   );
@@ -104,5 +104,9 @@ export async function buildTestChart(...cells: S57Cell[]): Promise<ChartArchive>
   await writePmtiles(archivePath, tiles, createMetadata(plan));
   const { buffer } = new Uint8Array(await readFile(archivePath));
   await rm(directory, { recursive: true });
-  return openChartArchive(async (offset, length) => buffer.slice(offset, offset + length));
+  return async (offset, length) => buffer.slice(offset, offset + length);
+}
+
+export async function buildTestChart(...cells: S57Cell[]): Promise<ChartArchive> {
+  return openChartArchive(await buildTestArchive(...cells));
 }

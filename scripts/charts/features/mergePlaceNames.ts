@@ -9,14 +9,24 @@ const DUPLICATE_CHART_DISTANCE_M = 0.15;
 const MIN_DUPLICATE_DISTANCE_M = 8000;
 const MAX_DUPLICATE_DISTANCE_M = 50_000;
 
+/** A cell of a smaller scale draws several towns as one area. */
+const MAX_ACCURATE_SCALE = 100_000;
+
 function measureDistanceM(a: PlacePoint, b: PlacePoint): number {
   return calculateDistanceM(unprojectPoint(a.position), unprojectPoint(b.position));
 }
 
-function mergeCopy(place: PlacePoint, copy: PlacePoint): PlacePoint {
-  const isPartialIsland = place.feature.placeKind === 'island' && place.isCutByCellEdge;
+/** A cell's edge can leave a sliver of an island or a city, which is no position for its name. */
+function hasBetterPosition(copy: PlacePoint, place: PlacePoint, scale: number): boolean {
+  const isPartial = ['island', 'town'].includes(place.feature.placeKind) && place.isCutByCellEdge;
+  const isWhole = !copy.isCutByCellEdge && copy.rank <= place.rank;
+  const isLargerPart = scale <= MAX_ACCURATE_SCALE && copy.areaZoom < place.areaZoom;
+  return isPartial && (isWhole || isLargerPart);
+}
+
+function mergeCopy(place: PlacePoint, copy: PlacePoint, scale: number): PlacePoint {
   return {
-    ...(isPartialIsland && !copy.isCutByCellEdge ? copy : place),
+    ...(hasBetterPosition(copy, place, scale) ? copy : place),
     rank: Math.min(place.rank, copy.rank),
     minZoom: Math.min(place.minZoom, copy.minZoom),
   };
@@ -42,7 +52,7 @@ export function mergePlaceNames(
       const index = places.findIndex(place => measureDistanceM(place, copy) <= maxDistanceM);
       placesByName.set(
         key,
-        index < 0 ? [...places, copy] : places.with(index, mergeCopy(places[index], copy)),
+        index < 0 ? [...places, copy] : places.with(index, mergeCopy(places[index], copy, scale)),
       );
     }
   }

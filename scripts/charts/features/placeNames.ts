@@ -19,7 +19,8 @@ const MIN_LOCAL_AREA_ZOOM = 10.2;
 const MARINA_CATEGORY = '5';
 
 /** Named areas that are regulations, parts of structures, or too large to have a position. */
-const EXCLUDED_NAME_PATTERN = /\b(anchorage|zone|area|pylon|tower|pier [a-z]|urban cluster|ocean$)\b/i;
+const EXCLUDED_NAME_PATTERN =
+  /\b(anchorage|scheme|zone|area|pylon|tower|pier [a-z]|urban cluster|ocean$)\b/i;
 
 /** `rankOffset` lets an island win over a creek that appears at the same zoom. */
 const KIND_PROMINENCE: Record<ChartPlaceKind, { minZoom: number; rankOffset: number }> = {
@@ -38,6 +39,8 @@ export interface PlacePoint extends ChartPoint {
   feature: ChartPlaceName;
   /** True when the cell holds only a part of the named area. */
   isCutByCellEdge: boolean;
+  /** The zoom at which the area is wide enough for its name. Lower for a larger area. */
+  areaZoom: number;
 }
 
 function classifyWater(name: string): ChartPlaceKind {
@@ -102,15 +105,11 @@ export function extractPlaceNames(features: S57Feature[], maxZoom: number): Plac
     if (['point', 'land'].includes(placeKind) && areaZoom < MIN_LOCAL_AREA_ZOOM) {
       return [];
     }
-    const sizeZoom = clamp(
-      areaZoom,
-      maxZoom - MAX_ZOOM_OFFSET,
-      maxZoom - MIN_ZOOM_OFFSET,
-    );
+    const sizeZoom = clamp(areaZoom, maxZoom - MAX_ZOOM_OFFSET, maxZoom - MIN_ZOOM_OFFSET);
     const minZoom = Math.max(sizeZoom, KIND_PROMINENCE[placeKind].minZoom);
     const rank = Math.round(minZoom * 10) + KIND_PROMINENCE[placeKind].rankOffset;
     const isCutByCellEdge = region.flat().some(point => edgeKeys.has(getPointKey(point)));
     const feature: ChartPlaceName = { kind: 'placeName', name, placeKind };
-    return [{ position, feature, rank, minZoom, isCutByCellEdge }];
+    return [{ position, feature, rank, minZoom, isCutByCellEdge, areaZoom }];
   });
 }

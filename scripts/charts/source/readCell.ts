@@ -64,11 +64,18 @@ async function convertCell(source: CellSource, outputPath: string): Promise<void
   }
 }
 
-function parseCell(geoJsonLines: string): S57Cell {
+function parseCell(geoJsonLines: string, source: CellSource): S57Cell {
   const [{ properties: dataset }, ...features] = geoJsonLines
     .trim()
     .split('\n')
     .map(line => JSON.parse(line));
+  // GDAL stops without an error at an update that it cannot open.
+  const lastUpdate = Math.max(...source.entryNames.map(name => Number(name.slice(-3))));
+  if (Number(dataset.DSID_UPDN) < lastUpdate) {
+    throw new Error(
+      `update ${Number(dataset.DSID_UPDN) + 1} of ${lastUpdate} is missing or damaged`,
+    );
+  }
   return {
     scale: dataset.DSPM_CSCL,
     issuedAt: Date.parse(dataset.DSID_ISDT.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3T12:00:00Z')),
@@ -93,7 +100,7 @@ export async function readCell(source: CellSource, cacheDirectory: string): Prom
     if (!existsSync(cachePath)) {
       await convertCell(source, cachePath);
     }
-    return parseCell(gunzipSync(await readFile(cachePath)).toString());
+    return parseCell(gunzipSync(await readFile(cachePath)).toString(), source);
   } catch (error) {
     throw new Error(
       `Cannot read the cell ${source.name} in ${source.archivePath}: ${describeError(error)}`,

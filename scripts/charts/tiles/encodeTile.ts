@@ -4,7 +4,11 @@ import { groupBy, mapValues, range } from 'es-toolkit';
 import { fromGeojsonVt } from 'vt-pbf';
 
 import type { Box } from '../../../domain/charts/box';
-import { COVERAGE_GRID_SIZE, packBox, TILE_EXTENT } from '../../../domain/charts/tileFormat';
+import {
+  COVERAGE_GRID_SIZE,
+  packShapeSummary,
+  TILE_EXTENT,
+} from '../../../domain/charts/tileFormat';
 import type { TileAddress, TileLayerName } from '../../../domain/charts/tileFormat';
 import { SURFACES } from '../features/chartContent';
 import type { ChartContent, ChartPoint, LineGroup } from '../features/chartContent';
@@ -20,7 +24,7 @@ const PIER_JUNCTION_TOLERANCE = 0.6 * UNITS_PER_POINT;
 interface TileFeature {
   layer: TileLayerName;
   type: number;
-  /** The packed box of a shape, or the rank of a point. The reader selects features by it. */
+  /** The packed summary of a shape, or the rank of a point. The reader selects features by it. */
   id: number;
   paths: Path[];
   details?: unknown;
@@ -30,12 +34,16 @@ function moveToOrigin(paths: Path[], box: Box): Path[] {
   return translatePaths(paths, -box.left, -box.top);
 }
 
+function createShapeId(paths: Path[]): number {
+  return packShapeSummary({ ...getBounds(paths[0]), vertexCount: paths.flat().length });
+}
+
 function createAreaFeatures(surfaces: Region[], box: Box): TileFeature[] {
   return SURFACES.flatMap((surface, index) =>
     splitIntoPolygons(moveToOrigin(surfaces[index], box)).map(polygon => ({
       layer: surface.kind,
       type: GEOMETRY_TYPES.polygon,
-      id: packBox(getBounds(polygon[0])),
+      id: createShapeId(polygon),
       paths: polygon.map(closeRing),
       details: surface,
     })),
@@ -47,7 +55,7 @@ function createLineFeatures({ kind, paths }: LineGroup, box: Box): TileFeature[]
   return moveToOrigin(lines, box).map(line => ({
     layer: kind,
     type: GEOMETRY_TYPES.line,
-    id: packBox(getBounds(line)),
+    id: createShapeId([line]),
     paths: [line],
   }));
 }

@@ -3,20 +3,21 @@ import simplify from 'simplify-js';
 
 import type { ChartLineKind } from '../../../domain/charts/chartFeatures';
 import { MIN_HARBOR_ZOOM } from '../../../domain/charts/tileFormat';
-import { LAND_INDEX } from '../features/chartContent';
+import { FIRST_DEPTH_INDEX } from '../features/chartContent';
 import type { ChartContent } from '../features/chartContent';
 import { bufferLines, closeRing, offsetRegion, uniteRegions } from '../geometry';
 import type { Path, Point, Region } from '../geometry';
 import { getZoomDivisor, UNITS_PER_POINT } from '../units';
 
 /** An overview has far more shoreline on the screen, so it is simplified more. */
-const OVERVIEW_TOLERANCES = { land: 0.55 * UNITS_PER_POINT, water: 0.9 * UNITS_PER_POINT };
-const HARBOR_TOLERANCES = { land: 0.4 * UNITS_PER_POINT, water: 0.7 * UNITS_PER_POINT };
+const OVERVIEW_TOLERANCES = { shore: 0.55 * UNITS_PER_POINT, depth: 1.1 * UNITS_PER_POINT };
+const HARBOR_TOLERANCES = { shore: 0.35 * UNITS_PER_POINT, depth: 0.65 * UNITS_PER_POINT };
+const FIRST_PASS_SHARE = 0.3;
 const LINE_TOLERANCE = 0.5 * UNITS_PER_POINT;
 
-/** Islets or shoals up to this size are joined across gaps of twice `CLUSTER_RADIUS`. */
+/** Islets or shoals up to this size are joined across gaps of up to this many tolerances. */
 const MAX_CLUSTERED_AREA = 30 * UNITS_PER_POINT ** 2;
-const CLUSTER_RADIUS = 1.5 * UNITS_PER_POINT;
+const MAX_CLUSTER_GAP = 4.5;
 
 const MIN_LINE_ZOOMS: Partial<Record<ChartLineKind, number>> = {
   pier: 13,
@@ -28,11 +29,12 @@ const MIN_LINE_ZOOMS: Partial<Record<ChartLineKind, number>> = {
   anchorage: 11,
 };
 
-/**
- * Returns a simpler region that contains `region`. Simplifying moves a boundary inward by at most
- * `tolerance`, so the result is moved outward by as much.
- */
-export function simplifyOutward(region: Region, tolerance: number): Region {
+function roundPoint({ x, y }: Point): Point {
+  return { x: Math.round(x), y: Math.round(y) };
+}
+
+/** Moves the boundary outward by `distance`, after removing the detail below `tolerance`. */
+function widenRegion(region: Region, tolerance: number, distance: number): Region {
   const rings: Region = [];
   const collapsedRings: Path[] = [];
   for (const ring of region) {
@@ -43,20 +45,27 @@ export function simplifyOutward(region: Region, tolerance: number): Region {
       collapsedRings.push(stripDuplicates(outline, false));
     }
   }
-  const widenedRings = [
-    ...offsetRegion(rings, tolerance),
-    ...bufferLines(collapsedRings, tolerance),
-  ];
-  return uniteRegions(widenedRings, clusterSmallRings(widenedRings));
+  return [...offsetRegion(rings, distance), ...bufferLines(collapsedRings, distance)];
 }
 
-function clusterSmallRings(region: Region): Region {
+function clusterSmallRings(region: Region, tolerance: number): Region {
+  const radius = (MAX_CLUSTER_GAP * tolerance) / 2;
   const smallRings = region.filter(ring => area(ring) > 0 && area(ring) <= MAX_CLUSTERED_AREA);
-  return offsetRegion(offsetRegion(smallRings, CLUSTER_RADIUS), -CLUSTER_RADIUS);
+  return offsetRegion(offsetRegion(smallRings, radius), -radius);
 }
 
-function roundPoint({ x, y }: Point): Point {
-  return { x: Math.round(x), y: Math.round(y) };
+/**
+ * Returns a simpler region that contains `region`. It is simplified before widening, for speed, and
+ * again after its parts have merged. Each pass can move the boundary inward by its tolerance, so
+ * the region is widened by their sum.
+ */
+export function simplifyOutward(region: Region, tolerance: number): Region {
+  const firstTolerance = tolerance * FIRST_PASS_SHARE;
+  const widenedRegion = uniteRegions(
+    widenRegion(region, firstTolerance, firstTolerance + tolerance),
+  );
+  const rings = uniteRegions(widenedRegion, clusterSmallRings(widenedRegion, tolerance));
+  return uniteRegions(rings.map(ring => simplify(closeRing(ring), tolerance, true)));
 }
 
 /** Converts a cell's content to the tile units of `zoom`. At its `maxZoom` nothing is left out. */
@@ -73,7 +82,7 @@ export function generalizeContent(
     surfaces: content.surfaces.map((region, index) =>
       simplifyOutward(
         region.map(ring => ring.map(scalePoint)),
-        index === LAND_INDEX ? tolerances.land : tolerances.water,
+        index < FIRST_DEPTH_INDEX ? tolerances.shore : tolerances.depth,
       ),
     ),
     lineGroups: content.lineGroups

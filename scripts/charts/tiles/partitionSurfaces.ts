@@ -12,7 +12,7 @@ import {
 import type { Polygon, Region } from '../geometry';
 import { UNITS_PER_POINT } from '../units';
 
-const MIN_DEEP_AREA = 100 * UNITS_PER_POINT ** 2;
+const MIN_DEEP_AREA = 150 * UNITS_PER_POINT ** 2;
 const MIN_DEEP_WIDTH = 2 * UNITS_PER_POINT;
 
 /** The shallowest water can only merge into the shore, so it is kept down to a smaller size. */
