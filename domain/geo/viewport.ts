@@ -1,11 +1,14 @@
-import { clamp } from 'es-toolkit';
-
+import {
+  projectLatitude,
+  projectLongitude,
+  unprojectLatitude,
+  unprojectLongitude,
+} from '../charts/mercator';
 import type { Coordinates } from './coordinates';
 import { wrapLongitude } from './geodesy';
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
-const MAX_MERCATOR_LATITUDE = 85.0511;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Screen points from the north-west corner of the Web Mercator world. */
@@ -48,20 +51,13 @@ function getWorldSize(zoom: number): number {
 
 export function projectToWorld({ lat, lon }: Coordinates, zoom: number): WorldPoint {
   const size = getWorldSize(zoom);
-  const latRad = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) * RADIANS_PER_DEGREE;
-  return {
-    x: (lon / 360 + 0.5) * size,
-    y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * size,
-  };
+  return { x: projectLongitude(lon) * size, y: projectLatitude(lat) * size };
 }
 
 /** The longitude is not wrapped. */
 export function unprojectFromWorld({ x, y }: WorldPoint, zoom: number): Coordinates {
   const size = getWorldSize(zoom);
-  return {
-    lat: Math.atan(Math.sinh((0.5 - y / size) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    lon: (x / size - 0.5) * 360,
-  };
+  return { lat: unprojectLatitude(y / size), lon: unprojectLongitude(x / size) };
 }
 
 export function calculateMetersPerPoint({ north, south, zoom }: Viewport): number {
