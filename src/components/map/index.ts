@@ -1,5 +1,4 @@
 export * from './EndpointMarker';
-export * from './MapArea';
 export * from './MapLine';
 export * from './MapMarker';
 export * from './MarineMap';
