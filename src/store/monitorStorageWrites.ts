@@ -1,13 +1,30 @@
+import { noop } from 'es-toolkit';
+
+import { SECOND_MS } from '../../domain/time';
 import type { KeyValueStorage } from '../services/storage';
 
-/** Returns `storage`, calling `onChange` when the latest write of any key starts or stops failing. */
+const RETRY_DELAY_MS = 10 * SECOND_MS;
+
+/**
+ * Returns `storage` with retries, because redux-persist writes again only after the next change.
+ * Calls `onChange` when writes start or stop failing.
+ */
 export function monitorStorageWrites(
   storage: KeyValueStorage,
   onChange: (isFailing: boolean) => void,
 ): KeyValueStorage {
   const failingKeys = new Set<string>();
+  const latestValues = new Map<string, string>();
+
+  function retryWrite(key: string, value: string): void {
+    if (latestValues.get(key) === value) {
+      // `setItem` schedules the next retry.
+      setItem(key, value).catch(noop);
+    }
+  }
 
   async function setItem(key: string, value: string): Promise<void> {
+    latestValues.set(key, value);
     try {
       await storage.setItem(key, value);
     } catch (error) {
@@ -16,6 +33,7 @@ export function monitorStorageWrites(
       if (!wasFailing) {
         onChange(true);
       }
+      setTimeout(() => retryWrite(key, value), RETRY_DELAY_MS);
       throw error;
     }
     if (failingKeys.delete(key) && failingKeys.size === 0) {
