@@ -1,8 +1,31 @@
-import type { ServerContext, ServerFeature } from '../core/context';
-import type { ShareLinksDependencies } from './dependencies';
+import { onRequest } from 'firebase-functions/https';
 
-export function createShareLinksFeature(
-  _context: ServerContext & ShareLinksDependencies,
-): ServerFeature {
-  return { functions: {}, jobs: [] };
+import {
+  createShareLinkEndpoint,
+  revokeShareLinkEndpoint,
+} from '../../../domain/shareLinks/shareLink';
+import { createCallable } from '../core/callable';
+import type { ServerFeature } from '../core/context';
+import { createShareLink } from './createShareLink';
+import type { ShareLinksContext } from './dependencies';
+import { deleteExpiredShareLinks } from './linkStore';
+import { VIEWER_FUNCTION_NAME } from './linkUrl';
+import { revokeShareLink } from './revokeShareLinks';
+import { createViewerServer } from './viewerServer';
+
+export function createShareLinksFeature(context: ShareLinksContext): ServerFeature {
+  return {
+    functions: {
+      ...createCallable(context, createShareLinkEndpoint, createShareLink),
+      ...createCallable(context, revokeShareLinkEndpoint, revokeShareLink),
+      [VIEWER_FUNCTION_NAME]: onRequest(createViewerServer(context)),
+    },
+    jobs: [
+      {
+        name: 'deleteExpiredShareLinks',
+        intervalMinutes: 60,
+        run: now => deleteExpiredShareLinks(context, now),
+      },
+    ],
+  };
 }
