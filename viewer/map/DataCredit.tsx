@@ -1,0 +1,26 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import type { ChartMetadata } from '../../domain/charts/chartArchive';
+import type { ChartScene } from '../../domain/charts/chartScene';
+import { AppText } from '../../src/components/common/AppText';
+
+interface DataCreditProps {
+  metadata: ChartMetadata | null;
+  coverage: ChartScene['coverage'];
+}
+
+export function DataCredit({ metadata, coverage }: DataCreditProps): ReactElement {
+  const credits = compact([
+    metadata !== null && coverage !== 'none' && `Chart: ${metadata.origin}`,
+    coverage !== 'full' && 'Approximate coastline: Natural Earth',
+    'Not for navigation',
+  ]);
+  return (
+    <div className="map-credit">
+      <AppText variant="caption" color="textSecondary">
+        {credits.join(' · ')}
+      </AppText>
+    </div>
+  );
+}

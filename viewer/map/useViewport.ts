@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+
+import type { ChartViewport } from '../../domain/charts/chartScene';
+import { getViewport } from './camera';
+import { useLeafletMap } from './leafletLayers';
+
+/** Returns the enclosing map's viewport as of the end of its latest movement. */
+export function useViewport(): ChartViewport {
+  const map = useLeafletMap();
+  const [viewport, setViewport] = useState(() => getViewport(map));
+  useEffect(() => {
+    function updateViewport(): void {
+      setViewport(getViewport(map));
+    }
+    map.on('moveend', updateViewport);
+    return () => {
+      map.off('moveend', updateViewport);
+    };
+  }, [map]);
+  return viewport;
+}
