@@ -1,14 +1,15 @@
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { build } from 'esbuild';
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
+import { build } from 'vite';
 
 import { GENERATED_DIRECTORY, ROOT_DIRECTORY } from '../paths';
 import { runMain } from '../runMain';
 import { cutCoastline } from './cutCoastline';
 
+const VIEWER_DIRECTORY = path.join(ROOT_DIRECTORY, 'viewer');
 const OUTPUT_DIRECTORY = path.join(GENERATED_DIRECTORY, 'viewer');
 
 /** Natural Earth's land at 1:10,000,000. */
@@ -29,24 +30,30 @@ function writeCoastline(): void {
 /** The page shares the app's symbols and common components, through react-native-web. */
 async function bundlePage(): Promise<void> {
   await build({
-    absWorkingDir: path.join(ROOT_DIRECTORY, 'viewer'),
-    entryPoints: ['index.html', 'favicon.svg', 'main.tsx'],
-    outdir: OUTPUT_DIRECTORY,
-    bundle: true,
-    minify: true,
-    jsx: 'automatic',
-    target: 'es2022',
-    alias: { 'react-native': 'react-native-web' },
-    resolveExtensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
-    define: { __DEV__: 'false', global: 'globalThis' },
-    // Leaflet's stylesheet names images for controls that the page does not use.
-    loader: { '.html': 'copy', '.svg': 'copy', '.ttf': 'file', '.png': 'empty' },
+    configFile: false,
+    root: VIEWER_DIRECTORY,
+    base: './',
     logLevel: 'error',
+    define: { __DEV__: 'false', global: 'globalThis' },
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
+    },
+    oxc: { jsx: { runtime: 'automatic' } },
+    build: {
+      outDir: OUTPUT_DIRECTORY,
+      emptyOutDir: true,
+      reportCompressedSize: false,
+      rolldownOptions: {
+        input: path.join(VIEWER_DIRECTORY, 'main.tsx'),
+        // `public/index.html` refers to the output by these names.
+        output: { entryFileNames: '[name].js', assetFileNames: '[name][extname]' },
+      },
+    },
   });
 }
 
 runMain(async () => {
-  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await bundlePage();
   writeCoastline();
 });

@@ -10,7 +10,7 @@
     <title>Live trip · Sternlight</title>
     <link rel="icon" href="../assets/viewer/favicon.svg" />
     <link rel="stylesheet" href="../assets/viewer/main.css" />
-    <script defer src="../assets/viewer/main.js"></script>
+    <script type="module" src="../assets/viewer/main.js"></script>
   </head>
   <body>
     <noscript>Turn on JavaScript to follow this trip.</noscript>
