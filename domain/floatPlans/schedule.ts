@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 import type { FloatPlan } from './floatPlan';
 
 const WARNING_LEAD_MS = 15 * MINUTE_MS;
-export const OVERDUE_DELAY_MS = 15 * MINUTE_MS;
+const OVERDUE_DELAY_MS = 15 * MINUTE_MS;
 export const REMINDER_INTERVAL_MS = HOUR_MS;
 const POSITION_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const EXTENSION_MS = HOUR_MS;

@@ -2,7 +2,7 @@ import { chunk, sum } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { type: 'valid'; coordinates: Coordinates }
   | { type: 'invalid'; message: string }
   | { type: 'notCoordinates' };
