@@ -1,8 +1,8 @@
-import { round } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Coordinates } from '../../../domain/geo/coordinates';
+import { roundCoordinates } from '../../../domain/geo/roundCoordinates';
 import { PLACE_NAME_MAX_LENGTH, type Place } from '../../../domain/places/place';
 import { Button, IconButton, Screen, TextField } from '../../components/common';
 import { ROUTE_FIELDS } from '../../components/floatPlans/routeFields';
@@ -11,10 +11,8 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectLatestFix } from '../../store/slices/locationSlice';
 
-/** Rounds to about 1 km, so that each new fix does not repeat the search. */
-function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
-  return { lat: round(lat, 2), lon: round(lon, 2) };
-}
+/** About 1 km, so that each new fix does not repeat the search. */
+const ORIGIN_DECIMAL_PLACES = 2;
 
 export function PlaceSearchScreen({
   navigation,
@@ -70,7 +68,7 @@ export function PlaceSearchScreen({
       />
       <PlaceResults
         query={query.trim()}
-        near={origin && roundCoordinates(origin)}
+        near={origin && roundCoordinates(origin, ORIGIN_DECIMAL_PLACES)}
         onSelectPlace={selectPlace}
         onSelectCoordinates={openMap}
       />
