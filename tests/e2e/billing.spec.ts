@@ -12,7 +12,7 @@ test('a purchase returns to the SOS sheet with Private unlocked', async ({
   await purchasePlus(page);
 
   await page.getByRole('radio', { name: 'Private' }).click();
-  await expect(getText(page, /no trusted contacts/i)).toBeVisible();
+  await expect(getButton(page, 'Send private SOS')).toBeVisible();
 });
 
 test('a purchase during onboarding returns to the profile step', async ({ openPhone }) => {

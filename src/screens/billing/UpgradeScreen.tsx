@@ -50,10 +50,16 @@ export function UpgradeScreen(): ReactElement {
     }
   }, [canQueryStore, dispatch]);
 
+  // A user who came from the SOS sheet may be in an emergency.
+  const subtitle =
+    feature === 'privateSos'
+      ? 'Need help now? A public SOS is free.'
+      : 'Keep your crew in the loop.';
+
   return (
     <BrandScreen
       title="Sternlight Plus"
-      subtitle="Keep your crew in the loop."
+      subtitle={subtitle}
       cornerAction={
         <IconButton icon="close" label="Close" color="onBrand" onPress={navigation.goBack} />
       }
