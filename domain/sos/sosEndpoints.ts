@@ -32,6 +32,10 @@ const sosRequestSchema = z.object({
 /** The complete state of an SOS on the sender's phone. */
 export type SosRequest = z.infer<typeof sosRequestSchema>;
 
+export function isRequestingContacts({ kind, includesContacts }: SosRequest): boolean {
+  return kind === 'private' || includesContacts;
+}
+
 const sosResponseSchema = z.object({
   alert: sosAlertSchema,
   /** Why a public SOS was accepted without the requested trusted contacts. */

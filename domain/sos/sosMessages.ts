@@ -7,6 +7,7 @@ import type { ProfileNames } from '../user/user';
 import {
   getSosPosition,
   SOS_RETENTION_MS,
+  type SosAck,
   type SosAlert,
   type SosKind,
   type SosPosition,
@@ -63,6 +64,18 @@ export function createSosEndPush(alert: SosAlert): PushPayload {
     target: { type: 'incomingSos', id: alert.id },
     expiresAt: alert.updatedAt + SOS_RETENTION_MS,
     subjectUserId: alert.senderId,
+  };
+}
+
+export function createSosAckPush(alert: SosAlert, ack: SosAck): PushPayload {
+  return {
+    eventId: `sos-${alert.id}-ack-${ack.userId}`,
+    channel: 'alerts',
+    title: `${ack.displayName ?? 'A boater'} acknowledged your SOS`,
+    body: 'They have seen it. The coast guard has not been alerted.',
+    target: { type: 'ownSos', id: alert.id },
+    expiresAt: alert.expiresAt,
+    subjectUserId: ack.userId,
   };
 }
 

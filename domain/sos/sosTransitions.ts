@@ -1,6 +1,6 @@
 import { getPublicProfile, type User } from '../user/user';
 import { SOS_LIFETIME_MS, SOS_RETENTION_MS, type SosAlert } from './sosAlert';
-import type { SosRequest } from './sosEndpoints';
+import { isRequestingContacts, type SosRequest } from './sosEndpoints';
 
 function applyFix(alert: SosAlert, fix: SosRequest['fix'], now: number): SosAlert {
   if (fix === null) {
@@ -36,7 +36,7 @@ export function createSosAlert(sender: User, request: SosRequest, now: number): 
     senderId: sender.id,
     ...getPublicProfile(sender),
     kind: request.kind,
-    includesContacts: request.includesContacts,
+    includesContacts: isRequestingContacts(request),
     note: request.note,
     lat: null,
     lon: null,

@@ -3,7 +3,7 @@ import { acknowledgeSos } from '../../functions/src/sos/acknowledgeSos';
 import { NOW } from '../support/builders';
 import { setUpSosServer } from '../support/sosServer';
 
-const { context, sendRequest, storeBoater } = setUpSosServer();
+const { context, sendRequest, storeBoater, listPushTitles } = setUpSosServer();
 
 function sendAck(userId: string, now = NOW) {
   return acknowledgeSos(context, { userId, input: { alertId: 'alert' }, now });
@@ -25,6 +25,12 @@ it("stores the recipient's name and distance", async () => {
     displayName: 'Sam Carter',
     distanceM: expect.closeTo(1609, -1),
   });
+});
+
+it('notifies the sender', async () => {
+  await sendAck('recipient');
+
+  expect(listPushTitles('owner')).toEqual(['Sam Carter acknowledged your SOS']);
 });
 
 it('keeps the first time when the command is repeated', async () => {

@@ -80,6 +80,7 @@ test('a public SOS', async ({ createBoater, openPhone }) => {
   await page.mouse.up();
   const input = { alertId: (await getAlertReference(sender)).id };
   await acknowledgeSos(serverContext, { userId: responder.id, input, now: Date.now() });
+  await getText(page, 'Priya acknowledged').waitFor();
   await captureScreen(page, 'sos-own-acknowledged');
 
   await pressButton(page, 'Show map');
@@ -92,7 +93,7 @@ test('a public SOS', async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Open your SOS');
   await updatePhone(page, { network: 'offline' });
-  await getText(page, 'Last update sent').waitFor({ timeout: MINUTE_MS });
+  await getText(page, 'No signal. Last sent').waitFor({ timeout: MINUTE_MS });
   await captureScreen(page, 'sos-own-disconnected');
   await pressButton(page, 'I’m safe');
   await pressButton(page, 'Yes, I’m safe');
@@ -103,6 +104,7 @@ test('an SOS that reaches nobody', async ({ createBoater, openPhone }) => {
   const sender = await createBoater({ ...LONG_NAMES, ...PLUS_PLAN });
   const page = await openPhone(sender, { gps: null });
   await choosePrivateSos(page);
+  await getText(page, 'No trusted contacts yet').waitFor();
   await captureScreen(page, 'sos-sheet-no-contacts');
 
   await pressButton(page, 'Use public SOS');
@@ -160,6 +162,7 @@ test('an incoming public SOS', async ({ createBoater, openPhone }) => {
   await getText(page, 'No help is needed').waitFor();
   await captureScreen(page, 'sos-incoming-resolved');
   await deleteSosData(serverContext, sender.id);
+  await getText(page, 'no longer available').waitFor();
   await captureScreen(page, 'sos-incoming-unavailable');
 });
 
@@ -180,7 +183,9 @@ test('an incoming private SOS ashore', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-incoming-no-position');
   const fix = { ...SENDER_COORDINATES, accuracyM: 5, ageMs: 9 * MINUTE_MS };
   await sendSosAs(sender, SENDER_COORDINATES, { ...request, alertId: alert.id, revision: 2, fix });
+  await getText(page, 'Latitude').waitFor();
   await captureScreen(page, 'sos-incoming-private');
   await expireAlert(sender);
+  await getText(page, 'no all-clear').waitFor();
   await captureScreen(page, 'sos-incoming-expired');
 });

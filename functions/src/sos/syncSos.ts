@@ -2,7 +2,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { PLUS_REQUIRED, RefusalError } from '../../../domain/refusal';
 import type { SosAlert } from '../../../domain/sos/sosAlert';
-import type { SosRequest, SosResponse } from '../../../domain/sos/sosEndpoints';
+import {
+  isRequestingContacts,
+  type SosRequest,
+  type SosResponse,
+} from '../../../domain/sos/sosEndpoints';
 import { hasPlus, type User } from '../../../domain/user/user';
 import type { CallRequest, ServerContext } from '../core/context';
 import { requireUser } from '../core/users';
@@ -14,8 +18,9 @@ import { storeSosRequest } from './storeSosRequest';
 
 /** Only this step depends on the plan, so a lapse never ends an SOS or blocks "I'm safe". */
 function isAddingContacts(request: SosRequest, storedAlert: SosAlert | undefined): boolean {
-  const requestsContacts = request.includesContacts || request.kind === 'private';
-  return request.state === 'active' && requestsContacts && !storedAlert?.includesContacts;
+  return (
+    request.state === 'active' && isRequestingContacts(request) && !storedAlert?.includesContacts
+  );
 }
 
 async function findContactsRefusal(

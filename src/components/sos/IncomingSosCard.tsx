@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { formatAge } from '../../../domain/format/time';
 import type { SosAlert } from '../../../domain/sos/sosAlert';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Card, ListRow } from '../common';
 import { getIncomingSosAppearance, getStateChangedAt } from './incomingSosAppearance';
 import { useRelativeSosPosition } from './useRelativeSosPosition';
@@ -19,7 +19,7 @@ export function IncomingSosCard({ alert }: IncomingSosCardProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { title, badgeLabel, tone, icon } = getIncomingSosAppearance(alert);
-  const age = formatAge(getStateChangedAt(alert), useNow());
+  const age = formatAge(getStateChangedAt(alert), useServerNow());
   const relativePosition = useRelativeSosPosition(alert);
   const isActive = alert.state === 'active';
   return (

@@ -9,7 +9,7 @@ import { formatBearing, formatDistance } from '../../../domain/format/measuremen
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import { calculateBearingDeg, calculateDistanceM } from '../../../domain/geo/geodesy';
 import { getSosPosition, isSosPositionStale, type SosAlert } from '../../../domain/sos/sosAlert';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { AppText, BoatPhoto, Notice, StatStrip, type Stat } from '../common';
 import { useOwnFix } from '../map/useOwnFix';
 import { InsetBox } from './InsetBox';
@@ -34,7 +34,7 @@ interface IncomingSosDetailsProps {
 
 /** Where the sender is, what is wrong, and what their boat looks like. */
 export function IncomingSosDetails({ alert }: IncomingSosDetailsProps): ReactElement {
-  const now = useNow();
+  const now = useServerNow();
   const { fix, isCurrent } = useOwnFix();
   const position = getSosPosition(alert);
   const hasBothPositions = position !== null && fix !== null && isCurrent;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatAge } from '../../../domain/format/time';
 import { getSosPosition, type SosAlert } from '../../../domain/sos/sosAlert';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { spacing } from '../../theme';
 import { AppText, Badge, IconButton } from '../common';
 import { getIncomingSosAppearance, getStateChangedAt } from './incomingSosAppearance';
@@ -15,7 +15,7 @@ interface IncomingSosHeaderProps {
 }
 
 export function IncomingSosHeader({ alert, onClose }: IncomingSosHeaderProps): ReactElement {
-  const now = useNow();
+  const now = useServerNow();
   const { title, badgeLabel, tone } = getIncomingSosAppearance(alert);
   const position = getSosPosition(alert);
   const positionAge = position

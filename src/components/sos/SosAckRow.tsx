@@ -4,7 +4,7 @@ import { formatDistance, joinMeasurement } from '../../../domain/format/measurem
 import { getFirstName } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import type { SosAck } from '../../../domain/sos/sosAlert';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Avatar, Icon, IconTile, ListRow } from '../common';
 
 interface SosAckRowProps {
@@ -13,7 +13,7 @@ interface SosAckRowProps {
 
 export function SosAckRow({ ack }: SosAckRowProps): ReactElement {
   const { userId, displayName, distanceM, ackAt } = ack;
-  const age = formatAge(ackAt, useNow());
+  const age = formatAge(ackAt, useServerNow());
   return (
     <ListRow
       title={`${displayName === null ? 'A boater' : getFirstName(displayName)} acknowledged`}

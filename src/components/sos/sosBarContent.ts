@@ -23,7 +23,7 @@ export function describeOwnSos(sos: OwnSos, now: number): SosBarContent {
   }
   const detail =
     status === 'disconnected'
-      ? `No signal. Last update sent ${formatAge(delivery.lastConfirmedAt, now)}`
+      ? `No signal. Last sent ${formatAge(delivery.lastConfirmedAt, now)}`
       : `Sent ${formatAge(delivery.firstConfirmedAt, now)}`;
   return { title: `${kindLabel} active`, detail };
 }
