@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 
 import { createEmulatorClient } from '../../dev/emulatorClient';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/accounts';
@@ -11,6 +12,9 @@ import type { RootState } from '../../src/store/rootReducer';
 import type { AppStore } from '../../src/store/store';
 import { startLoopbackProxy } from './loopbackProxy';
 import { createTestRuntime } from './testRuntime';
+
+/** Longer than the Firestore SDK's longest backoff, which a benchmark's baseline waits for. */
+const STATE_TIMEOUT_MS = 180_000;
 
 export type EmulatorPhone = Awaited<ReturnType<typeof openEmulatorPhone>>;
 
@@ -39,7 +43,7 @@ export async function openEmulatorPhone(user: User, { roundTripMs = 0 } = {}) {
 }
 
 export function waitForState(store: AppStore, isExpected: (state: RootState) => boolean) {
-  return new Promise<void>(resolve => {
+  const stateReached = new Promise<void>(resolve => {
     const unsubscribe = store.subscribe(checkState);
     function checkState() {
       if (isExpected(store.getState())) {
@@ -49,4 +53,5 @@ export function waitForState(store: AppStore, isExpected: (state: RootState) => 
     }
     checkState();
   });
+  return pTimeout(stateReached, { milliseconds: STATE_TIMEOUT_MS });
 }

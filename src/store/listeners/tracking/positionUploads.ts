@@ -16,6 +16,7 @@ import {
   selectIsLocationDenied,
 } from '../../slices/locationSlice';
 import { selectUser } from '../../slices/sessionSlice';
+import { selectIsLinkAwaitingPosition } from '../../slices/shareLinksSlice';
 import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../slices/sosSlice';
 import {
   selectActiveTrip,
@@ -58,6 +59,7 @@ function selectDuePosition(state: RootState): Position | null {
     lastUpload === null ||
     isFixDue(latestFix, lastUpload.recordedAt) ||
     (sequenceStartedAt !== null && lastUpload.recordedAt < sequenceStartedAt) ||
+    selectIsLinkAwaitingPosition(state) ||
     // An upload that races a change of visibility is refused.
     lastUpload.visibility !== user.visibility;
   return isDue ? createPosition(user, latestFix, selectActiveTrip(state)?.id) : null;
