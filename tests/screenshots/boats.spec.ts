@@ -15,6 +15,8 @@ import { createCrewScene } from './crewScene';
 
 /** Off Hunters Point: charted, and over 5 miles from the boats of other screenshots. */
 const CENTER = { lat: 37.7, lon: -122.33 };
+/** Out of range of `CENTER`, since the two tests can run at the same time. */
+const CROWD_CENTER = { lat: 37.6, lon: -122.22 };
 
 test('boats on the map', async ({ createBoater, openPhone }) => {
   const user = await createCrewScene(createBoater, CENTER);
@@ -40,15 +42,20 @@ test('boats on the map', async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /^Maya Reyes, crew/);
   await captureScreen(page, 'boats-crew-card');
-  await pressButton(page, 'Close');
+});
 
-  for (const index of range(MAX_BOATS_PER_CELL)) {
-    await storePosition(await createBoater(), offsetByMiles(CENTER, 0.9 + index / 1000, 0));
-  }
+test('a crowded cell, with course vectors', async ({ createBoater, openPhone }) => {
+  const user = await createCrewScene(createBoater, CROWD_CENTER);
+  await Promise.all(
+    range(MAX_BOATS_PER_CELL).map(async index =>
+      storePosition(await createBoater(), offsetByMiles(CROWD_CENTER, 0.7 + index / 1000)),
+    ),
+  );
+  const page = await openPhone(user, { gps: { ...CROWD_CENTER, speedMph: 2.2, headingDeg: 48 } });
   await pressButton(page, 'Map layers');
   await page.getByRole('switch', { name: 'Marine traffic' }).click();
   await pressButton(page, 'Close');
   await pressButton(page, /^\d crew /);
-  await getText(page, 'Busy area.').waitFor();
+  await getText(page, 'Busy area').waitFor();
   await captureScreen(page, 'boats-crowded-with-vectors');
 });

@@ -1,5 +1,6 @@
 import { applyVisibility } from '../account/setVisibility';
 import type { CallRequest, ServerContext } from '../core/context';
+import { revokeAllShareLinks } from '../shareLinks/revokeShareLinks';
 import { clearSharing, readSharedRows } from './syncCrewSharing';
 
 async function stopCrewSharing({ firestore }: ServerContext, userId: string): Promise<void> {
@@ -12,7 +13,11 @@ async function stopCrewSharing({ firestore }: ServerContext, userId: string): Pr
 
 export async function stopAllSharing(
   context: ServerContext,
-  { userId }: CallRequest,
+  { userId, now }: CallRequest,
 ): Promise<void> {
-  await Promise.all([applyVisibility(context, userId, 'hidden'), stopCrewSharing(context, userId)]);
+  await Promise.all([
+    applyVisibility(context, userId, 'hidden'),
+    stopCrewSharing(context, userId),
+    revokeAllShareLinks(context, userId, now),
+  ]);
 }

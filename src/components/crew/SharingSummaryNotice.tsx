@@ -6,6 +6,7 @@ import { formatCount, formatList } from '../../../domain/format/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectCrewLoadStatus } from '../../store/slices/crewSlice';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
+import { selectLinksLoadStatus } from '../../store/slices/shareLinksSlice';
 import { selectSharingSummary, type SharingSummary } from '../../store/slices/sharingSummary';
 import { Notice } from '../common';
 import { LocationOffNotice } from './LocationOffNotice';
@@ -14,16 +15,18 @@ function listViewers(summary: SharingSummary): string[] {
   return compact([
     summary.visibility === 'visible' && 'nearby boaters',
     summary.viewerCount > 0 && formatCount(summary.viewerCount, 'crew member'),
+    summary.linkCount > 0 && 'anyone with your trip link',
     summary.isPlanOverdue && 'your float plan contacts',
     summary.isSosActive && 'anyone who gets your SOS',
   ]);
 }
 
-/** States in one sentence who can see the user. Renders nothing while the crew is unknown. */
+/** States in one sentence who can see the user. Renders nothing while that is unknown. */
 export function SharingSummaryNotice(): ReactElement | null {
   const summary = useAppSelector(selectSharingSummary);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const isCrewLoaded = useAppSelector(selectCrewLoadStatus) === 'loaded';
+  const areLinksLoaded = useAppSelector(selectLinksLoadStatus) === 'loaded';
   const viewers = listViewers(summary);
 
   if (summary.isPending) {
@@ -39,7 +42,7 @@ export function SharingSummaryNotice(): ReactElement | null {
   if (!hasLocationPermission) {
     return <LocationOffNotice />;
   }
-  if (!isCrewLoaded) {
+  if (!isCrewLoaded || !areLinksLoaded) {
     return null;
   }
   return viewers.length === 0 ? (

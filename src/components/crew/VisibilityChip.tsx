@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { formatCount } from '../../../domain/format/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
 import { selectSharingSummary, type SharingSummary } from '../../store/slices/sharingSummary';
@@ -9,7 +11,7 @@ import { MapChip } from '../map/MapChip';
 import { VISIBILITY_DETAILS } from '../settings/VisibilityOptions';
 
 function describeVisibility(
-  { visibility, viewerCount, isPending }: SharingSummary,
+  { visibility, viewerCount, linkCount, isPending }: SharingSummary,
   hasLocationPermission: boolean,
 ): { icon: IconName; label: string } {
   if (isPending) {
@@ -19,7 +21,12 @@ function describeVisibility(
     return { icon: 'location-off', label: 'Location off · not sharing' };
   }
   const { icon, title } = VISIBILITY_DETAILS[visibility];
-  return { icon, label: viewerCount > 0 ? `${title} · sharing with ${viewerCount}` : title };
+  const labelParts = compact([
+    title,
+    viewerCount > 0 && `sharing with ${viewerCount}`,
+    linkCount > 0 && formatCount(linkCount, 'link'),
+  ]);
+  return { icon, label: labelParts.join(' · ') };
 }
 
 export function VisibilityChip(): ReactElement {

@@ -4,6 +4,7 @@ import { Button, Screen, SectionLabel } from '../../components/common';
 import { CrewSharingList } from '../../components/crew/CrewSharingList';
 import { SharingSummaryNotice } from '../../components/crew/SharingSummaryNotice';
 import { VisibilityOptions } from '../../components/settings/VisibilityOptions';
+import { LinkSharingList } from '../../components/shareLinks/LinkSharingList';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSharingSummary } from '../../store/slices/sharingSummary';
@@ -18,7 +19,8 @@ export function WhoCanSeeMeScreen(): ReactElement {
   async function confirmStop(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Stop all sharing?',
-      message: 'You’ll be hidden from everyone. An SOS that you send still includes your position.',
+      message:
+        'You’ll be hidden from everyone and your trip links will end. An SOS that you send still includes your position.',
       confirmLabel: 'Stop sharing',
       isDestructive: true,
     });
@@ -45,6 +47,8 @@ export function WhoCanSeeMeScreen(): ReactElement {
       <VisibilityOptions value={visibility} onChange={value => dispatch(changeVisibility(value))} />
       <SectionLabel>Crew</SectionLabel>
       <CrewSharingList />
+      <SectionLabel>Trip links</SectionLabel>
+      <LinkSharingList />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { isInvite, type CrewMember } from '../../../domain/crew/crew';
 import type { Crew } from '../../../domain/crew/inviteCode';
 import type { RootState } from '../rootReducer';
 import { commandConfirmed, selectPendingCommands } from './commandsSlice';
+import { selectIsOffline } from './connectivitySlice';
 import { applyPendingCommands, getMemberChanges, type LocalCrewMember } from './crewCommands';
 
 interface CrewState {
@@ -47,11 +48,11 @@ export function selectCrew(state: RootState): Crew | null {
   return state.crew.crew;
 }
 
-export function selectCrewLoadStatus({ crew }: RootState): 'loading' | 'failed' | 'loaded' {
-  if (crew.members !== null) {
+export function selectCrewLoadStatus(state: RootState): 'loading' | 'failed' | 'loaded' {
+  if (state.crew.members !== null) {
     return 'loaded';
   }
-  return crew.isListenerStale ? 'failed' : 'loading';
+  return state.crew.isListenerStale || selectIsOffline(state) ? 'failed' : 'loading';
 }
 
 const selectMembers = createSelector(

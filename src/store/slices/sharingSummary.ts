@@ -8,6 +8,7 @@ import { selectIsVisibilityRestrictionPending } from './commandsSlice';
 import { selectActiveMembers } from './crewSlice';
 import { selectOwnOpenPlan } from './floatPlansSlice';
 import { selectPendingVisibility, selectUser } from './sessionSlice';
+import { selectActiveLinkCount } from './shareLinksSlice';
 import { selectIsSosActive, selectIsSosActiveElsewhere } from './sosSlice';
 
 /** Who can see the user once every pending command is confirmed. */
@@ -15,6 +16,8 @@ export interface SharingSummary {
   visibility: Visibility;
   /** Members who can see the user. It is 0 after a lapse, whatever the toggles say. */
   viewerCount: number;
+  /** Active trip links. They stay valid after a lapse. */
+  linkCount: number;
   /** An SOS carries the position whatever the other settings are. */
   isSosActive: boolean;
   /** The contacts of an overdue float plan get the last position. */
@@ -27,6 +30,7 @@ export const selectSharingSummary = createSelector(
   selectPendingVisibility,
   selectActiveMembers,
   selectIsVisibilityRestrictionPending,
+  (state: RootState) => selectActiveLinkCount(state, selectBoatsClockTime(state)),
   (state: RootState) => selectIsSosActive(state) || selectIsSosActiveElsewhere(state),
   (state: RootState) => selectOwnOpenPlan(state)?.state === 'overdue',
   selectBoatsClockTime,
@@ -35,6 +39,7 @@ export const selectSharingSummary = createSelector(
     pendingVisibility,
     members,
     isRestrictionPending,
+    linkCount,
     isSosActive,
     isPlanOverdue,
     now,
@@ -44,6 +49,7 @@ export const selectSharingSummary = createSelector(
     return {
       visibility,
       viewerCount: user !== null && hasPlus(user, now) ? toggleOnCount : 0,
+      linkCount,
       isSosActive,
       isPlanOverdue,
       isPending:
