@@ -2,6 +2,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { createDevAccountDependencies } from '../../dev/functions/accountDependencies';
 import { createDevBillingDependencies } from '../../dev/functions/billingDependencies';
+import { createDevShareLinksDependencies } from '../../dev/functions/shareLinksDependencies';
 import { drawBoatPicture } from '../../dev/seed/boatPicture';
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { MINUTE_MS } from '../../domain/time';
@@ -17,6 +18,7 @@ import { verifyPurchase } from '../../functions/src/billing/verifyPurchase';
 import { createInviteCode } from '../../functions/src/crew/createInviteCode';
 import { redeemInviteCode } from '../../functions/src/crew/redeemInviteCode';
 import { markOverdueFloatPlans } from '../../functions/src/floatPlans/markOverdueFloatPlans';
+import { createShareLink } from '../../functions/src/shareLinks/createShareLink';
 import { acknowledgeSos } from '../../functions/src/sos/acknowledgeSos';
 import { syncSos } from '../../functions/src/sos/syncSos';
 import { buildHazard } from '../support/alertBuilders';
@@ -33,6 +35,7 @@ const context = {
   ...setUpServerContext(),
   ...createDevAccountDependencies(),
   ...createDevBillingDependencies(),
+  ...createDevShareLinksDependencies(),
   revokeAppleToken,
 };
 const { firestore, auth } = context;
@@ -68,6 +71,7 @@ async function storeActivity(user: User, otherUser: User, id: string) {
     context,
     buildRequest(user, { alertId: `hazard-${id}`, hazard: buildHazard() }),
   );
+  await createShareLink(context, buildRequest(user, { linkId: id, durationHours: 1 }));
   await createInviteCode(context, buildRequest(user, { shouldReplace: false }));
   const code = (await firestore.doc(`crews/${user.id}`).get()).get('inviteCode');
   await redeemInviteCode(context, buildRequest({ id: 'invitee' }, { code }));

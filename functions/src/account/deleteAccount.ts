@@ -11,6 +11,7 @@ import { processDocuments } from '../core/paging';
 import { deleteCrewData } from '../crew/userData';
 import { deleteFloatPlansData } from '../floatPlans/userData';
 import { deletePushData } from '../push/userData';
+import { deleteShareLinksData } from '../shareLinks/userData';
 import { deleteSosData } from '../sos/userData';
 import type { AccountContext } from './dependencies';
 
@@ -38,6 +39,7 @@ async function stopSignInAndSharing(
     deleteBillingData(context, userId),
     deleteCrewData(context, userId, now),
     deleteFloatPlansData(context, userId, now),
+    deleteShareLinksData(context, userId),
     deleteSosData(context, userId),
   ]);
 }

@@ -36,6 +36,12 @@ const CREDITS: { icon: IconName; title: string; subtitle: string; url: string }[
     url: 'https://www.geonames.org',
   },
   {
+    icon: 'public',
+    title: 'Coastline in trip links',
+    subtitle: 'Natural Earth, public domain.',
+    url: 'https://www.naturalearthdata.com',
+  },
+  {
     icon: 'satellite-alt',
     title: 'Road map and satellite',
     subtitle: 'Google Maps.',
