@@ -108,11 +108,14 @@ body {
   display: grid;
   gap: 8px;
 }
+.zoom-controls {
+  display: contents;
+}
 .map-credit {
   position: absolute;
   bottom: calc(var(--panel-overlap) + 8px);
   left: 12px;
-  display: flex;
+  display: grid;
   max-width: calc(100% - 24px);
   padding: 2px 8px;
   border-radius: 10px;
@@ -132,10 +135,18 @@ body {
   grid-template-columns: fit-content(92px) max-content;
   gap: 4px;
   margin-top: -6px;
-  padding: 1px 9px;
+  padding: 0 8px;
+  border: 1px solid var(--outline);
   border-radius: 999px;
   background: var(--surface);
   box-shadow: var(--floating-shadow);
+}
+
+/* A small phone has no room for these buttons beside the boat. */
+@media (max-width: 719px) and (max-height: 699px) {
+  .zoom-controls {
+    display: none;
+  }
 }
 
 /* A wide window: the header and the panel form one card over the map. */
@@ -161,6 +172,8 @@ body {
     box-shadow: var(--floating-shadow);
   }
   .boat-panel {
+    border: 1px solid var(--outline);
+    border-top: 0;
     border-radius: 0 0 16px 16px;
   }
   .map {

@@ -23,6 +23,7 @@ export function MapView({ initialCenter, children }: MapViewProps): ReactElement
       zoom: COASTLINE_ZOOM,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
+      zoomSnap: 0.25,
       zoomControl: false,
       attributionControl: false,
     });

@@ -9,13 +9,13 @@ import { convertToLeafletPath } from './leafletLayers';
 
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 17;
-/** The closest zoom at which the coastline is accurate enough to show a boat in the water. */
-export const COASTLINE_ZOOM = 9;
-const CHART_ZOOM = 14;
+/** The coastline is generalized to about a kilometer, so the camera does not frame it closer. */
+export const COASTLINE_ZOOM = 10;
+const CHART_ZOOM = 13.5;
 /** In pixels. It keeps the boat and its label clear of the map's edges and controls. */
-const FRAME_MARGIN = { top: 40, right: 80, bottom: 100, left: 72 };
+const FRAME_MARGIN = { top: 48, right: 80, bottom: 110, left: 72 };
 
-export function getFramePadding(
+function getFramePadding(
   map: L.Map,
 ): Pick<L.FitBoundsOptions, 'paddingTopLeft' | 'paddingBottomRight'> {
   const { top, right, bottom, left } = FRAME_MARGIN;

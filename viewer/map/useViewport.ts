@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import type { ChartViewport } from '../../domain/charts/chartScene';
 import { getViewport } from './camera';
@@ -8,7 +8,8 @@ import { useLeafletMap } from './leafletLayers';
 export function useViewport(): ChartViewport {
   const map = useLeafletMap();
   const [viewport, setViewport] = useState(() => getViewport(map));
-  useEffect(() => {
+  // A layout effect subscribes before the effect of a child moves the map.
+  useLayoutEffect(() => {
     function updateViewport(): void {
       setViewport(getViewport(map));
     }
