@@ -52,8 +52,8 @@ export function createViewerServer(context: ShareLinksContext): Express {
     }
     response.json(await readViewerUpdate(context, { token, cursor, now: Date.now() }));
   });
-  // A link that lost its ending or gained a slash when it was pasted.
-  server.get('/:token{/live}{/}', ({ params }, response) => {
+  // Matches a pasted URL that is truncated after the token or has trailing punctuation.
+  server.get('/:token{/:suffix}{/}', ({ params }, response) => {
     response.redirect(buildLinkUrl(context, params.token));
   });
   server.use((_request, response) => {
