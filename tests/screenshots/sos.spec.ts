@@ -176,6 +176,7 @@ test('an incoming private SOS ashore', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-guidance-map');
   await pressButton(page, 'Mayday call');
   await captureScreen(page, 'sos-guidance');
+  await pressButton(page, 'Back');
 
   const request = { kind: 'private', note: NOTE } as const;
   const alert = await sendSosAs(sender, SENDER_COORDINATES, { ...request, fix: null });

@@ -12,7 +12,7 @@ import { AppText, Button, ButtonRow } from '../common';
 const ACK_BUTTONS = {
   none: { label: 'Acknowledge', icon: 'check', variant: 'danger' },
   pending: { label: 'Sending…', icon: 'schedule', variant: 'outline', isDisabled: true },
-  sent: { label: 'Acknowledged', icon: 'done-all', variant: 'outline', isDisabled: true },
+  sent: { label: 'Acknowledged', variant: 'outline', isDisabled: true },
 } as const;
 
 interface IncomingSosActionsProps {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,13 +21,14 @@ export function IncomingSosCard({ alert }: IncomingSosCardProps): ReactElement {
   const age = formatAge(getStateChangedAt(alert), useServerNow());
   const relativePosition = useRelativeSosPosition(alert);
   const isActive = alert.state === 'active';
+  const summary = isActive && relativePosition !== null ? relativePosition : badgeLabel;
   return (
     <Card isList style={isActive && [styles.active, { borderColor: colors.danger }]}>
       <ListRow
         icon={icon}
         tone={tone}
         title={title}
-        subtitle={compact([badgeLabel, isActive && relativePosition, age]).join(' · ')}
+        subtitle={`${summary} · ${age}`}
         onPress={() => navigation.navigate('IncomingSos', { alertId: alert.id })}
       />
     </Card>

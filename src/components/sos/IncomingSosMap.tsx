@@ -10,7 +10,7 @@ import { EndpointMarker, MapLine, MarineMap, OwnBoatMarker, type MarineMapHandle
 import { useOwnFix } from '../map/useOwnFix';
 import { SosMarker } from './SosMarker';
 
-const FRAMING_MARGIN = { top: 36, right: 48, bottom: 36, left: 48 };
+const FRAMING_MARGIN = { top: 36, right: 88, bottom: 44, left: 88 };
 
 interface IncomingSosMapProps {
   alert: SosAlert;
