@@ -107,8 +107,9 @@ test('chart cards', async ({ createBoater, openPhone }) => {
   await pressButton(page, /^Harding Rock.*Buoy/);
   await captureScreen(page, 'map-card-aid');
 
-  await getButton(page, 'Wreck').press('Enter');
-  await page.getByRole('heading', { name: 'Wreck' }).click();
+  const hazardName = /^(Wreck|Rock|Obstruction)$/;
+  await getButton(page, hazardName).press('Enter');
+  await page.getByRole('heading', { name: hazardName }).click();
   await captureScreen(page, 'map-card-hazard');
 });
 

@@ -4,7 +4,12 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import type { MapStyleElement, MapViewProps } from 'react-native-maps';
 
 import { CHART_PALETTES } from '../../../src/theme/chartColors';
-import { getPaneName, getRenderer, useLayer, useLeafletMap } from './leafletLayers';
+import {
+  getPaneName,
+  getRenderer,
+  useLayer,
+  useLeafletMap,
+} from '../../../viewer/map/leafletLayers';
 import shoreline from './shoreline.json';
 
 const SHORELINE_Z_INDEX = -2;

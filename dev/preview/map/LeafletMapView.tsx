@@ -13,8 +13,8 @@ import { View } from 'react-native';
 import type { EdgePadding, MapPressEvent, MapViewProps, Region } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/services/mapPrimitives';
+import { LeafletMapContext } from '../../../viewer/map/leafletLayers';
 import { BaseMap } from './BaseMap';
-import { LeafletMapContext } from './leafletLayers';
 import { createPaddedCamera, type PaddedCamera } from './paddedCamera';
 
 const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };

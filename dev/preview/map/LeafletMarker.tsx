@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarkerProps, MarkerPressEvent } from 'react-native-maps';
 
-import { convertToLeafletPath, useLayer, useLeafletMap } from './leafletLayers';
+import { convertToLeafletPath, useLayer, useLeafletMap } from '../../../viewer/map/leafletLayers';
 
 /** Leaflet adds a marker's y position to its offset. */
 const Z_INDEX_STEP = 100_000;

@@ -2,7 +2,12 @@ import L from 'leaflet';
 import { useMemo } from 'react';
 import type { MapPolygonProps } from 'react-native-maps';
 
-import { convertToLeafletPath, getRenderer, useLayer, useLeafletMap } from './leafletLayers';
+import {
+  convertToLeafletPath,
+  getRenderer,
+  useLayer,
+  useLeafletMap,
+} from '../../../viewer/map/leafletLayers';
 
 /** Ignores `zIndex`, as Android does. */
 export function LeafletPolygon({

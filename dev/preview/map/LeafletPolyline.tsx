@@ -2,7 +2,12 @@ import L from 'leaflet';
 import { useMemo } from 'react';
 import type { MapPolylineProps } from 'react-native-maps';
 
-import { convertToLeafletPath, getRenderer, useLayer, useLeafletMap } from './leafletLayers';
+import {
+  convertToLeafletPath,
+  getRenderer,
+  useLayer,
+  useLeafletMap,
+} from '../../../viewer/map/leafletLayers';
 
 /** Measures `lineDashPattern` in physical pixels, as Android does. */
 export function LeafletPolyline({

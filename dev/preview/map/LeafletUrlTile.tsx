@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { useMemo, type ReactElement } from 'react';
 import type { MapUrlTileProps } from 'react-native-maps';
 
-import { getPaneName, useLayer, useLeafletMap } from './leafletLayers';
+import { getPaneName, useLayer, useLeafletMap } from '../../../viewer/map/leafletLayers';
 
 export function LeafletUrlTile({ urlTemplate, zIndex = 0 }: MapUrlTileProps): ReactElement {
   const map = useLeafletMap();

@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import type { Camera, EdgePadding, Region } from 'react-native-maps';
 
-import { convertToLeafletPath } from './leafletLayers';
+import { convertToLeafletPath } from '../../../viewer/map/leafletLayers';
 
 const ANIMATION_DURATION_S = 0.5;
 
