@@ -1,7 +1,7 @@
 import { doBoxesOverlap } from './box';
 import type { Box } from './box';
 
-const ROW_HEIGHT = 48;
+const ROW_HEIGHT = 32;
 
 /** The screen boxes that markers occupy, indexed by row. */
 export class CollisionGrid {
@@ -12,8 +12,10 @@ export class CollisionGrid {
     const firstRow = Math.floor(box.top / ROW_HEIGHT);
     const lastRow = Math.floor(box.bottom / ROW_HEIGHT);
     for (let row = firstRow; row <= lastRow; row++) {
-      if (this.rows.get(row)?.some(other => doBoxesOverlap(box, other))) {
-        return false;
+      for (const other of this.rows.get(row) ?? []) {
+        if (doBoxesOverlap(box, other)) {
+          return false;
+        }
       }
     }
     for (let row = firstRow; row <= lastRow; row++) {

@@ -24,9 +24,9 @@ const AREA_KINDS: { kind: ChartSurface['kind']; layer: keyof ChartLayers }[] = [
 /** When not all lines fit, those with the lowest size times `weight` are left out. */
 const LINE_KINDS: { kind: ChartLineKind; layer: keyof ChartLayers; weight: number }[] = [
   { kind: 'contour', layer: 'contours', weight: 1 },
-  { kind: 'coastline', layer: 'land', weight: 8 },
+  { kind: 'coastline', layer: 'land', weight: 16 },
   { kind: 'pier', layer: 'structures', weight: 3 },
-  { kind: 'bridge', layer: 'structures', weight: 8 },
+  { kind: 'bridge', layer: 'structures', weight: 64 },
   { kind: 'anchorage', layer: 'traffic', weight: 4 },
   { kind: 'ferryRoute', layer: 'traffic', weight: 4 },
   { kind: 'trafficLane', layer: 'traffic', weight: 8 },

@@ -10,8 +10,10 @@ import { unprojectLatitude, unprojectLongitude } from './mercator';
 import { TILE_EXTENT } from './tileFormat';
 import type { TileAddress } from './tileFormat';
 
-const LAYER_FIELDS = { name: 1, feature: 2, value: 4 };
-const FEATURE_FIELDS = { id: 1, tags: 2, geometry: 4 };
+/** A Protocol Buffers key is the field number times 8, plus the wire type. These take one byte. */
+const LAYER_KEYS = { name: 0x0a, feature: 0x12, value: 0x22 };
+const FEATURE_KEYS = { id: 0x08, tags: 0x12, geometry: 0x22 };
+
 const MOVE_TO = 1;
 const CLOSE_PATH = 7;
 
@@ -34,7 +36,7 @@ export function readLayerOffsets(pbf: Pbf): Map<string, number> {
     const offset = pbf.pos;
     const end = pbf.readVarint() + pbf.pos;
     let key = pbf.readVarint();
-    while (key >> 3 !== LAYER_FIELDS.name && pbf.pos < end) {
+    while (key !== LAYER_KEYS.name && pbf.pos < end) {
       pbf.skip(key);
       key = pbf.readVarint();
     }
@@ -44,29 +46,42 @@ export function readLayerOffsets(pbf: Pbf): Map<string, number> {
   return offsetsByName;
 }
 
-function readFeatureField(field: number, feature: EncodedFeature, pbf: Pbf): void {
-  if (field === FEATURE_FIELDS.id) {
-    feature.id = pbf.readVarint();
-  } else if (field === FEATURE_FIELDS.tags) {
-    feature.valueIndex = pbf.readPackedVarint()[1] ?? -1;
-  } else if (field === FEATURE_FIELDS.geometry) {
-    feature.geometryOffset = pbf.pos;
+function readFeature(pbf: Pbf, end: number): EncodedFeature {
+  const feature = { id: 0, valueIndex: -1, geometryOffset: 0 };
+  while (pbf.pos < end) {
+    const key = pbf.buf[pbf.pos++];
+    const valueOffset = pbf.pos;
+    // This is the value of an integer field, or the length of a packed one.
+    const value = pbf.readVarint();
+    if (key === FEATURE_KEYS.id) {
+      feature.id = value;
+    } else if (key === FEATURE_KEYS.tags && value > 0) {
+      pbf.pos += 1; // The index of the property's name.
+      feature.valueIndex = pbf.readVarint();
+    } else if (key === FEATURE_KEYS.geometry) {
+      feature.geometryOffset = valueOffset;
+      pbf.pos += value;
+    }
   }
-}
-
-function readLayerField(field: number, layer: EncodedLayer, pbf: Pbf): void {
-  if (field === LAYER_FIELDS.feature) {
-    layer.features.push(
-      pbf.readMessage(readFeatureField, { id: 0, valueIndex: -1, geometryOffset: 0 }),
-    );
-  } else if (field === LAYER_FIELDS.value) {
-    layer.valueOffsets.push(pbf.pos);
-  }
+  return feature;
 }
 
 export function readLayer(pbf: Pbf, offset: number): EncodedLayer {
+  const layer: EncodedLayer = { features: [], valueOffsets: [] };
   pbf.pos = offset;
-  return pbf.readMessage(readLayerField, { features: [], valueOffsets: [] });
+  const end = pbf.readVarint() + pbf.pos;
+  while (pbf.pos < end) {
+    const key = pbf.buf[pbf.pos++];
+    if (key === LAYER_KEYS.feature) {
+      layer.features.push(readFeature(pbf, pbf.readVarint() + pbf.pos));
+    } else {
+      if (key === LAYER_KEYS.value) {
+        layer.valueOffsets.push(pbf.pos);
+      }
+      pbf.skip(key);
+    }
+  }
+  return layer;
 }
 
 export function readStringValue(pbf: Pbf, offset: number): string {

@@ -25,7 +25,7 @@ export interface CellSource {
 }
 
 /** Returns the bounds of each base cell in the ISO 8211 catalogue, by cell name. */
-export function parseCatalog(catalog: string): Map<string, ChartBounds> {
+function parseCatalog(catalog: string): Map<string, ChartBounds> {
   const boundsByName = new Map<string, ChartBounds>();
   for (const field of catalog.split(FIELD_TERMINATOR)) {
     const [file, , , south, west, north, east] = field.split(UNIT_TERMINATOR);

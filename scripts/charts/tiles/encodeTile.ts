@@ -12,13 +12,14 @@ import {
 import type { TileAddress, TileLayerName } from '../../../domain/charts/tileFormat';
 import { SURFACES } from '../features/chartContent';
 import type { ChartContent, ChartPoint, LineGroup } from '../features/chartContent';
-import { closeRing, isPointInRegion, splitIntoPolygons } from '../geometry';
+import { closeRing, isPointInRegion, measureArea, splitIntoPolygons } from '../geometry';
 import type { Path, Region } from '../geometry';
 import { UNITS_PER_POINT } from '../units';
 import { clipContent, getTileBox } from './blocks';
 import { mergeBranches } from './joinLines';
 
 const GEOMETRY_TYPES = { point: 1, line: 2, polygon: 3 };
+const MIN_FULL_COVERAGE = 0.995;
 const PIER_JUNCTION_TOLERANCE = 0.6 * UNITS_PER_POINT;
 
 interface TileFeature {
@@ -72,12 +73,13 @@ function createPointFeature({ position, feature, rank }: ChartPoint, box: Box): 
 
 function createCoverageFeature(surfaces: Region[], box: Box): TileFeature {
   const squareSize = TILE_EXTENT / COVERAGE_GRID_SIZE;
+  const isCovered = measureArea(surfaces.flat()) >= MIN_FULL_COVERAGE * TILE_EXTENT ** 2;
   const mask = range(COVERAGE_GRID_SIZE ** 2).map(index => {
     const center = {
       x: box.left + ((index % COVERAGE_GRID_SIZE) + 0.5) * squareSize,
       y: box.top + (Math.floor(index / COVERAGE_GRID_SIZE) + 0.5) * squareSize,
     };
-    return surfaces.some(region => isPointInRegion(center, region)) ? '1' : '0';
+    return isCovered || surfaces.some(region => isPointInRegion(center, region)) ? '1' : '0';
   });
   const paths = [[{ x: 0, y: 0 }]];
   return { layer: 'coverage', type: GEOMETRY_TYPES.point, id: 0, paths, details: mask.join('') };
