@@ -10,7 +10,7 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import { calculateBearingDeg, calculateDistanceM } from '../../../domain/geo/geodesy';
 import { getSosPosition, isSosPositionStale, type SosAlert } from '../../../domain/sos/sosAlert';
 import { useServerNow } from '../../hooks/useServerNow';
-import { AppText, BoatPhoto, Notice, StatStrip, type Stat } from '../common';
+import { AppText, Notice, StatStrip, type Stat } from '../common';
 import { useOwnFix } from '../map/useOwnFix';
 import { InsetBox } from './InsetBox';
 
@@ -32,7 +32,7 @@ interface IncomingSosDetailsProps {
   alert: SosAlert;
 }
 
-/** Where the sender is, what is wrong, and what their boat looks like. */
+/** Where the sender is and what is wrong. */
 export function IncomingSosDetails({ alert }: IncomingSosDetailsProps): ReactElement {
   const now = useServerNow();
   const { fix, isCurrent } = useOwnFix();
@@ -59,7 +59,6 @@ export function IncomingSosDetails({ alert }: IncomingSosDetailsProps): ReactEle
           )}
         </InsetBox>
       )}
-      <BoatPhoto url={alert.boatPhotoUrl} boatName={alert.boatName} />
     </>
   );
 }

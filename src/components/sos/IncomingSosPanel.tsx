@@ -4,7 +4,7 @@ import type { SosAlert } from '../../../domain/sos/sosAlert';
 import { describeSosEnd } from '../../../domain/sos/sosMessages';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTrustedRecipient } from '../../store/slices/incomingSosSlice';
-import { Button, ButtonRow, Notice, SheetPanel } from '../common';
+import { BoatPhoto, Button, ButtonRow, Notice, SheetPanel } from '../common';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { IncomingSosActions } from './IncomingSosActions';
 import { getIncomingSosAppearance } from './incomingSosAppearance';
@@ -41,6 +41,9 @@ export function IncomingSosPanel({ alert, onClose }: IncomingSosPanelProps): Rea
           message="Call if a life may be in danger."
           action={<EmergencyCallButton isCompact />}
         />
+      )}
+      {alert.state !== 'resolved' && (
+        <BoatPhoto url={alert.boatPhotoUrl} boatName={alert.boatName} />
       )}
     </SheetPanel>
   );
