@@ -16,6 +16,7 @@ import {
 import { PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
 
+const CAMERA_SETTLE_DELAY_MS = 1200;
 const OFF_ALCATRAZ = { lat: 37.8345, lon: -122.4305, speedMph: 6.2, headingDeg: 48 };
 const CREW_BOATS = {
   'Maya Reyes': { lat: 37.853, lon: -122.399, speedMph: 7.4, headingDeg: 330 },
@@ -50,8 +51,11 @@ async function pressLayerControl(page: Page, role: 'radio' | 'switch', name: str
 }
 
 async function zoomInOnOwnBoat(page: Page) {
-  await page.getByRole('img', { name: 'Your boat' }).dblclick({ force: true });
-  await page.waitForTimeout(600);
+  const ownBoat = page.getByRole('img', { name: 'Your boat' });
+  await ownBoat.waitFor();
+  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
+  await ownBoat.dblclick({ force: true });
+  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
 }
 
 test('map styles', async ({ createBoater, openPhone }) => {
