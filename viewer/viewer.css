@@ -143,14 +143,14 @@ body {
 }
 
 /* A small phone has no room for these buttons beside the boat. */
-@media (max-width: 719px) and (max-height: 699px) {
+@media (max-width: 639px) and (max-height: 699px) {
   .zoom-controls {
     display: none;
   }
 }
 
 /* A wide window: the header and the panel form one card over the map. */
-@media (min-width: 720px) {
+@media (min-width: 640px) {
   .message-page {
     align-items: center;
     justify-content: center;

@@ -29,6 +29,10 @@ async function openLiveLink(viewer: Page, owner: User, coordinates) {
   return link;
 }
 
+test.afterEach(async ({ page }) => {
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 test('acceptance 8: a 1-hour link shows the live marker until it is revoked', async ({
   createBoater,
   openPhone,

@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Coordinates } from '../../domain/geo/coordinates';
 import { COASTLINE_ZOOM, MAX_ZOOM, MIN_ZOOM } from './camera';
@@ -17,7 +17,8 @@ export function MapView({ initialCenter, children }: MapViewProps): ReactElement
   const [center] = useState(() => L.latLng(initialCenter.lat, initialCenter.lon));
   const [map, setMap] = useState<L.Map | null>(null);
 
-  useEffect(() => {
+  // A layout effect is cleaned up before the observer can report the detached container.
+  useLayoutEffect(() => {
     const createdMap = L.map(containerRef.current!, {
       center,
       zoom: COASTLINE_ZOOM,
