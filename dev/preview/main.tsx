@@ -7,6 +7,7 @@ import { App } from '../../src/App';
 import { logWarning } from '../../src/utils/log';
 import { getTestEmail, TEST_PASSWORD } from '../seed/accounts';
 import { ControlPanel } from './controls/ControlPanel';
+import { SystemOutput } from './controls/SystemOutput';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './previewServices';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
@@ -38,7 +39,10 @@ async function main(): Promise<void> {
       <PhoneFrame>
         <App services={services} />
       </PhoneFrame>
-      <ControlPanel phone={phone} />
+      <div className="panels">
+        <ControlPanel phone={phone} />
+        <SystemOutput fakes={phone.fakes} />
+      </div>
     </>,
   );
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_PERMISSIONS, type PermissionStatuses } from '../fakes/fakePermissions';
+import type { PermissionStatuses } from '../fakes/fakePermissions';
 import type { Motion, RouteName } from '../seed/routes';
 
 /** `timeout`: the phone reports a connection, and no request is answered. */
@@ -16,11 +16,3 @@ export interface PhoneSettings {
 }
 
 export const PHONE_SETTINGS_KEY = 'preview:phoneSettings';
-
-export const DEFAULT_PHONE_SETTINGS: PhoneSettings = {
-  network: 'online',
-  permissions: DEFAULT_PERMISSIONS,
-  gps: 'alcatraz',
-  isForeground: true,
-  loginId: 'plus',
-};

@@ -4,8 +4,9 @@ import { MPH_PER_MPS } from '../../domain/units';
 import { createDeviceFakes, type DeviceFakes } from '../fakes/createDeviceFakes';
 import { createObservableValue, type ObservableValue } from '../fakes/observableValue';
 import { calculateRouteMotion, type Motion } from '../seed/routes';
+import { getInitialSettings } from './accountPresets';
 import { installNetworkGate } from './networkGate';
-import { DEFAULT_PHONE_SETTINGS, PHONE_SETTINGS_KEY, type PhoneSettings } from './phoneSettings';
+import { PHONE_SETTINGS_KEY, type PhoneSettings } from './phoneSettings';
 
 const FIX_ACCURACY_M = 5;
 
@@ -53,7 +54,7 @@ function startReceiver({ fakes, settings, updateSettings }: SimulatedPhone): voi
 export function createSimulatedPhone(): SimulatedPhone {
   const fakes = createDeviceFakes();
   const setNetworkMode = installNetworkGate();
-  const settings = createObservableValue(DEFAULT_PHONE_SETTINGS);
+  const settings = createObservableValue(getInitialSettings());
 
   function storeSettings(changes: Partial<PhoneSettings>): void {
     settings.setValue({ ...settings.getValue(), ...changes });

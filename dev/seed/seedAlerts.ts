@@ -9,13 +9,13 @@ export async function seedAlerts(context: ServerContext, now: number): Promise<v
     priya: {
       type: 'debris',
       note: 'Large log, mostly under water.',
-      coordinates: { lat: 37.8405, lon: -122.4165 },
+      coordinates: { lat: 37.8465, lon: -122.4295 },
       reportedAt: now - 25 * MINUTE_MS,
     },
     luis: {
       type: 'wildlife',
       note: 'Two humpbacks feeding just inside the bridge. Go slow.',
-      coordinates: { lat: 37.8185, lon: -122.4685 },
+      coordinates: { lat: 37.8305, lon: -122.4655 },
       reportedAt: now - 70 * MINUTE_MS,
     },
   };

@@ -8,7 +8,6 @@ import { AccountControls } from './AccountControls';
 import { OptionGroup } from './OptionGroup';
 import { PositionControls } from './PositionControls';
 import { StoreControls } from './StoreControls';
-import { SystemOutput } from './SystemOutput';
 import { useObservableValue } from './useObservableValue';
 
 const PERMISSION_LEGENDS: [PermissionName, string][] = [
@@ -29,10 +28,10 @@ export function ControlPanel({ phone }: ControlPanelProps): ReactElement {
       <h1>Sternlight preview</h1>
       <p>
         Each tab is its own phone.{' '}
-        <a href="/" target="_blank" rel="noopener">
-          Open another
+        <a href="/?account=free" target="_blank" rel="noopener">
+          Open a second boater
         </a>{' '}
-        and restart it as Free to receive an SOS.
+        to receive your SOS.
       </p>
       <AccountControls />
       <PositionControls gps={gps} onChange={value => updateSettings({ gps: value })} />
@@ -58,7 +57,6 @@ export function ControlPanel({ phone }: ControlPanelProps): ReactElement {
         />
       ))}
       <StoreControls billing={fakes.billing} />
-      <SystemOutput fakes={fakes} />
     </aside>
   );
 }

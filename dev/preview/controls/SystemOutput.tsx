@@ -16,7 +16,9 @@ export function SystemOutput({ fakes }: SystemOutputProps): ReactElement {
   const settingsOpenCount = useObservableValue(fakes.permissions.settingsOpenCount);
 
   return (
-    <>
+    <aside className="controls system-output">
+      <h2>Outside the app</h2>
+      <p>Notifications, shared text and calls show here.</p>
       {settingsOpenCount > 0 && (
         <p>The app opened the system settings. Change the permission here.</p>
       )}
@@ -57,6 +59,6 @@ export function SystemOutput({ fakes }: SystemOutputProps): ReactElement {
           ))}
         </fieldset>
       )}
-    </>
+    </aside>
   );
 }

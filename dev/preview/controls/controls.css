@@ -1,17 +1,24 @@
+.panels {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 16px;
+  max-height: calc(100dvh - 48px);
+  padding: 2px;
+  overflow-y: auto;
+}
 .controls {
   box-sizing: border-box;
   display: flex;
   flex-direction: column;
   gap: 12px;
   width: 340px;
-  max-height: calc(100dvh - 48px);
   padding: 20px;
-  overflow-y: auto;
   border-radius: 20px;
   background: #fff;
   box-shadow: 0 1px 3px rgb(15 23 42 / 12%);
 }
-.controls h1 {
+.controls :is(h1, h2) {
   margin: 0;
   font-size: 19px;
 }
@@ -90,8 +97,13 @@
   background: #fee2e2;
 }
 
+@media (max-width: 1199px) {
+  .panels {
+    width: 356px;
+  }
+}
 @media (max-width: 799px) {
-  .controls {
+  .panels {
     display: none;
   }
 }
