@@ -7,7 +7,7 @@ import { selectAreaCoordinates } from '../../store/slices/alertsSelectors';
 import { radii } from '../../theme';
 import { MarineMap, OwnBoatMarker } from '../map';
 import { AlertMarker } from './AlertMarker';
-import { AlertPolygon } from './AlertPolygon';
+import { AlertOutlines } from './AlertOutlines';
 
 interface AlertDetailMapProps {
   alert: SafetyAlert;
@@ -15,6 +15,11 @@ interface AlertDetailMapProps {
 
 export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
   const ownCoordinates = useAppSelector(selectAreaCoordinates);
+  const areas = (alert.outline ?? []).map((polygon, index) => ({
+    key: String(index),
+    alert,
+    polygon,
+  }));
   return (
     <MarineMap
       key={alert.id}
@@ -22,9 +27,7 @@ export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
       isInteractive={false}
       style={styles.map}
     >
-      {alert.outline?.map((polygon, index) => (
-        <AlertPolygon key={index} polygon={polygon} severity={alert.severity} />
-      ))}
+      <AlertOutlines areas={areas} />
       {alert.outline === null && <AlertMarker alert={alert} />}
       <OwnBoatMarker />
     </MarineMap>

@@ -11,7 +11,7 @@ import {
   selectMapViewport,
 } from '../../store/slices/mapSlice';
 import { AlertMarker } from './AlertMarker';
-import { AlertPolygon } from './AlertPolygon';
+import { AlertOutlines } from './AlertOutlines';
 import { StationMarker } from './StationMarker';
 
 /** Alert outlines, and wind and waves at stations, for the Map screen's viewport. */
@@ -31,9 +31,7 @@ export function WeatherOverlay(): ReactElement | null {
   const markers = layOutWeatherMarkers({ areas, observations, hazards }, viewport, now);
   return (
     <>
-      {areas.map(({ key, alert, polygon }) => (
-        <AlertPolygon key={key} polygon={polygon} severity={alert.severity} />
-      ))}
+      <AlertOutlines areas={areas} />
       {markers.alerts.map(({ alert, coordinates }) => (
         <AlertMarker
           key={alert.id}

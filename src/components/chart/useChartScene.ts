@@ -13,6 +13,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMapStyle, selectOverlays } from '../../store/slices/mapSlice';
 import { logWarning } from '../../utils/log';
 import { getChartLayers } from './chartStyles';
+import { reserveOverlayBudgets } from './overlayBudgets';
 import { openBundledArchive } from './useChartArchive';
 
 async function loadScene(
@@ -42,7 +43,7 @@ export function useChartScene(viewport: Viewport): ChartScene | null {
     const layers = getChartLayers(style, overlays, viewport.zoom);
     void loadScene(chartStorage, viewport, layers).then(loadedScene => {
       if (isLatestRequest) {
-        setScene(loadedScene);
+        setScene(reserveOverlayBudgets(loadedScene, overlays));
       }
     });
     return () => {
