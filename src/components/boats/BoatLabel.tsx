@@ -6,9 +6,8 @@ import { getFirstName } from '../../../domain/format/text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing, type ColorName } from '../../theme';
 import { AppText } from '../common';
+import { BOAT_LABEL_HEIGHT } from './labelLayout';
 import type { MarkerContent } from './markerContent';
-
-export const BOAT_LABEL_HEIGHT = 22;
 
 const NAME_CHARACTER_WIDTH = 9.5;
 const DETAIL_CHARACTER_WIDTH = 7.5;
@@ -47,6 +46,7 @@ export function BoatLabel({ content, isSelected }: BoatLabelProps): ReactElement
 
 const styles = StyleSheet.create({
   label: {
+    flexShrink: 1,
     maxWidth: '100%',
     height: BOAT_LABEL_HEIGHT,
     flexDirection: 'row',

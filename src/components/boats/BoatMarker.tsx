@@ -3,24 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
 import { selectSelectedBoatId } from '../../store/slices/boatLayout';
-import {
-  selectBoatPosition,
-  selectBoatsClockTime,
-  selectIsCrewBoat,
-} from '../../store/slices/boatsSlice';
+import { selectBoatPosition, selectIsCrewBoat } from '../../store/slices/boatsSlice';
 import { mapSelectionChanged } from '../../store/slices/mapSlice';
 import { MapMarker } from '../map';
-import { BOAT_LABEL_HEIGHT, BoatLabel, estimateLabelWidth } from './BoatLabel';
-import { CREW_SYMBOL_SIZE, CrewBoatSymbol } from './CrewBoatSymbol';
-import { createMarkerContent, type MarkerContent } from './markerContent';
-import { NEARBY_SYMBOL_SIZE, NearbyBoatSymbol } from './NearbyBoatSymbol';
-
-function selectMarkerContent(state: RootState, userId: string): MarkerContent | null {
-  const position = selectBoatPosition(state, userId);
-  return position && createMarkerContent(position, selectBoatsClockTime(state));
-}
+import { BoatLabel } from './BoatLabel';
+import { CrewBoatSymbol } from './CrewBoatSymbol';
+import { calculateMarkerBounds } from './labelLayout';
+import { getMarkerSize, selectLabelSide, selectMarkerContent } from './markerSelectors';
+import { NearbyBoatSymbol } from './NearbyBoatSymbol';
 
 interface BoatMarkerProps {
   userId: string;
@@ -35,31 +26,33 @@ export const BoatMarker = memo(function BoatMarkerView({
   const content = useAppSelector(state => selectMarkerContent(state, userId), shallowEqual);
   const isCrew = useAppSelector(state => selectIsCrewBoat(state, userId));
   const isSelected = useAppSelector(state => selectSelectedBoatId(state) === userId);
+  const labelSide = useAppSelector(state => selectLabelSide(state, userId));
   if (position === null || content === null) {
     return null;
   }
 
-  const symbolSize = isCrew ? CREW_SYMBOL_SIZE : NEARBY_SYMBOL_SIZE;
-  const height = symbolSize + BOAT_LABEL_HEIGHT;
+  const bounds = calculateMarkerBounds(getMarkerSize(content, isCrew), labelSide);
+  const width = bounds.right - bounds.left;
+  const height = bounds.bottom - bounds.top;
   const spokenDetail = content.isStale ? `${content.detail} ago` : content.detail;
   return (
     <MapMarker
       coordinates={position}
-      width={estimateLabelWidth(content)}
+      width={width}
       height={height}
-      anchor={{ x: 0.5, y: symbolSize / 2 / height }}
-      contentKey={JSON.stringify([content, isCrew, isSelected])}
+      anchor={{ x: -bounds.left / width, y: -bounds.top / height }}
+      contentKey={JSON.stringify([content, isCrew, isSelected, labelSide])}
       layer={isCrew ? 'crew' : 'nearby'}
       accessibilityLabel={`${content.displayName}, ${isCrew ? 'crew' : 'nearby'}, ${spokenDetail}`}
       onPress={() => dispatch(mapSelectionChanged({ type: 'boat', id: userId }))}
     >
-      <View style={styles.marker}>
+      <View style={[styles.marker, labelSide && sideStyles[labelSide]]}>
         {isCrew ? (
           <CrewBoatSymbol userId={userId} content={content} />
         ) : (
           <NearbyBoatSymbol content={content} />
         )}
-        <BoatLabel content={content} isSelected={isSelected} />
+        {labelSide && <BoatLabel content={content} isSelected={isSelected} />}
       </View>
     </MapMarker>
   );
@@ -67,4 +60,11 @@ export const BoatMarker = memo(function BoatMarkerView({
 
 const styles = StyleSheet.create({
   marker: { alignItems: 'center' },
+});
+
+const sideStyles = StyleSheet.create({
+  below: { flexDirection: 'column' },
+  above: { flexDirection: 'column-reverse' },
+  right: { flexDirection: 'row' },
+  left: { flexDirection: 'row-reverse' },
 });

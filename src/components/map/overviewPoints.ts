@@ -5,7 +5,7 @@ import { METERS_PER_MILE } from '../../../domain/units';
 
 /** San Francisco Bay, which the default chart covers. */
 export const DEFAULT_CENTER: Coordinates = { lat: 37.835, lon: -122.42 };
-const SURROUNDING_RADIUS_M = 3 * METERS_PER_MILE;
+const SURROUNDING_RADIUS_M = 2.25 * METERS_PER_MILE;
 
 /** Returns points whose frame shows `center` together with the closer nearby boats. */
 export function getSurroundingPoints(center: Coordinates): Coordinates[] {
