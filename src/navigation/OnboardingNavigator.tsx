@@ -8,7 +8,7 @@ import { SafetyStepScreen } from '../screens/onboarding/SafetyStepScreen';
 import { VisibilityStepScreen } from '../screens/onboarding/VisibilityStepScreen';
 import type { OnboardingStep } from '../store/onboardingStep';
 import { billingScreens } from './groups/billingScreens';
-import { Stack, STACK_OPTIONS } from './stack';
+import { getStackOptions, Stack } from './stack';
 
 export type OnboardingParamList = {
   ProfileLoading: undefined;
@@ -38,5 +38,5 @@ interface OnboardingNavigatorProps {
 }
 
 export function OnboardingNavigator({ step }: OnboardingNavigatorProps): ReactElement {
-  return <Stack.Navigator screenOptions={STACK_OPTIONS}>{STEP_SCREENS[step]}</Stack.Navigator>;
+  return <Stack.Navigator screenOptions={getStackOptions}>{STEP_SCREENS[step]}</Stack.Navigator>;
 }

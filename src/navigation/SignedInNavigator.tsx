@@ -9,12 +9,12 @@ import { settingsScreens } from './groups/settingsScreens';
 import { shareLinksScreens } from './groups/shareLinksScreens';
 import { sosScreens } from './groups/sosScreens';
 import { tripsScreens } from './groups/tripsScreens';
-import { Stack, STACK_OPTIONS } from './stack';
+import { getStackOptions, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={getStackOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {alertsScreens}
       {billingScreens}

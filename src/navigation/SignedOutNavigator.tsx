@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { Stack, STACK_OPTIONS } from './stack';
+import { getStackOptions, Stack } from './stack';
 
 export type AuthParamList = {
   SignIn: undefined;
@@ -13,7 +13,7 @@ export type AuthParamList = {
 
 export function SignedOutNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={getStackOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

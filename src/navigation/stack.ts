@@ -2,22 +2,42 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { takeWhile } from 'es-toolkit';
 
-import type { RootStackParamList } from './types';
+import type { RootScreenProps, RootStackParamList } from './types';
+
+type RouteName = keyof RootStackParamList;
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+/** The routes that render `SheetScreen`. */
+const SHEET_ROUTE_NAMES: RouteName[] = ['SendSos'];
 
-/** For a route that renders `SheetScreen`. A contained modal stays below the SOS bar. */
-export const SHEET_OPTIONS: NativeStackNavigationOptions = {
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
   presentation: 'containedTransparentModal',
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+function isSheetRoute({ name }: { name: RouteName }): boolean {
+  return SHEET_ROUTE_NAMES.includes(name);
+}
+
 /**
- * For a full screen that can open above a sheet route. iOS presents any other screen that follows
- * a modal as a system sheet, which covers the SOS bar.
+ * Keeps every route inside the navigator's bounds, below the SOS bar. By default, iOS presents a
+ * route above a modal as a system sheet, which covers the bar, and pushes a `card` behind the modal.
  */
-export const COVER_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedModal' };
+export function getStackOptions({
+  route,
+  navigation,
+}: RootScreenProps<RouteName>): NativeStackNavigationOptions {
+  if (isSheetRoute(route)) {
+    return SHEET_OPTIONS;
+  }
+  const routesBelow = takeWhile(navigation.getState().routes, ({ key }) => key !== route.key);
+  return {
+    headerShown: false,
+    presentation: routesBelow.some(isSheetRoute) ? 'containedModal' : 'card',
+  };
+}

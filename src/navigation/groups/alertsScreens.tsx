@@ -1,6 +1,6 @@
 import { AlertDetailScreen } from '../../screens/alerts/AlertDetailScreen';
 import { ReportHazardScreen } from '../../screens/alerts/ReportHazardScreen';
-import { COVER_OPTIONS, Stack } from '../stack';
+import { Stack } from '../stack';
 
 export type AlertsParamList = {
   /** `alertId` can also be an alert's `eventKey`. */
@@ -10,7 +10,7 @@ export type AlertsParamList = {
 
 export const alertsScreens = (
   <Stack.Group>
-    <Stack.Screen name="AlertDetail" component={AlertDetailScreen} options={COVER_OPTIONS} />
+    <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
     <Stack.Screen name="ReportHazard" component={ReportHazardScreen} />
   </Stack.Group>
 );

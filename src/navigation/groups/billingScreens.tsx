@@ -1,13 +1,13 @@
 import type { PlusFeature } from '../../../domain/billing/plusFeatures';
 import { UpgradeScreen } from '../../screens/billing/UpgradeScreen';
-import { COVER_OPTIONS, Stack } from '../stack';
+import { Stack } from '../stack';
 
 export type BillingParamList = {
   Upgrade: { feature: PlusFeature } | undefined;
 };
 
 export const billingScreens = (
-  <Stack.Group screenOptions={COVER_OPTIONS}>
+  <Stack.Group>
     <Stack.Screen name="Upgrade" component={UpgradeScreen} />
   </Stack.Group>
 );

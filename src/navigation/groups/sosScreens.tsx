@@ -2,7 +2,7 @@ import { EmergencyGuidanceScreen } from '../../screens/sos/EmergencyGuidanceScre
 import { IncomingSosScreen } from '../../screens/sos/IncomingSosScreen';
 import { OwnSosScreen } from '../../screens/sos/OwnSosScreen';
 import { SendSosScreen } from '../../screens/sos/SendSosScreen';
-import { COVER_OPTIONS, SHEET_OPTIONS, Stack } from '../stack';
+import { Stack } from '../stack';
 
 export type SosParamList = {
   SendSos: undefined;
@@ -13,12 +13,11 @@ export type SosParamList = {
 
 export const sosScreens = (
   <Stack.Group>
-    <Stack.Screen name="SendSos" component={SendSosScreen} options={SHEET_OPTIONS} />
-    <Stack.Screen name="OwnSos" component={OwnSosScreen} options={COVER_OPTIONS} />
+    <Stack.Screen name="SendSos" component={SendSosScreen} />
+    <Stack.Screen name="OwnSos" component={OwnSosScreen} />
     <Stack.Screen
       name="IncomingSos"
       component={IncomingSosScreen}
-      options={COVER_OPTIONS}
       getId={({ params }) => params.alertId}
     />
     <Stack.Screen name="EmergencyGuidance" component={EmergencyGuidanceScreen} />
