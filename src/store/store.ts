@@ -10,6 +10,7 @@ import { persistStore } from 'redux-persist';
 import type { AppServices } from '../services/appServices';
 import { monitorStorageWrites } from './monitorStorageWrites';
 import { queryApi } from './queryApi';
+import { readStoredValue } from './readStoredValue';
 import { createRootReducer, type RootState } from './rootReducer';
 import { storageStatusChanged } from './slices/tripsSlice';
 
@@ -30,7 +31,7 @@ export function createRuntime(services: AppServices): Promise<AppRuntime> {
     store.dispatch(storageStatusChanged(isFailing));
   });
   const store: AppStore = configureStore({
-    reducer: createRootReducer(storage),
+    reducer: createRootReducer({ ...storage, getItem: key => readStoredValue(services, key) }),
     middleware: getDefaultMiddleware =>
       // Both checks walk the whole state, including a trip's track, on every fix.
       getDefaultMiddleware({

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { REHYDRATE, type RehydrateAction } from 'redux-persist';
 
 import type { RootState } from '../rootReducer';
 
@@ -11,6 +12,9 @@ interface ToastState {
   latest: ToastRequest | null;
 }
 
+const REHYDRATION_FAILURE_MESSAGE =
+  'Some data saved on this phone could not be read. An SOS, trip or change that was waiting for a signal may be lost.';
+
 const initialState: ToastState = { latest: null };
 
 export const toastSlice = createSlice({
@@ -20,6 +24,13 @@ export const toastSlice = createSlice({
     toastRequested(state, { payload: request }: PayloadAction<ToastRequest>) {
       state.latest = request;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(REHYDRATE, (state, action: RehydrateAction) => {
+      if (action.err) {
+        state.latest = { message: REHYDRATION_FAILURE_MESSAGE, type: 'error' };
+      }
+    });
   },
 });
 
