@@ -2,7 +2,7 @@ import { SECOND_MS } from '../../domain/time';
 import { deleteAccountEndpoint, type AppleAuthorization } from '../../domain/user/accountDeletion';
 import { removeBoatPhotoEndpoint, setBoatPhotoEndpoint } from '../../domain/user/boatPhoto';
 import type { FirebaseServices } from './firebase';
-import { callEndpoint } from './request';
+import { awaitResponse, callEndpoint, sendCall } from './request';
 
 const LONG_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
 
@@ -17,14 +17,13 @@ export async function removeBoatPhoto(firebase: FirebaseServices): Promise<void>
   await callEndpoint(firebase, removeBoatPhotoEndpoint, {});
 }
 
-export function requestAccountDeletion(
+/** The profile listener can end the session before the response arrives. */
+export async function requestAccountDeletion(
   firebase: FirebaseServices,
   appleAuthorization: AppleAuthorization | null,
 ): Promise<{ hasAppleRevocationFailed: boolean }> {
-  return callEndpoint(
-    firebase,
-    deleteAccountEndpoint,
-    { appleAuthorization },
-    LONG_REQUEST_TIMEOUT_MS,
+  const request = sendCall(firebase, deleteAccountEndpoint.name, { appleAuthorization });
+  return deleteAccountEndpoint.outputSchema.parse(
+    await awaitResponse(request, LONG_REQUEST_TIMEOUT_MS),
   );
 }

@@ -12,6 +12,19 @@ export class ConnectionError extends Error {
   }
 }
 
+/** The server was reached and failed. The request is retried, but the phone is not offline. */
+export class ServerError extends ConnectionError {
+  constructor(cause: unknown) {
+    super(cause);
+    this.name = 'ServerError';
+  }
+}
+
+/**
+ * The Functions SDK gives a network failure and a server fault the same code, `internal`. Only the
+ * HTTP status that ends its message differs: it is 0 without a response.
+ */
+const HTTP_ERROR_SUFFIX = /\[[45]\d\d\]$/;
 const FIRESTORE_REFUSAL_CODES = ['permission-denied', 'invalid-argument', 'not-found'];
 
 const callableRefusalSchema = z.object({
@@ -27,6 +40,9 @@ export function classifyRequestError(error: unknown): RefusalError | ConnectionE
   if (error instanceof FirebaseError && FIRESTORE_REFUSAL_CODES.includes(error.code)) {
     return new RefusalError(error.code, 'Sternlight could not accept this change.');
   }
+  if (error instanceof FirebaseError && HTTP_ERROR_SUFFIX.test(error.message)) {
+    return new ServerError(error);
+  }
   return new ConnectionError(error);
 }
 
@@ -34,6 +50,9 @@ export function classifyRequestError(error: unknown): RefusalError | ConnectionE
 export function describeError(error: unknown): string {
   if (isRefusal(error)) {
     return error.message;
+  }
+  if (error instanceof ServerError) {
+    return 'Sternlight is having a problem. Try again in a moment.';
   }
   if (error instanceof ConnectionError) {
     return 'Can’t reach Sternlight. Check your signal and try again.';

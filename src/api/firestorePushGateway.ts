@@ -47,7 +47,7 @@ export function createFirestorePushGateway(
 
   return {
     async register() {
-      await awaitRequest(firebase.auth.authStateReady());
+      await awaitRequest(firebase, firebase.auth.authStateReady());
       const userId = firebase.auth.currentUser?.uid;
       if (userId === undefined) {
         throw new Error('PushGateway.register requires auth.currentUser, received null');
@@ -55,7 +55,7 @@ export function createFirestorePushGateway(
       const endpointId = await getOrCreateEndpointId(storage);
       const deviceToken = createDeviceToken(userId, endpointId);
       const device: PushDevice = { userId, platform, deviceToken, endpointId };
-      await awaitRequest(lite.setDoc(getDeviceReference(firebase, deviceToken), device));
+      await awaitRequest(firebase, lite.setDoc(getDeviceReference(firebase, deviceToken), device));
       registeredToken = deviceToken;
       return { platform, deviceToken };
     },
@@ -78,5 +78,5 @@ export function createFirestorePushGateway(
 }
 
 export function deletePushDevice(firebase: FirebaseServices, deviceToken: string): Promise<void> {
-  return awaitRequest(lite.deleteDoc(getDeviceReference(firebase, deviceToken)));
+  return awaitRequest(firebase, lite.deleteDoc(getDeviceReference(firebase, deviceToken)));
 }

@@ -6,11 +6,14 @@ import type { FirebaseServices } from './firebase';
 import { awaitRequest, callEndpoint } from './request';
 
 export function storePosition(firebase: FirebaseServices, position: Position): Promise<void> {
-  return awaitRequest(setDoc(doc(firebase.firestoreLite, 'positions', position.userId), position));
+  return awaitRequest(
+    firebase,
+    setDoc(doc(firebase.firestoreLite, 'positions', position.userId), position),
+  );
 }
 
 export function deletePosition(firebase: FirebaseServices, userId: string): Promise<void> {
-  return awaitRequest(deleteDoc(doc(firebase.firestoreLite, 'positions', userId)));
+  return awaitRequest(firebase, deleteDoc(doc(firebase.firestoreLite, 'positions', userId)));
 }
 
 export async function fetchServerTime(firebase: FirebaseServices): Promise<number> {

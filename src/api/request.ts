@@ -4,14 +4,14 @@ import type { z } from 'zod';
 
 import type { Endpoint } from '../../domain/endpoint';
 import { SECOND_MS } from '../../domain/time';
-import { classifyRequestError } from './errors';
+import { classifyRequestError, ConnectionError } from './errors';
 import type { FirebaseServices } from './firebase';
 
 /** Shorter than the 10 s retry interval, so that attempts do not overlap. */
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Awaits a Firebase request. Rejects only with a `RefusalError` or a `ConnectionError`. */
-export async function awaitRequest<Result>(
+export async function awaitResponse<Result>(
   request: Promise<Result>,
   timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
@@ -22,15 +22,40 @@ export async function awaitRequest<Result>(
   }
 }
 
-export async function callFunction(
+/**
+ * Like `awaitResponse`, but rejects when the account has signed out in the meantime, so that a late
+ * response cannot put its data in the store that the next account uses.
+ */
+export async function awaitRequest<Result>(
+  { auth }: FirebaseServices,
+  request: Promise<Result>,
+  timeoutMs?: number,
+): Promise<Result> {
+  // `currentUser` is null at launch, until Firebase Auth has loaded the stored session.
+  const userId = auth.currentUser?.uid;
+  const result = await awaitResponse(request, timeoutMs);
+  if (userId !== undefined && auth.currentUser?.uid !== userId) {
+    throw new ConnectionError('auth.currentUser changed before the response arrived');
+  }
+  return result;
+}
+
+/** Sets no timeout, because the SDK's does not cover the token refresh that precedes the call. */
+export async function sendCall(
+  { functions }: FirebaseServices,
+  name: string,
+  input: unknown,
+): Promise<unknown> {
+  return (await httpsCallable(functions, name)(input)).data;
+}
+
+export function callFunction(
   firebase: FirebaseServices,
   name: string,
   input: unknown,
   timeoutMs?: number,
 ): Promise<unknown> {
-  // The SDK's own `timeout` option does not cover the token refresh that precedes the call.
-  const result = await awaitRequest(httpsCallable(firebase.functions, name)(input), timeoutMs);
-  return result.data;
+  return awaitRequest(firebase, sendCall(firebase, name, input), timeoutMs);
 }
 
 export async function callEndpoint<Schema extends z.ZodType, Output>(

@@ -33,7 +33,7 @@ function getChunkCollection(firebase: FirebaseServices, trip: TripKey): lite.Col
 export function storeTripStart(firebase: FirebaseServices, trip: Trip): Promise<void> {
   const { id, userId, startedAt } = trip;
   const newTrip = createTrip({ id, userId, startedAt, mode: 'foreground' });
-  return awaitRequest(lite.setDoc(getTripReference(firebase, trip), newTrip));
+  return awaitRequest(firebase, lite.setDoc(getTripReference(firebase, trip), newTrip));
 }
 
 /** Merges `points`, which must all belong to one chunk, into that chunk. */
@@ -52,6 +52,7 @@ export function storeTrackPoints(
   const mergeFields = ['tripId', 'chunkIndex', ...points.map(({ seq }) => `points.${seq}`)];
   const reference = lite.doc(getChunkCollection(firebase, trip), String(chunkIndex));
   return awaitRequest(
+    firebase,
     lite.setDoc(reference, chunk, { mergeFields }),
     REQUEST_TIMEOUT_MS + points.length * TIMEOUT_PER_POINT_MS,
   );
@@ -66,7 +67,7 @@ export function storeTripEnd(firebase: FirebaseServices, trip: Trip): Promise<vo
     'pointCount',
     'thumbnailPath',
   ]);
-  return awaitRequest(lite.updateDoc(getTripReference(firebase, trip), changes));
+  return awaitRequest(firebase, lite.updateDoc(getTripReference(firebase, trip), changes));
 }
 
 export function storeTripTitle(
@@ -74,7 +75,7 @@ export function storeTripTitle(
   trip: TripKey,
   title: string,
 ): Promise<void> {
-  return awaitRequest(lite.updateDoc(getTripReference(firebase, trip), { title }));
+  return awaitRequest(firebase, lite.updateDoc(getTripReference(firebase, trip), { title }));
 }
 
 export async function deleteTrip(firebase: FirebaseServices, tripId: string): Promise<void> {
@@ -87,7 +88,7 @@ async function fetchTrips(
   constraints: lite.QueryConstraint[],
 ): Promise<Trip[]> {
   const trips = lite.collection(firebase.firestoreLite, 'users', userId, 'trips');
-  const { docs } = await awaitRequest(lite.getDocs(lite.query(trips, ...constraints)));
+  const { docs } = await awaitRequest(firebase, lite.getDocs(lite.query(trips, ...constraints)));
   return docs.map(snapshot => snapshot.data() as Trip);
 }
 
@@ -110,7 +111,7 @@ export function fetchActiveTrips(firebase: FirebaseServices, userId: string): Pr
 
 export async function fetchTrack(firebase: FirebaseServices, trip: TripKey): Promise<TrackPoint[]> {
   const request = lite.getDocs(getChunkCollection(firebase, trip));
-  const { docs } = await awaitRequest(request, TRACK_READ_TIMEOUT_MS);
+  const { docs } = await awaitRequest(firebase, request, TRACK_READ_TIMEOUT_MS);
   return listChunkPoints(docs.map(snapshot => snapshot.data() as TrackChunk));
 }
 

@@ -20,12 +20,12 @@ export function subscribeToUser(
 }
 
 export async function fetchUser(firebase: FirebaseServices, userId: string): Promise<User | null> {
-  const snapshot = await awaitRequest(lite.getDoc(getUserReference(firebase, userId)));
+  const snapshot = await awaitRequest(firebase, lite.getDoc(getUserReference(firebase, userId)));
   return (snapshot.data() as User) ?? null;
 }
 
 export function storeNewUser(firebase: FirebaseServices, user: User): Promise<void> {
-  return awaitRequest(lite.setDoc(getUserReference(firebase, user.id), user));
+  return awaitRequest(firebase, lite.setDoc(getUserReference(firebase, user.id), user));
 }
 
 export function updateUserNames(
@@ -33,5 +33,5 @@ export function updateUserNames(
   userId: string,
   names: ProfileNames,
 ): Promise<void> {
-  return awaitRequest(lite.updateDoc(getUserReference(firebase, userId), names));
+  return awaitRequest(firebase, lite.updateDoc(getUserReference(firebase, userId), names));
 }

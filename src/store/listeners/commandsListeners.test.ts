@@ -1,6 +1,7 @@
+import { buildActivePlan } from '../../../tests/support/floatPlanBuilders';
 import { createTestRuntime, type TestRuntimeOptions } from '../../../tests/support/testRuntime';
 import { RefusalError } from '../../../domain/refusal';
-import { ConnectionError } from '../../api/errors';
+import { ConnectionError, ServerError } from '../../api/errors';
 import { callFunction } from '../../api/request';
 import {
   selectIsVisibilityRestrictionPending,
@@ -9,6 +10,8 @@ import {
 import { networkChanged, selectIsOffline } from '../slices/connectivitySlice';
 import { selectPendingVisibility, selectUser } from '../slices/sessionSlice';
 import { selectLatestToast } from '../slices/toastSlice';
+import { startSharing, stopAllSharing } from '../thunks/crewThunks';
+import { closeFloatPlan, extendFloatPlan } from '../thunks/floatPlansThunks';
 import { changeVisibility } from '../thunks/sessionThunks';
 import { startCommandsListeners } from './commandsListeners';
 
@@ -104,5 +107,60 @@ describe('when requests time out', () => {
     const { store } = await createTestRuntime({ services: { storage: services.storage } });
 
     expect(selectPendingVisibility(store.getState())).toBe('hidden');
+  });
+});
+
+describe('when the server keeps failing one command', () => {
+  async function startWithFailingEndpoint(failingName: string) {
+    const confirmedNames: string[] = [];
+    callFunctionMock.mockImplementation(async (_firebase, name) => {
+      if (name === failingName) {
+        throw new ServerError('INTERNAL');
+      }
+      confirmedNames.push(name);
+    });
+    const runtime = await createTestRuntime();
+    startCommandsListeners(runtime);
+    return { ...runtime, confirmedNames };
+  }
+
+  it('sends a later, independent command without a delay', async () => {
+    const { store, confirmedNames } = await startWithFailingEndpoint('setVisibility');
+
+    store.dispatch(changeVisibility('visible'));
+    store.dispatch(closeFloatPlan('plan', 'returned'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(confirmedNames).toEqual(['closeFloatPlan']);
+  });
+
+  it('holds a later command that has the same key', async () => {
+    const { store, confirmedNames } = await startWithFailingEndpoint('extendFloatPlan');
+    const plan = buildActivePlan();
+
+    store.dispatch(extendFloatPlan(plan));
+    store.dispatch(closeFloatPlan(plan.id, 'returned'));
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(confirmedNames).toEqual([]);
+  });
+
+  it('holds later sharing changes that a pending stopAllSharing would undo', async () => {
+    const { store, confirmedNames } = await startWithFailingEndpoint('stopAllSharing');
+
+    store.dispatch(stopAllSharing());
+    store.dispatch(startSharing('member', null));
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(confirmedNames).toEqual([]);
+  });
+
+  it('does not report the app as offline', async () => {
+    const { store } = await startWithFailingEndpoint('setVisibility');
+
+    store.dispatch(changeVisibility('visible'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectIsOffline(store.getState())).toBe(false);
   });
 });

@@ -5,6 +5,7 @@ import { createSosAlert } from '../../../domain/sos/sosTransitions';
 import { buildFix, buildUser, NOW } from '../../../tests/support/builders';
 import { queueTripPoints } from '../../../tests/support/queueTripPoints';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
+import type { FirebaseServices } from '../../api/firebase';
 import { fixAccepted } from '../slices/locationSlice';
 import { selectOwnSos, sosMadePublic, sosResolved, sosStarted } from '../slices/sosSlice';
 import type { AppRuntime } from '../store';
@@ -13,6 +14,8 @@ import { startTrackArchiving } from './tracking/trackArchiving';
 
 const mockCallable = jest.fn();
 jest.mock('firebase/functions', () => ({ httpsCallable: () => mockCallable }));
+
+const firebase = { auth: { currentUser: { uid: 'owner' } } } as FirebaseServices;
 
 function acceptRequests() {
   mockCallable.mockImplementation(async (request: SosRequest) => ({
@@ -34,14 +37,16 @@ function getStatus({ store }: AppRuntime) {
 }
 
 async function startSos(kind: SosKind = 'public') {
-  const runtime = await createTestRuntime();
+  const runtime = await createTestRuntime({ services: { firebase } });
   const stopUploads = startSosUploads(runtime);
   runtime.store.dispatch(sosStarted(kind, ''));
   await jest.advanceTimersByTimeAsync(0);
 
   async function restartApp() {
     stopUploads();
-    const restarted = await createTestRuntime({ services: { storage: runtime.services.storage } });
+    const restarted = await createTestRuntime({
+      services: { firebase, storage: runtime.services.storage },
+    });
     startSosUploads(restarted);
     await jest.advanceTimersByTimeAsync(0);
     return restarted;
@@ -180,4 +185,16 @@ describe('when the SOS is delivered', () => {
 
     expect(listRequests().map(({ state }) => state)).toEqual(['active', 'resolved']);
   });
+});
+
+it('sends the SOS within a second when a storage write never settles', async () => {
+  acceptRequests();
+  const runtime = await createTestRuntime({ services: { firebase } });
+  jest.spyOn(runtime.services.storage, 'setItem').mockReturnValue(new Promise(() => {}));
+  startSosUploads(runtime);
+
+  runtime.store.dispatch(sosStarted('public', ''));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(getStatus(runtime)).toBe('active');
 });

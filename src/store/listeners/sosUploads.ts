@@ -1,6 +1,9 @@
+import pTimeout from 'p-timeout';
+
 import { isRefusal } from '../../../domain/refusal';
 import { createSosRequest, type OwnSos } from '../../../domain/sos/ownSos';
 import { SOS_UPDATE_INTERVAL_MS } from '../../../domain/sos/sosAlert';
+import { SECOND_MS } from '../../../domain/time';
 import { sendSosRequest } from '../../api/sosApi';
 import { combineSubscriptions, startInterval, type Unsubscribe } from '../../utils/subscription';
 import type { RootState } from '../rootReducer';
@@ -19,6 +22,9 @@ import type { ListenerContext } from './context';
 import { observeState } from './observeState';
 import { trackReachability } from './trackReachability';
 import { startUploadLoop } from './uploadLoop';
+
+/** An SOS is stored before it is sent, unless storage takes longer than this. */
+const STORAGE_TIMEOUT_MS = SECOND_MS;
 
 /** Changes with each of the user's decisions, and not with a position update. */
 function selectDecisionKey(state: RootState): string {
@@ -46,7 +52,7 @@ function startPositionUpdates(store: AppStore): Unsubscribe {
 /** Sends this device's SOS until the server confirms it. Even a refused one is retried. */
 export function startSosUploads({ store, services, flushStorage }: ListenerContext): Unsubscribe {
   async function uploadSos(sos: OwnSos): Promise<void> {
-    await flushStorage();
+    await pTimeout(flushStorage(), { milliseconds: STORAGE_TIMEOUT_MS, message: false });
     const request = createSosRequest(sos, selectLatestFix(store.getState()), Date.now());
     try {
       const response = await trackReachability(store, sendSosRequest(services.firebase, request));

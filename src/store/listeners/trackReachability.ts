@@ -1,5 +1,5 @@
 import { isRefusal } from '../../../domain/refusal';
-import { ConnectionError } from '../../api/errors';
+import { ConnectionError, ServerError } from '../../api/errors';
 import { requestAnswered, requestFailed } from '../slices/connectivitySlice';
 import type { AppStore } from '../store';
 
@@ -14,10 +14,10 @@ export async function trackReachability<Result>(
     store.dispatch(requestAnswered());
     return result;
   } catch (error) {
-    if (error instanceof ConnectionError) {
-      store.dispatch(requestFailed({ responseCountAtStart }));
-    } else if (isRefusal(error)) {
+    if (isRefusal(error) || error instanceof ServerError) {
       store.dispatch(requestAnswered());
+    } else if (error instanceof ConnectionError) {
+      store.dispatch(requestFailed({ responseCountAtStart }));
     }
     throw error;
   }
