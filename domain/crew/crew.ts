@@ -12,6 +12,8 @@ export interface CrewMember extends PublicProfile {
   shareLocation: boolean;
   /** End of `shareLocation`, or null for no end. */
   shareUntil: number | null;
+  /** The `requestedAt` of the owner's last change of `shareLocation`. Absent before the first. */
+  shareRequestedAt?: number;
   /** The owner's toggle: this member receives the owner's private SOS. */
   trustedContact: boolean;
   /** Server-maintained mirror: this member shares their position with the owner now. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Subscription } from '../billing/subscription';
 import { emptySchema, type Endpoint } from '../endpoint';
+import { timestampSchema } from '../time';
 
 export const DISPLAY_NAME_MIN_LENGTH = 2;
 export const DISPLAY_NAME_MAX_LENGTH = 30;
@@ -42,6 +43,8 @@ export interface User extends PublicProfile {
   /** Written by the server. Absent before the first purchase. */
   subscription?: Subscription | null;
   visibility: Visibility;
+  /** The `requestedAt` of the last change of `visibility`. Absent before the first. */
+  visibilityRequestedAt?: number;
   safetyAckAt: number;
   createdAt: number;
 }
@@ -70,8 +73,15 @@ export function hasPlus(user: Pick<User, 'plan' | 'planExpiresAt'>, now: number)
   return user.plan === 'plus' && user.planExpiresAt !== null && now < user.planExpiresAt;
 }
 
+const visibilityRequestSchema = z.object({
+  visibility: visibilitySchema,
+  /** When the user chose `visibility`. The default is the time of arrival. */
+  requestedAt: timestampSchema.optional(),
+});
+export type VisibilityRequest = z.infer<typeof visibilityRequestSchema>;
+
 export const setVisibilityEndpoint = {
   name: 'setVisibility',
-  inputSchema: z.object({ visibility: visibilitySchema }),
+  inputSchema: visibilityRequestSchema,
   outputSchema: emptySchema,
 } satisfies Endpoint;

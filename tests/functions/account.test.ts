@@ -1,27 +1,66 @@
 import sharp from 'sharp';
 
 import { createDevAccountDependencies } from '../../dev/functions/accountDependencies';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { BOAT_PHOTO_MAX_BASE64_LENGTH, setBoatPhotoEndpoint } from '../../domain/user/boatPhoto';
+import type { Visibility } from '../../domain/user/user';
 import {
   findBoatPhoto,
   removeBoatPhoto,
   setBoatPhoto,
 } from '../../functions/src/account/boatPhoto';
 import { updateProfileCopies } from '../../functions/src/account/profileCopies';
-import { applyVisibility } from '../../functions/src/account/setVisibility';
+import { setVisibility } from '../../functions/src/account/setVisibility';
 import { buildPosition, LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
 import { setUpServerContext, storeUser } from '../support/serverContext';
 
 const context = { ...setUpServerContext(), ...createDevAccountDependencies() };
 const positionReference = context.firestore.doc('positions/owner');
 
-it('applies a visibility to the stored position', async () => {
-  await storeUser(context);
-  await positionReference.set(buildPosition());
+describe('setVisibility', () => {
+  function requestVisibility(visibility: Visibility, requestedAt = NOW) {
+    return setVisibility(context, {
+      userId: 'owner',
+      input: { visibility, requestedAt },
+      now: NOW,
+    });
+  }
 
-  await applyVisibility(context, 'owner', 'hidden');
+  async function readPositionVisibility() {
+    return (await positionReference.get()).get('visibility');
+  }
 
-  expect((await positionReference.get()).get('visibility')).toBe('hidden');
+  beforeEach(() => Promise.all([storeUser(context), positionReference.set(buildPosition())]));
+
+  it('applies to the stored position', async () => {
+    await requestVisibility('hidden');
+
+    expect(await readPositionVisibility()).toBe('hidden');
+  });
+
+  it('refuses visible when it arrives after a newer request', async () => {
+    await requestVisibility('hidden');
+
+    await expect(requestVisibility('visible', NOW - MINUTE_MS)).rejects.toMatchObject({
+      reason: 'superseded',
+    });
+  });
+
+  it('accepts hidden from a phone whose clock is behind', async () => {
+    await requestVisibility('visible');
+
+    await requestVisibility('hidden', NOW - HOUR_MS);
+
+    expect(await readPositionVisibility()).toBe('hidden');
+  });
+
+  it('accepts visible after a request from a phone whose clock was ahead', async () => {
+    await requestVisibility('hidden', NOW + HOUR_MS);
+
+    await requestVisibility('visible');
+
+    expect(await readPositionVisibility()).toBe('visible');
+  });
 });
 
 it('copies a changed name to the stored position', async () => {

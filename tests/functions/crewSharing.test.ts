@@ -78,6 +78,22 @@ describe('setLocationSharing', () => {
     expect(await readField(SHARER_ROW, 'shareUntil')).toBe(NOW + HOUR_MS);
   });
 
+  it('refuses a start that arrives after a newer stop', async () => {
+    await setSharing({ shareLocation: false });
+
+    await expect(setSharing({ requestedAt: NOW - 1 })).rejects.toMatchObject({
+      reason: 'superseded',
+    });
+  });
+
+  it('accepts a stop from a phone whose clock is behind', async () => {
+    await setSharing();
+
+    await setSharing({ shareLocation: false, requestedAt: NOW - HOUR_MS });
+
+    expect(await readMirror()).toBe(false);
+  });
+
   it('does not share when the request arrives after its duration', async () => {
     await setSharing({ durationHours: 1 }, NOW + 2 * HOUR_MS);
 
@@ -184,7 +200,7 @@ describe('removeCrewMember', () => {
 
 describe('deleteCrewData', () => {
   it('deletes the rows of both directions', async () => {
-    await deleteCrewData(context, 'sharer', NOW);
+    await deleteCrewData(context, 'sharer');
 
     expect(await countRows()).toBe(0);
   });
@@ -196,7 +212,7 @@ describe('deleteCrewData', () => {
       now: NOW,
     });
 
-    await deleteCrewData(context, 'sharer', NOW);
+    await deleteCrewData(context, 'sharer');
 
     expect((await firestore.doc('crews/sharer').get()).exists).toBe(false);
   });

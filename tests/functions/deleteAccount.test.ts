@@ -71,7 +71,7 @@ async function storeActivity(user: User, otherUser: User, id: string) {
     context,
     buildRequest(user, { alertId: `hazard-${id}`, hazard: buildHazard() }),
   );
-  await createShareLink(context, buildRequest(user, { linkId: id, durationHours: 1 }));
+  await createShareLink(context, buildRequest(user, { durationHours: 1, requestedAt: NOW }));
   await createInviteCode(context, buildRequest(user, { shouldReplace: false }));
   const code = (await firestore.doc(`crews/${user.id}`).get()).get('inviteCode');
   await redeemInviteCode(context, buildRequest({ id: 'invitee' }, { code }));
@@ -167,6 +167,13 @@ describe('for a user of every feature', () => {
       /^(positions|crews|sosAlerts|floatPlans|shareLinks|boatPhotos)\//.test(path),
     );
     expect(sharedPaths).toEqual([]);
+  });
+
+  it("removes the user's messages from other users' devices before the job runs", async () => {
+    await requestDeletion();
+
+    const paths = await listMentioningPaths();
+    expect(paths.filter(path => path.startsWith('users/member/'))).toEqual([]);
   });
 
   it('leaves no document that names the user', async () => {

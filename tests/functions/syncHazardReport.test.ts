@@ -100,7 +100,7 @@ it.each(['hazardReports', 'safetyAlerts'])('deletes only the deleted user’s %s
   await syncHazard(buildHazard());
   await syncHazard(buildHazard(), { userId: 'stranger', alertId: 'hazard-other' });
 
-  await deleteAlertsData(context, 'owner', NOW);
+  await deleteAlertsData(context, 'owner');
 
   const { docs } = await firestore.collection(path).get();
   expect(docs.map(({ id }) => id)).toEqual(['hazard-other']);

@@ -37,8 +37,9 @@ async function stopSignInAndSharing(
   await Promise.all([
     deleteLogin(context, userId),
     deleteBillingData(context, userId),
-    deleteCrewData(context, userId, now),
+    deleteCrewData(context, userId),
     deleteFloatPlansData(context, userId, now),
+    deletePushData(context, userId),
     deleteShareLinksData(context, userId),
     deleteSosData(context, userId),
   ]);
@@ -84,7 +85,7 @@ export function purgeDeletedAccounts(context: ServerContext, now: number): Promi
   return processDocuments(firestore.collection('accountDeletions'), async marker => {
     const userId = marker.id;
     await stopSignInAndSharing(context, userId, now);
-    await Promise.all([deleteAlertsData(context, userId, now), deletePushData(context, userId)]);
+    await deleteAlertsData(context, userId);
     await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
     if (now - marker.get('requestedAt') >= DELETION_MARKER_LIFETIME_MS) {
       await marker.ref.delete();

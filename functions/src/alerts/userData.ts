@@ -4,7 +4,6 @@ import type { ServerContext } from '../core/context';
 export async function deleteAlertsData(
   { firestore }: ServerContext,
   userId: string,
-  _now: number,
 ): Promise<void> {
   const reports = await firestore
     .collection('hazardReports')

@@ -2,6 +2,7 @@ import type { MemberInput } from '../../../domain/crew/endpoints';
 import { createShareToggle, type SharingRequest } from '../../../domain/crew/sharing';
 import { RefusalError } from '../../../domain/refusal';
 import type { CallRequest, ServerContext } from '../core/context';
+import { assertNotSuperseded } from '../core/requestOrder';
 import { assertPlus, requireUser } from '../core/users';
 import { getMemberReference, readMember } from './members';
 import { writeSharing } from './syncCrewSharing';
@@ -15,19 +16,20 @@ export async function setLocationSharing(
   { firestore }: ServerContext,
   { userId, input, now }: CallRequest<MemberInput & SharingRequest>,
 ): Promise<void> {
-  // A phone clock that is ahead must not lengthen the duration.
-  const toggle = createShareToggle({ ...input, requestedAt: Math.min(input.requestedAt, now) });
+  // A phone clock that is ahead must neither lengthen the duration nor supersede later requests.
+  const shareRequestedAt = Math.min(input.requestedAt, now);
+  const toggle = createShareToggle({ ...input, requestedAt: shareRequestedAt });
+  const reference = getMemberReference(firestore, userId, input.memberId);
 
   await firestore.runTransaction(async transaction => {
     const sharer = await requireUser(firestore, userId, transaction);
+    const row = await readMember(transaction, reference);
     if (input.shareLocation) {
       assertPlus(sharer, now);
+      assertNotSuperseded(input.requestedAt, row?.shareRequestedAt);
     }
-    const row = await readMember(
-      transaction,
-      getMemberReference(firestore, userId, input.memberId),
-    );
     if (row?.status === 'active') {
+      transaction.update(reference, { shareRequestedAt });
       writeSharing(firestore, transaction, { sharer, row: { ...row, ...toggle } }, now);
     } else if (input.shareLocation) {
       throw createNotMemberRefusal();

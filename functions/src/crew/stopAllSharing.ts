@@ -1,11 +1,17 @@
-import { applyVisibility } from '../account/setVisibility';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { writeVisibility } from '../account/setVisibility';
 import type { CallRequest, ServerContext } from '../core/context';
+import { requireUser } from '../core/users';
 import { revokeAllShareLinks } from '../shareLinks/revokeShareLinks';
 import { clearSharing, readSharedRows } from './syncCrewSharing';
 
-async function stopCrewSharing({ firestore }: ServerContext, userId: string): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    for (const row of await readSharedRows(firestore, transaction, userId)) {
+function hideFromBoatersAndCrew(firestore: Firestore, userId: string): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    await requireUser(firestore, userId, transaction);
+    const sharedRows = await readSharedRows(firestore, transaction, userId);
+    await writeVisibility(firestore, transaction, userId, { visibility: 'hidden' });
+    for (const row of sharedRows) {
       clearSharing(firestore, transaction, row);
     }
   });
@@ -16,8 +22,7 @@ export async function stopAllSharing(
   { userId, now }: CallRequest,
 ): Promise<void> {
   await Promise.all([
-    applyVisibility(context, userId, 'hidden'),
-    stopCrewSharing(context, userId),
+    hideFromBoatersAndCrew(context.firestore, userId),
     revokeAllShareLinks(context, userId, now),
   ]);
 }

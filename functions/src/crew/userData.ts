@@ -3,11 +3,7 @@ import type { ServerContext } from '../core/context';
 import { deleteMemberRows, getMemberReference, getMembersCollection } from './members';
 
 /** Deletes the user's invite code and crew, and their row in every other crew. */
-export async function deleteCrewData(
-  { firestore }: ServerContext,
-  userId: string,
-  _now: number,
-): Promise<void> {
+export async function deleteCrewData({ firestore }: ServerContext, userId: string): Promise<void> {
   await firestore.doc(`crews/${userId}`).delete();
   const rows = await getMembersCollection(firestore, userId).get();
   await Promise.all(rows.docs.map(row => deleteMemberRows(firestore, userId, row.id)));
