@@ -31,9 +31,11 @@ export interface FloatPlan extends FloatPlanDetails, PublicProfile {
   closedAt: number | null;
 }
 
+export const OPEN_STATES: FloatPlan['state'][] = ['active', 'overdue'];
+
 /** Returns whether the server is watching `plan`. */
 export function isOpen(plan: FloatPlan): boolean {
-  return plan.state === 'active' || plan.state === 'overdue';
+  return OPEN_STATES.includes(plan.state);
 }
 
 export function isClosed(plan: FloatPlan): boolean {

@@ -1,7 +1,7 @@
 import { difference, intersection } from 'es-toolkit';
 
 import type { PushPayload } from '../push/push';
-import { isClosed, type FloatPlan } from './floatPlan';
+import type { FloatPlan } from './floatPlan';
 import {
   getLatestReminderAt,
   getOverdueAt,
@@ -107,36 +107,30 @@ function createRemovedPayload(plan: FloatPlan): PushPayload {
   });
 }
 
-/** Returns what the plan's existing contacts are told about a change, if anything. */
-function createUpdatePayload(previousPlan: FloatPlan, plan: FloatPlan): PushPayload | null {
-  // The end of an overdue alert is as urgent as the alert.
-  const channel = previousPlan.state === 'overdue' ? 'alerts' : 'updates';
-  if (isClosed(plan) && !isClosed(previousPlan)) {
-    const isReturned = plan.state === 'returned';
-    return createPayload(plan, createEventId(plan, plan.state), {
-      channel,
-      title: isReturned
+/** Depends only on the closed `plan`, so that a repeated request can send it. */
+export function createClosedPayload(plan: FloatPlan): PushPayload {
+  return createPayload(plan, createEventId(plan, plan.state), {
+    // The end of an overdue alert is as urgent as the alert.
+    channel: plan.updatedAt >= getOverdueAt(plan) ? 'alerts' : 'updates',
+    title:
+      plan.state === 'returned'
         ? `All clear: ${plan.displayName} is back`
         : `${plan.displayName} canceled a float plan`,
-      body: `${formatRoute(plan)}. You no longer need to keep watch.`,
-      expiresAt: plan.updatedAt + CLOSED_PLAN_ACCESS_MS,
-    });
-  }
-  if (
-    plan.expectedReturnAt !== previousPlan.expectedReturnAt &&
-    plan.updatedAt < getOverdueAt(plan)
-  ) {
-    return createPayload(plan, createEventId(plan, 'rescheduled'), {
-      channel,
-      title: `${plan.displayName} has a new return time`,
-      body: `Now due back at ${formatReturnTime(plan)}.`,
-      expiresAt: getOverdueAt(plan),
-    });
-  }
-  return null;
+    body: `${formatRoute(plan)}. You no longer need to keep watch.`,
+    expiresAt: plan.updatedAt + CLOSED_PLAN_ACCESS_MS,
+  });
 }
 
-/** Returns the messages that tell contacts about the owner's change from `previousPlan` to `plan`. */
+function createRescheduledPayload(previousPlan: FloatPlan, plan: FloatPlan): PushPayload {
+  return createPayload(plan, createEventId(plan, 'rescheduled'), {
+    channel: previousPlan.state === 'overdue' ? 'alerts' : 'updates',
+    title: `${plan.displayName} has a new return time`,
+    body: `Now due back at ${formatReturnTime(plan)}.`,
+    expiresAt: getOverdueAt(plan),
+  });
+}
+
+/** Returns the messages that tell contacts about an edit, activation or extension. */
 export function listChangeMessages(previousPlan: FloatPlan, plan: FloatPlan): PlanMessage[] {
   const messages = [
     {
@@ -148,11 +142,11 @@ export function listChangeMessages(previousPlan: FloatPlan, plan: FloatPlan): Pl
       payload: createRemovedPayload(plan),
     },
   ];
-  const updatePayload = createUpdatePayload(previousPlan, plan);
-  if (updatePayload !== null) {
+  const isRescheduled = plan.expectedReturnAt !== previousPlan.expectedReturnAt;
+  if (isRescheduled && plan.updatedAt < getOverdueAt(plan)) {
     messages.push({
       userIds: intersection(plan.watcherIds, previousPlan.watcherIds),
-      payload: updatePayload,
+      payload: createRescheduledPayload(previousPlan, plan),
     });
   }
   return messages.filter(({ userIds }) => userIds.length > 0);

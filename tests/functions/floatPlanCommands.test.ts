@@ -60,6 +60,18 @@ describe('closeFloatPlan', () => {
     expect(listPushTitles('contact')).toEqual(['All clear: Sam Carter is back']);
   });
 
+  it('sends the all-clear on the retry of a request that failed after closing', async () => {
+    jest.spyOn(context.firestore, 'collectionGroup').mockImplementation(() => {
+      throw new Error('Deadline exceeded');
+    });
+    await expect(requestClose()).rejects.toThrow();
+    jest.restoreAllMocks();
+
+    await requestClose({ now: NOW + 1 });
+
+    expect(listPushTitles('contact')).toEqual(['All clear: Sam Carter is back']);
+  });
+
   it('does not report a cancellation as a return', async () => {
     await requestClose({ state: 'cancelled' });
 

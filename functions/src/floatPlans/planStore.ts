@@ -2,6 +2,7 @@ import type {
   CollectionReference,
   DocumentReference,
   Firestore,
+  Query,
   Transaction,
 } from 'firebase-admin/firestore';
 
@@ -15,6 +16,10 @@ export interface PlanChange {
 
 export function getPlansCollection(firestore: Firestore): CollectionReference {
   return firestore.collection('floatPlans');
+}
+
+export function queryUserPlans(firestore: Firestore, userId: string): Query {
+  return getPlansCollection(firestore).where('userId', '==', userId);
 }
 
 export async function readPlan(

@@ -5,7 +5,7 @@ import { createNoContactsPayload } from '../../../domain/floatPlans/messages';
 import { removePlanContact } from '../../../domain/floatPlans/transitions';
 import type { ServerContext } from '../core/context';
 import { notifyUsers } from '../push/notifyUsers';
-import { getPlansCollection, updatePlan } from './planStore';
+import { queryUserPlans, updatePlan } from './planStore';
 
 /** Removes `contactId` from each of `plans`, and warns the owner of an open plan left with no contact. */
 export async function removeContactFromPlans(
@@ -37,6 +37,6 @@ export function removeFloatPlanContact(
   contactId: string,
   now: number,
 ): Promise<void> {
-  const ownerPlans = getPlansCollection(context.firestore).where('userId', '==', ownerId);
+  const ownerPlans = queryUserPlans(context.firestore, ownerId);
   return removeContactFromPlans(context, ownerPlans, contactId, now);
 }

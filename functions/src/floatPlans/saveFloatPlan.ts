@@ -1,7 +1,13 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { PlanDetailsInput } from '../../../domain/floatPlans/endpoints';
-import { isClosed, isOpen, MAX_DRAFTS, type FloatPlan } from '../../../domain/floatPlans/floatPlan';
+import {
+  isClosed,
+  isOpen,
+  MAX_DRAFTS,
+  OPEN_STATES,
+  type FloatPlan,
+} from '../../../domain/floatPlans/floatPlan';
 import { activatePlan, createDraftPlan, editPlan } from '../../../domain/floatPlans/transitions';
 import {
   assertNoErrors,
@@ -11,7 +17,7 @@ import {
 import { RefusalError } from '../../../domain/refusal';
 import type { CallRequest, ServerContext } from '../core/context';
 import { assertPlus, requireUser } from '../core/users';
-import { assertOwner, getPlansCollection, readPlan } from './planStore';
+import { assertOwner, getPlansCollection, queryUserPlans, readPlan } from './planStore';
 import { sendChangeMessages } from './sendMessages';
 
 async function assertContactsInCrew(
@@ -38,12 +44,9 @@ async function assertWithinPlanLimits(
   transaction: Transaction,
   plan: FloatPlan,
 ): Promise<void> {
-  const states: FloatPlan['state'][] = isOpen(plan) ? ['active', 'overdue'] : ['draft'];
+  const states = isOpen(plan) ? OPEN_STATES : ['draft'];
   const { docs } = await transaction.get(
-    getPlansCollection(firestore)
-      .where('userId', '==', plan.userId)
-      .where('state', 'in', states)
-      .select(),
+    queryUserPlans(firestore, plan.userId).where('state', 'in', states).select(),
   );
   const otherPlanCount = docs.filter(({ id }) => id !== plan.id).length;
   if (isOpen(plan) && otherPlanCount > 0) {

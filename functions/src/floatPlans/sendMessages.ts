@@ -1,3 +1,4 @@
+import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import {
   createOverdueEventId,
   listChangeMessages,
@@ -18,6 +19,15 @@ export async function sendMessages(
   );
 }
 
+/** A retried overdue alert would otherwise arrive after the all-clear or the new return time. */
+export function cancelOverdueRetries(
+  { firestore }: ServerContext,
+  plan: FloatPlan,
+  now: number,
+): Promise<void> {
+  return cancelPushRetries(firestore, createOverdueEventId(plan, now));
+}
+
 /** Tells the contacts what the owner changed. A null `change` sends nothing. */
 export async function sendChangeMessages(
   context: ServerContext,
@@ -30,7 +40,6 @@ export async function sendChangeMessages(
   const { previousPlan, plan } = change;
   await sendMessages(context, listChangeMessages(previousPlan, plan), now);
   if (previousPlan.state === 'overdue' && plan.state !== 'overdue') {
-    // A retried overdue alert would otherwise arrive after the all-clear.
-    await cancelPushRetries(context.firestore, createOverdueEventId(previousPlan, now));
+    await cancelOverdueRetries(context, previousPlan, now);
   }
 }

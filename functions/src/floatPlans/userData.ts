@@ -2,14 +2,14 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { getPublicProfile, type User } from '../../../domain/user/user';
 import type { ServerContext } from '../core/context';
-import { getPlansCollection, updatePlan } from './planStore';
+import { getPlansCollection, queryUserPlans, updatePlan } from './planStore';
 import { removeContactFromPlans } from './removeContact';
 
 async function listOwnPlanReferences(
   firestore: Firestore,
   userId: string,
 ): Promise<DocumentReference[]> {
-  const { docs } = await getPlansCollection(firestore).where('userId', '==', userId).select().get();
+  const { docs } = await queryUserPlans(firestore, userId).select().get();
   return docs.map(({ ref }) => ref);
 }
 
