@@ -11,6 +11,7 @@ import { createCrewFeature } from './crew';
 import { createFloatPlansFeature } from './floatPlans';
 import { createPlacesFeature } from './places';
 import type { PlacesDependencies } from './places/dependencies';
+import { createPositionsFeature } from './positions';
 import { createPushFeature } from './push';
 import { createShareLinksFeature } from './shareLinks';
 import type { ShareLinksDependencies } from './shareLinks/dependencies';
@@ -34,6 +35,7 @@ export function createFeatures(dependencies: ServerDependencies): ServerFeature[
     createCrewFeature(dependencies),
     createFloatPlansFeature(dependencies),
     createPlacesFeature(dependencies),
+    createPositionsFeature(dependencies),
     createPushFeature(dependencies),
     createShareLinksFeature(dependencies),
     createSosFeature(dependencies),

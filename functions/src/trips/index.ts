@@ -1,4 +1,3 @@
-import { getServerTimeEndpoint } from '../../../domain/position/clock';
 import { deleteTripEndpoint, enableBackgroundTrackingEndpoint } from '../../../domain/trips/trip';
 import { createCallable } from '../core/callable';
 import type { ServerContext, ServerFeature } from '../core/context';
@@ -10,9 +9,6 @@ export function createTripsFeature(context: ServerContext): ServerFeature {
     functions: {
       ...createCallable(context, enableBackgroundTrackingEndpoint, enableBackgroundTracking),
       ...createCallable(context, deleteTripEndpoint, deleteTrip),
-      ...createCallable(context, getServerTimeEndpoint, async (_context, { now }) => ({
-        serverTime: now,
-      })),
     },
     jobs: [],
   };
