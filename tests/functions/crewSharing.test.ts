@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import type { SharingRequest } from '../../domain/crew/sharing';
 import { PLUS_REQUIRED } from '../../domain/refusal';
@@ -133,6 +135,19 @@ describe('endExpiredCrewSharing', () => {
     await endExpiredCrewSharing(context, NOW);
 
     expect(await readMirror()).toBe(false);
+  });
+
+  it('ends the sharing of 20 users whose plans expire together', async () => {
+    const viewer = buildUser({ id: 'viewer' });
+    for (const index of range(20)) {
+      const user = await storeUser(context, { id: `sharer${index}`, ...PLUS_PLAN });
+      await storeCrewPair(firestore, { user, shareLocation: true }, { user: viewer });
+    }
+
+    await endExpiredCrewSharing(context, PLUS_PLAN.planExpiresAt);
+
+    const { docs } = await firestore.collection('crews/viewer/members').get();
+    expect(docs.filter(row => row.get('isSharingWithOwner')).map(({ id }) => id)).toEqual([]);
   });
 
   it('extends sharing when the plan was renewed without a sync', async () => {

@@ -1,7 +1,9 @@
+import { compact } from 'es-toolkit';
 import type {
   CollectionReference,
   DocumentReference,
   Firestore,
+  Query,
   Transaction,
 } from 'firebase-admin/firestore';
 
@@ -27,6 +29,12 @@ export async function readMember(
   reference: DocumentReference,
 ): Promise<CrewMember | null> {
   return ((await transaction.get(reference)).data() as CrewMember | undefined) ?? null;
+}
+
+/** Runs `query` outside `transaction`, which then locks only the matching rows. */
+export async function readMembers(transaction: Transaction, query: Query): Promise<CrewMember[]> {
+  const { docs } = await query.select().get();
+  return compact(await Promise.all(docs.map(({ ref }) => readMember(transaction, ref))));
 }
 
 /** Returns the row of `member` in the crew of `ownerId`, with both toggles off. */

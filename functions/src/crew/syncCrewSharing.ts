@@ -9,16 +9,16 @@ import {
 } from '../../../domain/crew/sharing';
 import type { User } from '../../../domain/user/user';
 import type { ServerContext } from '../core/context';
-import { getMemberReference, getMembersCollection } from './members';
+import { getMemberReference, getMembersCollection, readMembers } from './members';
 
 /** Reads the rows in the crew of `sharerId` whose `shareLocation` is on. */
-export async function readSharedRows(
+export function readSharedRows(
   firestore: Firestore,
   transaction: Transaction,
   sharerId: string,
 ): Promise<CrewMember[]> {
   const query = getMembersCollection(firestore, sharerId).where('shareLocation', '==', true);
-  return (await transaction.get(query)).docs.map(snapshot => snapshot.data() as CrewMember);
+  return readMembers(transaction, query);
 }
 
 /** Turns off the toggle of `row` and its mirror in the viewer's crew. */

@@ -1,6 +1,6 @@
 import { getPublicProfile, type User } from '../../../domain/user/user';
 import type { ServerContext } from '../core/context';
-import { deleteMemberRows, getMemberReference, getMembersCollection } from './members';
+import { deleteMemberRows, getMemberReference, getMembersCollection, readMembers } from './members';
 
 /** Deletes the user's invite code and crew, and their row in every other crew. */
 export async function deleteCrewData({ firestore }: ServerContext, userId: string): Promise<void> {
@@ -14,11 +14,11 @@ export async function updateCrewProfileCopies(
   user: User,
 ): Promise<void> {
   await firestore.runTransaction(async transaction => {
-    const rows = await transaction.get(getMembersCollection(firestore, user.id));
-    for (const row of rows.docs) {
-      transaction.update(getMemberReference(firestore, row.id, user.id), {
+    const rows = await readMembers(transaction, getMembersCollection(firestore, user.id));
+    for (const row of rows) {
+      transaction.update(getMemberReference(firestore, row.userId, user.id), {
         ...getPublicProfile(user),
-        boatPhotoUrl: row.get('status') === 'active' ? user.boatPhotoUrl : null,
+        boatPhotoUrl: row.status === 'active' ? user.boatPhotoUrl : null,
       });
     }
   });
