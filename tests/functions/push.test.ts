@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MINUTE_MS } from '../../domain/time';
 import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
-import { notifyUsers } from '../../functions/src/push/notifyUsers';
+import { MAX_DEVICES_PER_QUERY, notifyUsers } from '../../functions/src/push/notifyUsers';
 import { deleteExpiredPushes, retryPushDeliveries } from '../../functions/src/push/pushJobs';
 import { deletePushData } from '../../functions/src/push/userData';
 import { buildPushDevice, NOW } from '../support/builders';
@@ -41,6 +41,27 @@ describe('notifyUsers', () => {
     await notifyUsers(context, userIds, PAYLOAD, NOW);
 
     expect(listSentTokens()).toHaveLength(31);
+  });
+
+  describe('when one user has more devices than the limit', () => {
+    beforeEach(async () => {
+      const batch = firestore.batch();
+      for (const index of range(MAX_DEVICES_PER_QUERY)) {
+        const device = buildPushDevice('dana', `tablet${index}`);
+        batch.set(firestore.doc(`users/dana/pushDevices/${device.deviceToken}`), device);
+      }
+      await Promise.all([batch.commit(), storeUser(context, { id: 'lee' })]);
+
+      await notifyUsers(context, ['dana', 'lee'], PAYLOAD, NOW);
+    });
+
+    it('limits the sends to that user', () => {
+      const tokens = listSentTokens().filter(token => token.startsWith('dana.'));
+
+      expect(tokens).toHaveLength(MAX_DEVICES_PER_QUERY);
+    });
+
+    it('still reaches the other users', () => expect(listSentTokens()).toContain('lee.phone'));
   });
 
   it('sends a repeated event once', async () => {

@@ -13,13 +13,19 @@ import {
 
 /** Firestore's limit on the values of one `in` filter. */
 const MAX_USERS_PER_QUERY = 30;
+/** The rules cannot limit a user's devices, and one account must not stall an SOS to the others. */
+export const MAX_DEVICES_PER_QUERY = 150;
 
 async function listDeviceTokens(firestore: Firestore, userIds: string[]): Promise<string[]> {
   const { docs } = await firestore
     .collectionGroup('pushDevices')
     .where('userId', 'in', userIds)
+    .limit(MAX_DEVICES_PER_QUERY)
     .get();
-  return docs.map(({ id }) => id);
+  if (docs.length < MAX_DEVICES_PER_QUERY || userIds.length === 1) {
+    return docs.map(({ id }) => id);
+  }
+  return (await pMap(userIds, userId => listDeviceTokens(firestore, [userId]))).flat();
 }
 
 /** Stores and returns those of `deliveries` that no earlier or concurrent call has stored. */
