@@ -54,7 +54,8 @@ export function getOwnSosStatus({ request, delivery }: OwnSos, now: number): Own
   if (delivery?.alert.kind !== request.kind) {
     return 'undelivered';
   }
-  if (now - delivery.lastConfirmedAt <= MAX_CONFIRMATION_AGE_MS) {
+  // The difference is negative after the phone's clock is set back.
+  if (Math.abs(now - delivery.lastConfirmedAt) <= MAX_CONFIRMATION_AGE_MS) {
     return 'active';
   }
   return now - delivery.firstConfirmedAt >= SOS_LIFETIME_MS ? 'expired' : 'disconnected';

@@ -51,6 +51,12 @@ describe('createSosAck', () => {
     expect(createAck('visible', 50, buildCrewMember()).distanceM).toBeNull();
   });
 
+  it('withholds the distance from sharingEndsAt on, before the mirror has changed', () => {
+    const crewMember = buildCrewMember({ isSharingWithOwner: true, sharingEndsAt: NOW });
+
+    expect(createAck('hidden', 50, crewMember).distanceM).toBeNull();
+  });
+
   it('gives the distance of a far contact who shares', () => {
     const ack = createAck('hidden', 50, buildCrewMember({ isSharingWithOwner: true }));
 

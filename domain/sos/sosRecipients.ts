@@ -1,4 +1,5 @@
 import type { CrewMember } from '../crew/crew';
+import { canWatchMember } from '../crew/sharing';
 import type { Coordinates } from '../geo/coordinates';
 import { calculateDistanceM } from '../geo/geodesy';
 import { NEARBY_RADIUS_M, type Position } from '../position/position';
@@ -45,7 +46,8 @@ function calculateDisclosedDistanceM(
   }
   const distanceM = calculateDistanceM(origin, position);
   const isVisibleNearby = user.visibility === 'visible' && distanceM <= NEARBY_RADIUS_M;
-  return isVisibleNearby || crewMember?.isSharingWithOwner ? distanceM : null;
+  const isSharing = crewMember !== null && canWatchMember(crewMember, now);
+  return isVisibleNearby || isSharing ? distanceM : null;
 }
 
 /** A hidden responder's name is withheld from a sender who is not their crew. */

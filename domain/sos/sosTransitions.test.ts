@@ -1,8 +1,8 @@
-import { NOW } from '../../tests/support/builders';
+import { buildUser, NOW } from '../../tests/support/builders';
 import { buildSosAlert, buildSosRequest, SOS_FIX } from '../../tests/support/sosBuilders';
 import { MINUTE_MS } from '../time';
 import { syncSosEndpoint } from './sosEndpoints';
-import { applySosRequest } from './sosTransitions';
+import { applySosRequest, createSosAlert } from './sosTransitions';
 
 it("dates a fix by its age and the server's clock", () => {
   const request = buildSosRequest({ revision: 2, fix: { ...SOS_FIX, ageMs: MINUTE_MS } });
@@ -45,6 +45,12 @@ it('expires a due alert before the job does', () => {
   const request = buildSosRequest({ revision: 2 });
 
   expect(applySosRequest(alert, request, alert.expiresAt).state).toBe('expired');
+});
+
+it('stores no note for an alert that arrives resolved, which is never purged', () => {
+  const request = buildSosRequest({ state: 'resolved', note: 'Engine out' });
+
+  expect(createSosAlert(buildUser(), request, NOW).note).toBeNull();
 });
 
 it('parses a request with an invalid fix as one with no fix', () => {

@@ -55,7 +55,7 @@ export function createSosAlert(sender: User, request: SosRequest, now: number): 
     purgeAt: null,
   };
   return request.state === 'resolved'
-    ? { ...alert, state: 'resolved', resolvedAt: now }
+    ? { ...alert, note: null, state: 'resolved', resolvedAt: now }
     : applyFix(alert, request.fix, now);
 }
 
