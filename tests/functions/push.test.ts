@@ -9,6 +9,8 @@ import { buildPushDevice, NOW } from '../support/builders';
 import { setUpServerContext, storeUser } from '../support/serverContext';
 import { buildPushPayload } from '../support/sosBuilders';
 
+jest.mock('firebase-functions/logger');
+
 const context = setUpServerContext();
 const { firestore, pushSender } = context;
 const PAYLOAD = buildPushPayload();

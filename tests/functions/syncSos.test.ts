@@ -7,6 +7,8 @@ import { storeUser } from '../support/serverContext';
 import { buildSosRequest, SOS_FIX } from '../support/sosBuilders';
 import { RESOLVED_PUSH_TITLE, setUpSosServer, SOS_PUSH_TITLE } from '../support/sosServer';
 
+jest.mock('firebase-functions/logger');
+
 const { context, sendRequest, storeBoater, storeContact, getAlert, listPushTitles } =
   setUpSosServer();
 

@@ -46,6 +46,12 @@ describe.each([
   );
 });
 
+it.each(ALL_CALLERS)('denies the creation of a member row by caller %s', callerId =>
+  assertFails(
+    setDoc(doc(getClient(callerId), 'crews/owner/members/new'), buildCrewMember({ userId: 'new' })),
+  ),
+);
+
 describe('listing the members of a crew', () => {
   it('allows the owner', () =>
     assertSucceeds(getDocs(collection(getClient('owner'), 'crews/owner/members'))));

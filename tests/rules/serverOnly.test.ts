@@ -1,5 +1,5 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
 
 import { setUpRulesEnvironment } from '../support/rulesEnvironment';
 
@@ -22,5 +22,13 @@ describe.each([
 
   it.each(CALLERS)('is not writable by caller %s', callerId =>
     assertFails(setDoc(doc(getClient(callerId), path), { userId: callerId })),
+  );
+
+  it.each(CALLERS)('is not deletable by caller %s', callerId =>
+    assertFails(deleteDoc(doc(getClient(callerId), path))),
+  );
+
+  it.each(CALLERS)('is not listed for caller %s', callerId =>
+    assertFails(getDocs(doc(getClient(callerId), path).parent)),
   );
 });

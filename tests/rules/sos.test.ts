@@ -89,6 +89,16 @@ describe('queries', () => {
     expect(callers).toEqual(['owner']);
   });
 
+  it.each([
+    'users/owner/incomingSosAlerts',
+    'users/owner/pushDevices',
+    `${DEVICE_PATH}/pushMessages`,
+  ])('lets only the owner list %s', async path => {
+    const callers = await listAllowedCallers(client => getDocs(collection(client, path)));
+
+    expect(callers).toEqual(['owner']);
+  });
+
   it.each(['sosAlerts', 'incomingSosAlerts', 'acks', 'pushDevices', 'pushMessages'])(
     'lets no caller list all of %s',
     async id => {
@@ -107,6 +117,12 @@ describe('a push device', () => {
         buildPushDevice('owner', 'tablet'),
       ),
     ));
+
+  it('cannot be written by an account that is being deleted', async () => {
+    await storeDocuments({ 'accountDeletions/owner': {} });
+
+    await assertFails(setDoc(doc(getClient('owner'), DEVICE_PATH), device));
+  });
 
   it('is readable only by its owner', async () => {
     expect(await listAllowedCallers(client => getDoc(doc(client, DEVICE_PATH)))).toEqual(['owner']);

@@ -76,8 +76,7 @@ describe('a stored profile', () => {
     fields => assertFails(updateDoc(getProfileReference('owner'), fields)),
   );
 
-  it('cannot be deleted by the owner', () => assertFails(deleteDoc(getProfileReference('owner'))));
-
-  it('denies the owner a reset of a rate limit', () =>
-    assertFails(deleteDoc(doc(getClient('owner'), 'users/owner/rateLimits/inviteCode'))));
+  it.each(['owner', ...OTHER_CALLERS])('cannot be deleted by caller %s', callerId =>
+    assertFails(deleteDoc(getProfileReference(callerId))),
+  );
 });
