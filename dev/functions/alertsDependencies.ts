@@ -2,5 +2,8 @@ import type { AlertsDependencies } from '../../functions/src/alerts/dependencies
 import { SAMPLE_ALERTS_URL, SAMPLE_OBSERVATIONS_URL } from '../feeds';
 
 export function createDevAlertsDependencies(): AlertsDependencies {
-  return { weatherAlertsUrl: SAMPLE_ALERTS_URL, weatherObservationsUrl: SAMPLE_OBSERVATIONS_URL };
+  return {
+    getWeatherAlertsUrl: () => SAMPLE_ALERTS_URL,
+    getWeatherObservationsUrl: () => SAMPLE_OBSERVATIONS_URL,
+  };
 }

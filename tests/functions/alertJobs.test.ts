@@ -3,6 +3,10 @@ import { isInAlertArea, sortAlerts, type SafetyAlert } from '../../domain/alerts
 import { HOUR_MS } from '../../domain/time';
 import { createAlertsFeature } from '../../functions/src/alerts';
 import { deleteExpiredAlerts } from '../../functions/src/alerts/deleteExpiredAlerts';
+import {
+  createAlertsDependencies,
+  type AlertsDependencies,
+} from '../../functions/src/alerts/dependencies';
 import { BAY, buildObservation, buildWeatherAlert } from '../support/alertBuilders';
 import { NOW } from '../support/builders';
 import { setUpServerContext } from '../support/serverContext';
@@ -10,25 +14,24 @@ import { setUpServerContext } from '../support/serverContext';
 const context = setUpServerContext();
 const { firestore } = context;
 
-function runJob(jobName: string, feedOrigin: string | null) {
-  const { jobs } = createAlertsFeature({
-    ...context,
-    weatherAlertsUrl: feedOrigin && `${feedOrigin}${ALERTS_PATH}`,
-    weatherObservationsUrl: feedOrigin && `${feedOrigin}${OBSERVATIONS_PATH}`,
-  });
+function runJob(jobName: string, dependencies: AlertsDependencies) {
+  const { jobs } = createAlertsFeature({ ...context, ...dependencies });
   return jobs.find(({ name }) => name === jobName)!.run(Date.now());
 }
 
 async function runJobOnSampleFeeds(jobName: string) {
   const server = await startSampleFeedServer(0);
-  await runJob(jobName, server.origin).finally(server.close);
+  await runJob(jobName, {
+    getWeatherAlertsUrl: () => `${server.origin}${ALERTS_PATH}`,
+    getWeatherObservationsUrl: () => `${server.origin}${OBSERVATIONS_PATH}`,
+  }).finally(server.close);
 }
 
 it.each([
   ['importWeatherAlerts', 'WEATHER_ALERTS_URL'],
   ['importWeatherObservations', 'WEATHER_OBSERVATIONS_URL'],
 ])('%s names the missing setting %s', (jobName, settingName) =>
-  expect(runJob(jobName, null)).rejects.toThrow(settingName),
+  expect(runJob(jobName, createAlertsDependencies())).rejects.toThrow(settingName),
 );
 
 it('gives the Bay its two sample alerts', async () => {

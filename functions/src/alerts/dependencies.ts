@@ -1,13 +1,15 @@
+import { requireSetting } from '../core/settings';
+
 export interface AlertsDependencies {
-  /** Active alerts in the NWS GeoJSON format, or null when the operator has set no address. */
-  weatherAlertsUrl: string | null;
-  /** Observations in the format of NDBC's `latest_obs.txt`, or null likewise. */
-  weatherObservationsUrl: string | null;
+  /** Active alerts in the NWS GeoJSON format. */
+  getWeatherAlertsUrl: () => string;
+  /** Observations in the format of NDBC's `latest_obs.txt`. */
+  getWeatherObservationsUrl: () => string;
 }
 
 export function createAlertsDependencies(): AlertsDependencies {
   return {
-    weatherAlertsUrl: process.env.WEATHER_ALERTS_URL || null,
-    weatherObservationsUrl: process.env.WEATHER_OBSERVATIONS_URL || null,
+    getWeatherAlertsUrl: () => requireSetting('WEATHER_ALERTS_URL'),
+    getWeatherObservationsUrl: () => requireSetting('WEATHER_OBSERVATIONS_URL'),
   };
 }
