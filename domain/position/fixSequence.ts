@@ -31,6 +31,8 @@ export interface AcceptedFix {
   distanceM: number;
   /** False for the first fix of a sequence: the path that led to it is unknown. */
   isContinuous: boolean;
+  /** True when the device gave no speed, so that `fix.speedMph` comes from positions. */
+  isSpeedCalculated?: boolean;
 }
 
 function calculateElapsedS(from: LocationFix, to: LocationFix): number {
@@ -112,5 +114,6 @@ export function getAcceptedFix(sequence: FixSequence): AcceptedFix {
     fix: { lat, lon, speedMph, headingDeg: sequence.headingDeg, accuracyM, recordedAt },
     distanceM: sequence.stepDistanceM,
     isContinuous: sequence.fixCount > 1,
+    isSpeedCalculated: sequence.lastFix.speedMps === null && sequence.speedMps !== null,
   };
 }

@@ -1,10 +1,11 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import {
   buildLocationFix,
   buildMovingFix,
   listElapsedSeconds,
 } from '../../tests/support/tripBuilders';
+import { calculateDestination } from '../geo/geodesy';
 import { replayFixes } from './replayFixes';
 
 it('records a point every 15 seconds under way, and one at the end', () => {
@@ -67,5 +68,37 @@ describe('after 10 minutes without a fix', () => {
 
   it('counts the straight line across the gap', () => {
     expect(replayFixes(fixes).totals.distanceNm).toBeCloseTo((630 * 2.6) / 1852);
+  });
+});
+
+describe('at 5.8 mph with no device speed', () => {
+  it.each([
+    { name: 'one outlier', intervalS: 15, outlierIndexes: [100], offsetM: 90 },
+    { name: 'two outliers', intervalS: 15, outlierIndexes: [100, 101], offsetM: 90 },
+    { name: 'an outlier as the second fix', intervalS: 15, outlierIndexes: [1], offsetM: 120 },
+    { name: 'one outlier', intervalS: 60, outlierIndexes: [100], offsetM: 300 },
+    { name: 'a scattered burst', intervalS: 1, outlierIndexes: range(100, 115), offsetM: 30 },
+  ])(
+    'does not take the maximum speed from $name at $intervalS s intervals',
+    ({ intervalS, outlierIndexes, offsetM }) => {
+      const fixes = range(200).map(index => {
+        const fix = { ...buildMovingFix(index * intervalS), speedMps: null };
+        return outlierIndexes.includes(index)
+          ? { ...fix, ...calculateDestination(fix, offsetM, index * 137) }
+          : fix;
+      });
+
+      expect(replayFixes(fixes).totals.maxSpeedMph).toBeCloseTo(5.8, 0);
+    },
+  );
+
+  it('takes the maximum speed from a faster minute', () => {
+    const fixes = range(0, 600, 15).map(second => {
+      const extraS = clamp(second - 300, 0, 60);
+      const { lat, lon } = buildMovingFix(second + extraS);
+      return buildLocationFix(second, { lat, lon, speedMps: null });
+    });
+
+    expect(replayFixes(fixes).totals.maxSpeedMph).toBeCloseTo(11.6, 1);
   });
 });

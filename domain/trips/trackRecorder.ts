@@ -5,6 +5,12 @@ import type { FilteredFix } from '../position/position';
 import { isFixDue } from '../position/uploadInterval';
 import { MINUTE_MS } from '../time';
 import { METERS_PER_NAUTICAL_MILE } from '../units';
+import {
+  addCalculatedSpeed,
+  addDeviceSpeed,
+  getMaxSpeedMph,
+  type MaxSpeedTracker,
+} from './maxSpeed';
 import type { TrackPoint } from './track';
 import type { TripTotals } from './trip';
 
@@ -19,6 +25,7 @@ export interface OpenSegment {
   lastFix: FilteredFix;
   /** Null until a second fix confirms the first, which keeps a lone outlier out of the track. */
   lastPointAt: number | null;
+  maxSpeed: MaxSpeedTracker;
 }
 
 export interface TrackRecorder {
@@ -28,6 +35,10 @@ export interface TrackRecorder {
 
 export interface RecorderResult extends TrackRecorder {
   newPoints: TrackPoint[];
+}
+
+function startSegment(fix: FilteredFix, maxSpeed: MaxSpeedTracker): OpenSegment {
+  return { lastFix: fix, lastPointAt: null, maxSpeed };
 }
 
 /** Makes the segment's last fix a point, unless it already is one. */
@@ -47,16 +58,16 @@ function appendLastFix(result: RecorderResult, segment: OpenSegment): RecorderRe
   };
   return {
     totals: { ...totals, pointCount: totals.pointCount + 1 },
-    segment: { lastFix, lastPointAt: lastFix.recordedAt },
+    segment: { ...segment, lastPointAt: lastFix.recordedAt },
     newPoints: [...newPoints, point],
   };
 }
 
-function addMovement(totals: TripTotals, distanceM: number, speedMph: number): TripTotals {
+function addMovement(totals: TripTotals, distanceM: number, maxSpeed: MaxSpeedTracker): TripTotals {
   return {
     pointCount: totals.pointCount,
     distanceNm: totals.distanceNm + distanceM / METERS_PER_NAUTICAL_MILE,
-    maxSpeedMph: Math.max(totals.maxSpeedMph, speedMph),
+    maxSpeedMph: getMaxSpeedMph(maxSpeed),
   };
 }
 
@@ -72,22 +83,23 @@ export function closeSegment({ totals, segment }: TrackRecorder): RecorderResult
 /** Adds an accepted fix to the totals, and to the track when a point is due. */
 export function recordFix(recorder: TrackRecorder, accepted: AcceptedFix): RecorderResult {
   const { segment } = recorder;
-  const { fix, distanceM, isContinuous } = accepted;
-  const newSegment: OpenSegment = { lastFix: fix, lastPointAt: null };
+  const { fix, distanceM, isContinuous, isSpeedCalculated } = accepted;
+  const addSpeed = isSpeedCalculated ? addCalculatedSpeed : addDeviceSpeed;
   if (segment === null || !isContinuous) {
-    return { ...closeSegment(recorder), segment: newSegment };
+    const maxSpeed = { confirmedMph: recorder.totals.maxSpeedMph, samples: [] };
+    return { ...closeSegment(recorder), segment: startSegment(fix, addSpeed(maxSpeed, fix)) };
   }
 
-  const speedMph = Math.max(segment.lastFix.speedMph, fix.speedMph);
-  const totals = addMovement(recorder.totals, distanceM, speedMph);
+  const maxSpeed = addSpeed(segment.maxSpeed, fix);
+  const totals = addMovement(recorder.totals, distanceM, maxSpeed);
   const moved: RecorderResult = { totals, segment, newPoints: [] };
   if (fix.recordedAt - segment.lastFix.recordedAt > MAX_FIX_INTERVAL_MS) {
-    return appendLastFix(appendLastFix(moved, segment), newSegment);
+    return appendLastFix(appendLastFix(moved, segment), startSegment(fix, maxSpeed));
   }
 
   const result = segment.lastPointAt === null ? appendLastFix(moved, segment) : moved;
   const lastPointAt = segment.lastPointAt ?? segment.lastFix.recordedAt;
-  const extendedSegment: OpenSegment = { lastFix: fix, lastPointAt };
+  const extendedSegment: OpenSegment = { lastFix: fix, lastPointAt, maxSpeed };
   return isFixDue(fix, lastPointAt)
     ? appendLastFix(result, extendedSegment)
     : { ...result, segment: extendedSegment };
