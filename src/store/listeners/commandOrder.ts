@@ -7,11 +7,11 @@ import type { Command } from '../slices/commandsSlice';
 /** `stopAllSharing` overwrites what these endpoints set. */
 const SHARING_ENDPOINT_NAMES = [setLocationSharingEndpoint.name, setVisibilityEndpoint.name];
 
+/** Any other two commands set different fields, or the later one closes the plan or membership. */
 function mustKeepOrder(earlier: Command, later: Command): boolean {
   return (
-    earlier.key === later.key ||
-    (earlier.endpointName === stopAllSharingEndpoint.name &&
-      SHARING_ENDPOINT_NAMES.includes(later.endpointName))
+    earlier.endpointName === stopAllSharingEndpoint.name &&
+    SHARING_ENDPOINT_NAMES.includes(later.endpointName)
   );
 }
 

@@ -134,15 +134,15 @@ describe('when the server keeps failing one command', () => {
     expect(confirmedNames).toEqual(['closeFloatPlan']);
   });
 
-  it('holds a later command that has the same key', async () => {
+  it('marks a plan returned while its extension is failing', async () => {
     const { store, confirmedNames } = await startWithFailingEndpoint('extendFloatPlan');
     const plan = buildActivePlan();
 
     store.dispatch(extendFloatPlan(plan));
     store.dispatch(closeFloatPlan(plan.id, 'returned'));
-    await jest.advanceTimersByTimeAsync(30_000);
+    await jest.advanceTimersByTimeAsync(0);
 
-    expect(confirmedNames).toEqual([]);
+    expect(confirmedNames).toEqual(['closeFloatPlan']);
   });
 
   it('holds later sharing changes that a pending stopAllSharing would undo', async () => {

@@ -38,7 +38,7 @@ export function changeVisibility(visibility: Visibility): AppThunk {
     dispatch(
       enqueueCommand(
         setVisibilityEndpoint,
-        { visibility },
+        { visibility, requestedAt: Date.now() },
         {
           key: 'visibility',
           refusalMessage: 'Your visibility did not change.',
