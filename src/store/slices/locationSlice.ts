@@ -9,6 +9,8 @@ interface LocationState {
   latestFix: FilteredFix | null;
   /** The time of the first fix after a launch, a pause or a corrected outlier. */
   sequenceStartedAt: number | null;
+  /** Errors of the foreground location watch since its last fix. */
+  watchErrorCount: number;
   /** The last position since launch that the server stored or refused. */
   lastUpload: Position | null;
   /** Whether the server may hold a position from this device. */
@@ -20,6 +22,7 @@ interface LocationState {
 const initialState: LocationState = {
   latestFix: null,
   sequenceStartedAt: null,
+  watchErrorCount: 0,
   lastUpload: null,
   hasPublishedPosition: false,
   clockErrorMs: null,
@@ -44,13 +47,18 @@ export const locationSlice = createSlice({
       }),
       reducer(state, { payload: { fix, isContinuous } }: PayloadAction<AcceptedFix>) {
         state.latestFix = fix;
+        state.watchErrorCount = 0;
         if (!isContinuous) {
           state.sequenceStartedAt = fix.recordedAt;
         }
       },
     },
+    locationWatchFailed(state) {
+      state.watchErrorCount++;
+    },
     locationDenied(state) {
       state.latestFix = null;
+      state.watchErrorCount = 0;
     },
     positionUploadStarted(state) {
       state.hasPublishedPosition = true;
@@ -70,6 +78,7 @@ export const locationSlice = createSlice({
 
 export const {
   fixAccepted,
+  locationWatchFailed,
   locationDenied,
   positionUploadStarted,
   positionUploadAnswered,
@@ -85,6 +94,14 @@ export function selectLatestFix(state: RootState): FilteredFix | null {
 export function selectIsLocationDenied(state: RootState): boolean {
   const status = selectPermissions(state).location;
   return status !== undefined && status !== 'granted';
+}
+
+/**
+ * With Android's Location switch off, the permission is granted and the watch fails repeatedly.
+ * A single error is normal while a receiver acquires its first fix.
+ */
+export function selectIsLocationUnavailable(state: RootState): boolean {
+  return state.location.watchErrorCount > 1;
 }
 
 export function selectClockErrorMs(state: RootState): number | null {

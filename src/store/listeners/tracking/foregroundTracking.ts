@@ -2,7 +2,11 @@ import { logWarning } from '../../../utils/log';
 import { combineSubscriptions, type Unsubscribe } from '../../../utils/subscription';
 import type { RootState } from '../../rootReducer';
 import { selectHasLocationPermission, selectIsForeground } from '../../slices/deviceSlice';
-import { locationDenied, selectIsLocationDenied } from '../../slices/locationSlice';
+import {
+  locationDenied,
+  locationWatchFailed,
+  selectIsLocationDenied,
+} from '../../slices/locationSlice';
 import { selectActiveTrip } from '../../slices/tripsSlice';
 import type { ListenerContext } from '../context';
 import { observeState } from '../observeState';
@@ -27,9 +31,10 @@ export function startForegroundTracking(
   { handleFix, handlePause }: FixPipeline,
 ): Unsubscribe {
   function watchFixes(): Unsubscribe {
-    return services.location.watchFixes(handleFix, error =>
-      logWarning('The location watch reported an error', error),
-    );
+    return services.location.watchFixes(handleFix, error => {
+      logWarning('The location watch reported an error', error);
+      store.dispatch(locationWatchFailed());
+    });
   }
 
   function keepScreenAwake(): Unsubscribe {
