@@ -10,6 +10,7 @@ import {
 } from '../../../domain/shareLinks/shareLink';
 import type { RootState } from '../rootReducer';
 import { createPendingInputsSelector, matchConfirmedCommand } from './commandsSlice';
+import { selectIsOffline } from './connectivitySlice';
 
 interface ShareLinksState {
   /** Unrevoked links, which may have expired. Null until the server has answered once. */
@@ -54,11 +55,11 @@ export const shareLinksSlice = createSlice({
 
 export const { linksReceived, linksListenerFailed, linkCreated } = shareLinksSlice.actions;
 
-export function selectLinksLoadStatus({ shareLinks }: RootState): 'loading' | 'failed' | 'loaded' {
-  if (shareLinks.links !== null) {
+export function selectLinksLoadStatus(state: RootState): 'loading' | 'failed' | 'loaded' {
+  if (state.shareLinks.links !== null) {
     return 'loaded';
   }
-  return shareLinks.isListenerStale ? 'failed' : 'loading';
+  return state.shareLinks.isListenerStale || selectIsOffline(state) ? 'failed' : 'loading';
 }
 
 const selectPendingRevokeInputs = createPendingInputsSelector(revokeShareLinkEndpoint);
