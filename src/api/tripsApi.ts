@@ -109,8 +109,14 @@ export function fetchActiveTrips(firebase: FirebaseServices, userId: string): Pr
   return fetchTrips(firebase, userId, [lite.where('state', '==', 'active')]);
 }
 
-export async function fetchTrack(firebase: FirebaseServices, trip: TripKey): Promise<TrackPoint[]> {
-  const request = lite.getDocs(getChunkCollection(firebase, trip));
+export async function fetchTrack(
+  firebase: FirebaseServices,
+  trip: TripKey,
+  firstChunkIndex = 0,
+): Promise<TrackPoint[]> {
+  const request = lite.getDocs(
+    lite.query(getChunkCollection(firebase, trip), lite.where('chunkIndex', '>=', firstChunkIndex)),
+  );
   const { docs } = await awaitRequest(firebase, request, TRACK_READ_TIMEOUT_MS);
   return listChunkPoints(docs.map(snapshot => snapshot.data() as TrackChunk));
 }

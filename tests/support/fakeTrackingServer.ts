@@ -4,7 +4,7 @@ import { createObservableValue } from '../../dev/fakes/observableValue';
 import type { Position } from '../../domain/position/position';
 import { RefusalError } from '../../domain/refusal';
 import { SECOND_MS } from '../../domain/time';
-import type { TrackPoint } from '../../domain/trips/track';
+import { getChunkIndex, type TrackPoint } from '../../domain/trips/track';
 import type { Trip } from '../../domain/trips/trip';
 import { ConnectionError } from '../../src/api/errors';
 import * as placesApi from '../../src/api/placesApi';
@@ -87,6 +87,13 @@ export function createFakeTrackingServer() {
   );
   trips.fetchActiveTrips.mockImplementation(() =>
     handleRequest(() => server.activeTrips.getValue() ?? []),
+  );
+  trips.fetchTrack.mockImplementation((_firebase, { id }, firstChunkIndex = 0) =>
+    handleRequest(() =>
+      (server.trips.get(id)?.points ?? []).filter(
+        ({ seq }) => getChunkIndex(seq) >= firstChunkIndex,
+      ),
+    ),
   );
   trips.storeTripStart.mockImplementation((_firebase, trip) =>
     handleRequest(() => {

@@ -2,12 +2,13 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { orderBy, sumBy, uniqBy } from 'es-toolkit';
 
 import {
+  applyServerPoints,
   countQueuedPoints,
   createLocalTrip,
   type FallbackReason,
   type LocalTrip,
 } from '../../../domain/trips/localTrip';
-import { getChunkIndex } from '../../../domain/trips/track';
+import { getChunkIndex, type TrackPoint } from '../../../domain/trips/track';
 import {
   closeSegment,
   recordFix,
@@ -146,6 +147,18 @@ export const tripsSlice = createSlice({
         localTrip.syncedPointCount = payload.syncedPointCount;
       }
     },
+    serverPointsReceived(
+      state,
+      { payload }: TripAction<{ queuedPoints: TrackPoint[]; serverPoints: TrackPoint[] }>,
+    ) {
+      const localTrip = findLocalTrip(state, payload.tripId);
+      if (localTrip !== null) {
+        Object.assign(
+          localTrip,
+          applyServerPoints(localTrip, payload.queuedPoints, payload.serverPoints),
+        );
+      }
+    },
     tripUploaded(state, { payload: trip }: PayloadAction<Trip>) {
       removeFromQueue(state, trip.id);
       state.history = sortNewestFirst([trip, ...state.history]);
@@ -193,6 +206,7 @@ export const {
   chunkArchived,
   tripCreationAnswered,
   pointsDequeued,
+  serverPointsReceived,
   tripUploaded,
   tripRefused,
   tripTitled,

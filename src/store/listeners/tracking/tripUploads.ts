@@ -1,5 +1,6 @@
 import {
   getNextUploadStep,
+  listNextUploadPoints,
   type LocalTrip,
   type UploadStep,
 } from '../../../../domain/trips/localTrip';
@@ -26,6 +27,7 @@ import { assignTripTitle } from '../../thunks/tripThunks';
 import { readLocalChunk, readLocalTrack } from '../../trackArchive';
 import type { ListenerContext } from '../context';
 import { startUploadLoop } from '../uploadLoop';
+import { reconcileTrip } from './reconcileTrip';
 import { submitWrite } from './submitWrite';
 
 type TripUpload = { step: UploadStep; localTrip: LocalTrip } | { step: 'delete'; tripId: string };
@@ -66,10 +68,11 @@ async function uploadPoints(context: ListenerContext, localTrip: LocalTrip): Pro
   const { store, services } = context;
   const { trip, syncedPointCount: firstSeq } = localTrip;
   const chunkIndex = getChunkIndex(firstSeq);
-  const endSeq = Math.min(trip.pointCount, (chunkIndex + 1) * POINTS_PER_CHUNK);
-  const description = `points ${firstSeq} to ${endSeq - 1} of trip ${trip.id}`;
   const chunkPoints = await readLocalChunk(services.storage, localTrip, chunkIndex);
-  const points = chunkPoints.filter(({ seq }) => seq >= firstSeq);
+  const points = listNextUploadPoints(localTrip, chunkPoints);
+  const chunkEndSeq = Math.min(trip.pointCount, (chunkIndex + 1) * POINTS_PER_CHUNK);
+  const endSeq = points.length > 0 ? firstSeq + points.length : chunkEndSeq;
+  const description = `points ${firstSeq} to ${endSeq - 1} of trip ${trip.id}`;
 
   if (points.length > 0) {
     await submitWrite(context, description, storeTrackPoints(services.firebase, trip, points));
@@ -83,7 +86,8 @@ async function uploadPoints(context: ListenerContext, localTrip: LocalTrip): Pro
 async function uploadEnd(context: ListenerContext, localTrip: LocalTrip): Promise<void> {
   const { store, services } = context;
   const points = await readLocalTrack(services.storage, localTrip);
-  const trip = { ...localTrip.trip, thumbnailPath: encodeThumbnailPath(points) };
+  const pointCount = localTrip.trip.pointCount + localTrip.serverOnlyPointCount;
+  const trip = { ...localTrip.trip, pointCount, thumbnailPath: encodeThumbnailPath(points) };
   if (await submitWrite(context, `end of trip ${trip.id}`, storeTripEnd(services.firebase, trip))) {
     store.dispatch(tripUploaded(trip));
     void store.dispatch(assignTripTitle(trip, points));
@@ -100,8 +104,16 @@ async function uploadDeletion(context: ListenerContext, tripId: string): Promise
 
 /** Uploads each trip in order (start, points oldest first, end), and then the deletions. */
 export function startTripUploads(context: ListenerContext): Unsubscribe {
+  const restoredTrips = selectLocalTrips(context.store.getState());
+  const unreconciledIds = new Set(restoredTrips.map(({ trip }) => trip.id));
+
   async function uploadItem(upload: TripUpload): Promise<void> {
-    // Otherwise a restart could assign the `seq` of an uploaded point to a new one.
+    if (upload.step !== 'delete' && unreconciledIds.has(upload.localTrip.trip.id)) {
+      await reconcileTrip(context, upload.localTrip);
+      unreconciledIds.delete(upload.localTrip.trip.id);
+      // The loop selects the step again, from the reconciled trip.
+      return;
+    }
     await context.flushStorage();
     switch (upload.step) {
       case 'create':
