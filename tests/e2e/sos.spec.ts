@@ -30,6 +30,7 @@ import {
 } from './support/sos';
 
 const UNDELIVERED_TEXT = 'Not yet delivered — use VHF 16 / call emergency services.';
+const SMALL_PHONE_ABOVE_KEYBOARD = { width: 360, height: 340 };
 
 async function listNotificationTitles(page: Page) {
   return (await listNotifications(page)).map(({ title }) => title);
@@ -215,4 +216,19 @@ test('emergency guidance replaces the SOS button when location is denied', async
 
   expect(await getLastOpenedUrl(page)).toBe('tel:911');
   await expect(getButton(page, 'SOS')).toBeHidden();
+});
+
+test('the note and the hold button both fit above the keyboard of a small phone', async ({
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater());
+  await pressButton(page, 'SOS');
+  await getField(page, 'Note').fill('Engine out');
+
+  await page.setViewportSize(SMALL_PHONE_ABOVE_KEYBOARD);
+
+  await expect(getField(page, 'Note')).toBeFocused();
+  await expect(getField(page, 'Note')).toBeInViewport({ ratio: 1 });
+  await expect(getHoldButton(page)).toBeInViewport({ ratio: 1 });
 });

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, Vibration, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
@@ -16,29 +17,41 @@ const HOLD_SECONDS = SOS_HOLD_DURATION_MS / SECOND_MS;
 const MAX_FINGER_TRAVEL = 120;
 const COUNTDOWN_VIBRATION_MS = 40;
 const COMPLETION_VIBRATION_MS = 400;
-const RING_SIZE = 172;
-const MAX_RING_FRACTION_OF_WINDOW = 0.21;
+const COMPACT_RING_SIZE = 112;
+const MIN_RING_SIZE = 134;
+const MAX_RING_SIZE = 172;
+const RING_FRACTION_OF_WINDOW = 0.21;
 
 interface HoldButtonProps {
   /** Names the action for screen readers, for example "Send public SOS". */
   label: string;
   /** Tells a screen reader user who receives the SOS. */
   confirmationMessage: string;
+  /** Draws a smaller ring with no caption. */
+  isCompact?: boolean;
   onComplete: () => void;
 }
 
-/** Completes after a 3-second hold. A screen reader's activation opens a dialog in its place. */
+/**
+ * Completes after a 3-second hold. A screen reader's activation opens a dialog in its place.
+ * Mount it outside any ScrollView, whose scroll gesture would cancel the hold.
+ */
 export function HoldButton({
   label,
   confirmationMessage,
+  isCompact = false,
   onComplete,
 }: HoldButtonProps): ReactElement {
   const { colors } = useTheme();
   const requestConfirmation = useConfirm();
-  const size = Math.min(RING_SIZE, useWindowDimensions().height * MAX_RING_FRACTION_OF_WINDOW);
+  const { height: windowHeight } = useWindowDimensions();
+  const size = isCompact
+    ? COMPACT_RING_SIZE
+    : clamp(windowHeight * RING_FRACTION_OF_WINDOW, MIN_RING_SIZE, MAX_RING_SIZE);
   const [isHolding, setIsHolding] = useState(false);
   const progress = useHoldProgress(isHolding);
   const secondsLeft = Math.max(Math.ceil((1 - progress) * HOLD_SECONDS), 1);
+  const instruction = isHolding ? 'Keep holding' : 'Hold to send';
 
   const holdGesture = useLongPressGesture({
     minDuration: SOS_HOLD_DURATION_MS,
@@ -82,19 +95,26 @@ export function HoldButton({
           style={[styles.ring, { width: size, height: size }]}
         >
           <ProgressRing size={size} progress={progress} />
-          <View style={[styles.disc, { backgroundColor: colors.danger }]}>
-            <AppText color="onDanger" allowFontScaling={false} isBold style={styles.figure}>
+          <View aria-hidden style={[styles.disc, { backgroundColor: colors.danger }]}>
+            <AppText
+              color="onDanger"
+              allowFontScaling={false}
+              isBold
+              style={isCompact ? styles.compactFigure : styles.figure}
+            >
               {isHolding ? secondsLeft : 'SOS'}
             </AppText>
             <AppText variant="label" color="onDanger" allowFontScaling={false}>
-              {isHolding ? 'Keep holding' : 'Hold to send'}
+              {isCompact ? `Hold ${HOLD_SECONDS} s` : instruction}
             </AppText>
           </View>
         </View>
       </GestureDetector>
-      <AppText variant="detail" color="textSecondary" isCentered>
-        {`Hold for ${HOLD_SECONDS} seconds. Let go to cancel.`}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="detail" color="textSecondary" isCentered>
+          {`Hold for ${HOLD_SECONDS} seconds. Let go to cancel.`}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -104,4 +124,5 @@ const styles = StyleSheet.create({
   ring: { padding: 13 },
   disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   figure: { fontSize: 36, lineHeight: 40 },
+  compactFigure: { fontSize: 28, lineHeight: 30 },
 });

@@ -20,13 +20,18 @@ export function MakePublicSheet({ onClose }: MakePublicSheetProps): ReactElement
   }
 
   return (
-    <BottomSheet title="Make it public" onClose={onClose}>
+    <BottomSheet
+      title="Make it public"
+      onClose={onClose}
+      footer={
+        <HoldButton
+          label="Send public SOS"
+          confirmationMessage={EXPLANATION}
+          onComplete={makeSosPublic}
+        />
+      }
+    >
       <AppText color="textSecondary">{EXPLANATION}</AppText>
-      <HoldButton
-        label="Send public SOS"
-        confirmationMessage={EXPLANATION}
-        onComplete={makeSosPublic}
-      />
     </BottomSheet>
   );
 }

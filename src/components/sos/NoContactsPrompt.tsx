@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { spacing } from '../../theme';
 import { AppText, Button, ButtonRow } from '../common';
+
+const TITLE = 'No trusted contacts yet';
 
 interface NoContactsPromptProps {
   onChoosePublic: () => void;
@@ -11,10 +13,14 @@ interface NoContactsPromptProps {
 
 export function NoContactsPrompt({ onChoosePublic }: NoContactsPromptProps): ReactElement {
   const openTab = useOpenTab();
+
+  // VoiceOver does not announce the alert role.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+
   return (
     <View role="alert" style={styles.prompt}>
       <AppText variant="heading" isCentered>
-        No trusted contacts yet
+        {TITLE}
       </AppText>
       <AppText color="textSecondary" isCentered>
         A private SOS would reach nobody. Send a public one, or choose contacts in your crew.
