@@ -36,7 +36,7 @@ test('a boat at 5.1 miles is absent while one at 4.9 miles is shown', async ({
 
   const page = await openPhone(await createBoater());
 
-  await expect(getText(page, /^1\s*Nearby$/)).toBeVisible();
+  await expect(getButton(page, 'Nearby boats: 1')).toBeVisible();
   await expect(page.getByRole('button', { name: /, nearby, / })).toHaveText([/Ken/]);
 });
 

@@ -7,9 +7,8 @@ import {
   UNKNOWN_MEASUREMENT,
 } from '../../../domain/format/measurements';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAppSelector } from '../../store/hooks';
-import { selectNearbyCount } from '../../store/slices/boatsSlice';
 import { radii, shadows, spacing } from '../../theme';
+import { NearbyButton } from '../boats/NearbyButton';
 import { StatStrip } from '../common';
 import { useOwnFix } from './useOwnFix';
 
@@ -17,22 +16,23 @@ import { useOwnFix } from './useOwnFix';
 export function OwnStats(): ReactElement {
   const { colors } = useTheme();
   const { fix, isCurrent } = useOwnFix();
-  const nearbyCount = useAppSelector(selectNearbyCount);
   const currentFix = isCurrent ? fix : null;
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
-      <StatStrip
-        valueVariant="heading"
-        stats={[
-          {
-            label: 'Speed',
-            ...(currentFix ? formatSpeed(currentFix.speedMph) : UNKNOWN_MEASUREMENT),
-          },
-          { label: 'Heading', ...formatBearing(currentFix?.headingDeg ?? null) },
-          { label: 'Nearby', value: String(nearbyCount ?? UNKNOWN_MEASUREMENT.value), unit: '' },
-        ]}
-      />
+      <View style={styles.motion}>
+        <StatStrip
+          valueVariant="heading"
+          stats={[
+            {
+              label: 'Speed',
+              ...(currentFix ? formatSpeed(currentFix.speedMph) : UNKNOWN_MEASUREMENT),
+            },
+            { label: 'Heading', ...formatBearing(currentFix?.headingDeg ?? null) },
+          ]}
+        />
+      </View>
+      <NearbyButton />
     </View>
   );
 }
@@ -40,9 +40,11 @@ export function OwnStats(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flex: 1,
+    flexDirection: 'row',
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.card,
     ...shadows.floating,
   },
+  motion: { flex: 1 },
 });

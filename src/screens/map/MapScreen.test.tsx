@@ -186,6 +186,40 @@ describe('camera', () => {
   });
 });
 
+describe('boat list', () => {
+  const boats = [
+    buildPosition({ userId: 'ken', displayName: 'Ken Ito', lat: 37.87, lon: -122.43 }),
+    buildPosition({ userId: 'priya', displayName: 'Priya Nair', lat: 37.84, lon: -122.43 }),
+  ];
+
+  it('lists the nearest boat first', async () => {
+    await renderMapScreen({ boats });
+
+    fireEvent.press(screen.getByLabelText('Nearby boats: 2'));
+
+    expect(screen.getAllByText(/^(Ken Ito|Priya Nair)$/)[0]).toHaveTextContent('Priya Nair');
+  });
+
+  it("opens a listed boat's card", async () => {
+    await renderMapScreen({ boats });
+    fireEvent.press(screen.getByLabelText('Nearby boats: 2'));
+
+    fireEvent.press(screen.getByText('Ken Ito'));
+
+    expect(screen.getByRole('heading', { name: 'Ken Ito' })).toBeOnTheScreen();
+  });
+
+  it('stops saying that no boat is visible when the signal is lost', async () => {
+    const { dispatch } = await renderMapScreen();
+    fireEvent.press(screen.getByLabelText('Nearby boats: 0'));
+    expect(screen.getByText(/^No other Sternlight boaters/)).toBeOnTheScreen();
+
+    await dispatch(networkChanged(false));
+
+    expect(screen.queryByText(/^No other Sternlight boaters/)).toBeNull();
+  });
+});
+
 describe('states', () => {
   it('shows no speed for a fix that is 5 minutes old', async () => {
     await renderMapScreen({ fix: buildFix({ recordedAt: NOW - 5 * MINUTE_MS }) });

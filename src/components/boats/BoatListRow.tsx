@@ -1,0 +1,37 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import {
+  formatRelativePosition,
+  formatSpeed,
+  joinMeasurement,
+} from '../../../domain/format/measurements';
+import { formatAge } from '../../../domain/format/time';
+import type { Position } from '../../../domain/position/position';
+import { useAppSelector } from '../../store/hooks';
+import { selectOwnFix } from '../../store/slices/boatsSlice';
+import { Avatar, ListRow } from '../common';
+
+interface BoatListRowProps {
+  position: Position;
+  now: number;
+  onSelect: (userId: string) => void;
+}
+
+export function BoatListRow({ position, now, onSelect }: BoatListRowProps): ReactElement {
+  const ownFix = useAppSelector(selectOwnFix);
+  const { userId, displayName, speedMph, recordedAt } = position;
+  const details = compact([
+    ownFix && formatRelativePosition(ownFix, position),
+    joinMeasurement(formatSpeed(speedMph)),
+    formatAge(recordedAt, now),
+  ]);
+  return (
+    <ListRow
+      leading={<Avatar userId={userId} displayName={displayName} size={40} />}
+      title={displayName}
+      subtitle={details.join(' · ')}
+      onPress={() => onSelect(userId)}
+    />
+  );
+}
