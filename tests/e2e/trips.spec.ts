@@ -151,3 +151,17 @@ test('a trip is exported as a GPX file', async ({ createBoater, openPhone }) => 
   const sharedFile = await getLastShared(page);
   expect(sharedFile?.text.match(/<trkpt /g)).toHaveLength((await readPoints(user)).length);
 });
+
+test('ending a trip opens its detail with the recorded track', async ({
+  area,
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater(), { gps: { ...area, ...UNDER_SAIL } });
+  await startTrip(page);
+  await expect(getText(page, 'Recording while open')).toBeVisible();
+
+  await endTrip(page);
+
+  await expect(getButton(page, 'Export GPX')).toBeEnabled();
+});

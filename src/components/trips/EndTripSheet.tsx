@@ -27,7 +27,9 @@ export function EndTripSheet({ localTrip, onEnd, onClose }: EndTripSheetProps): 
       }
     >
       <TripStats trip={trip} now={now} />
-      <TripModeNotice mode={trip.mode} fallbackReason={fallbackReason} />
+      {fallbackReason !== null && (
+        <TripModeNotice mode={trip.mode} fallbackReason={fallbackReason} />
+      )}
     </BottomSheet>
   );
 }

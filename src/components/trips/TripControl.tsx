@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useMarkReturnedOffer } from '../../hooks/useMarkReturnedOffer';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showToast } from '../../store/slices/toastSlice';
-import { selectActiveLocalTrip, selectRemoteTrip, tripEnded } from '../../store/slices/tripsSlice';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import {
+  selectActiveLocalTrip,
+  selectPastTrips,
+  selectRemoteTrip,
+  tripEnded,
+} from '../../store/slices/tripsSlice';
 import { radii, shadows, spacing } from '../../theme';
 import { Button } from '../common';
 import { ActiveTripPanel } from './ActiveTripPanel';
@@ -14,7 +19,8 @@ import { StartTripSheet } from './StartTripSheet';
 
 /** The map's Start trip button, which becomes the running trip's panel. */
 export function TripControl(): ReactElement {
-  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const store = useAppStore();
   const localTrip = useAppSelector(selectActiveLocalTrip);
   const remoteTrip = useAppSelector(selectRemoteTrip);
   const offerMarkReturned = useMarkReturnedOffer();
@@ -26,8 +32,11 @@ export function TripControl(): ReactElement {
 
   function endTrip(): void {
     closeSheet();
-    dispatch(tripEnded(Date.now()));
-    dispatch(showToast('Trip ended. Find it in Trips.'));
+    store.dispatch(tripEnded(Date.now()));
+    const trip = selectPastTrips(store.getState()).find(({ id }) => id === localTrip?.trip.id);
+    if (trip) {
+      navigation.navigate('TripDetail', { trip });
+    }
     void offerMarkReturned();
   }
 
