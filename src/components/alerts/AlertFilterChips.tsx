@@ -26,9 +26,10 @@ export function AlertFilterChips({
   filter,
   onChange,
 }: AlertFilterChipsProps): ReactElement {
-  const options = FILTERS.map(({ value, name }) => ({
-    value,
-    label: `${name} ${filterAlerts(alerts, value).length}`,
-  }));
+  const options = FILTERS.map(({ value, name }) => {
+    const alertCount = filterAlerts(alerts, value).length;
+    // A zero would claim that there is no alert, which is unknown while offline.
+    return { value, label: alertCount > 0 ? `${name} ${alertCount}` : name };
+  });
   return <ChipGroup label="Filter alerts" options={options} value={filter} onChange={onChange} />;
 }

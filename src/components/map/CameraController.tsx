@@ -1,5 +1,6 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
+import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Insets } from '../../../domain/geo/viewport';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectCrewPositions } from '../../store/slices/boatsSlice';
@@ -21,18 +22,20 @@ import type { MarineMapHandle } from './useMapCamera';
 
 /** Following a boat from farther out than this zooms in on it. */
 const MIN_FOLLOW_ZOOM = 10;
-/** Keeps framed markers and their labels clear of the Map screen's chips and buttons. */
-const CONTROLS_MARGIN: Insets = { top: 100, right: 72, bottom: 210, left: 72 };
+/** The space around framed points that their markers and labels need. */
+const MARKER_MARGIN: Insets = { top: 52, right: 72, bottom: 36, left: 72 };
 
 interface CameraControllerProps {
   mapRef: RefObject<MarineMapHandle | null>;
+  /** The heights that controls cover inside the map's padding. Framed points stay clear of them. */
+  controlInsets: Pick<Insets, 'top' | 'bottom'>;
 }
 
 /**
  * Moves the Map screen's camera as the store asks. It is a component, not a hook, so that a
  * position update does not re-render the screen.
  */
-export function CameraController({ mapRef }: CameraControllerProps): null {
+export function CameraController({ mapRef, controlInsets }: CameraControllerProps): null {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const canMoveCamera = useAppSelector(selectCanMoveCamera);
@@ -44,6 +47,14 @@ export function CameraController({ mapRef }: CameraControllerProps): null {
   const chartBounds = useChartMetadata()?.bounds;
   const isOverviewShown = useRef(false);
 
+  const frameBetweenControls = useEffectEvent((points: Coordinates[]) =>
+    mapRef.current?.framePoints(points, {
+      ...MARKER_MARGIN,
+      top: controlInsets.top + MARKER_MARGIN.top,
+      bottom: controlInsets.bottom + MARKER_MARGIN.bottom,
+    }),
+  );
+
   useEffect(() => {
     const selectedPosition = selectSelectedPosition(store.getState());
     if (canMoveCamera && selectedPosition !== null) {
@@ -53,21 +64,21 @@ export function CameraController({ mapRef }: CameraControllerProps): null {
 
   useEffect(() => {
     if (canMoveCamera && focusPoints !== null) {
-      mapRef.current?.framePoints(focusPoints, CONTROLS_MARGIN);
+      frameBetweenControls(focusPoints);
       dispatch(mapFocusApplied());
     }
-  }, [canMoveCamera, focusPoints, mapRef, dispatch]);
+  }, [canMoveCamera, focusPoints, dispatch]);
 
   useEffect(() => {
     if (canMoveCamera && isAwaitingOwnFix) {
       const crewPositions = Object.values(selectCrewPositions(store.getState()));
       const points = getOverviewPoints(crewPositions, chartBounds);
       if (points !== null) {
-        mapRef.current?.framePoints(points, CONTROLS_MARGIN);
+        frameBetweenControls(points);
       }
       isOverviewShown.current = true;
     }
-  }, [canMoveCamera, isAwaitingOwnFix, crewBoatCount, chartBounds, mapRef, store]);
+  }, [canMoveCamera, isAwaitingOwnFix, crewBoatCount, chartBounds, store]);
 
   useEffect(() => {
     if (!canMoveCamera || followedPosition === null) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { overlayToggled, selectOverlays, type MapOverlay } from '../../store/slices/mapSlice';
@@ -27,23 +27,18 @@ const OVERLAY_OPTIONS: { overlay: MapOverlay; title: string; icon: IconName }[] 
 ];
 
 interface LayersSheetProps {
-  onHeightChange: (height: number) => void;
+  onLayout: ViewProps['onLayout'];
   onClose: () => void;
 }
 
-export function LayersSheet({ onHeightChange, onClose }: LayersSheetProps): ReactElement {
+export function LayersSheet({ onLayout, onClose }: LayersSheetProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const overlays = useAppSelector(selectOverlays);
   const metadata = useChartMetadata();
 
   return (
-    <BottomSheet
-      title="Map style"
-      isBackdropClear
-      onLayout={({ nativeEvent }) => onHeightChange(Math.round(nativeEvent.layout.height))}
-      onClose={onClose}
-    >
+    <BottomSheet title="Map style" isBackdropClear onLayout={onLayout} onClose={onClose}>
       <StylePicker />
       <View>
         <SectionLabel>Overlays</SectionLabel>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocationDenied } from '../../store/slices/locationSlice';
+import { selectIsSosActive } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
 import { CrewChip } from '../boats/CrewChip';
 import { SosButton } from '../sos/SosButton';
@@ -13,13 +14,16 @@ import { RecenterButton } from './RecenterButton';
 interface MapBottomControlsProps {
   /** Shows only the SOS button, to make room for a card. */
   isCompact: boolean;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function MapBottomControls({ isCompact }: MapBottomControlsProps): ReactElement {
+export function MapBottomControls({ isCompact, onLayout }: MapBottomControlsProps): ReactElement {
   // The emergency guidance that replaces the SOS button leaves no room for the chip beside it.
   const isCrewChipTrailing = useAppSelector(selectIsLocationDenied);
+  // The SOS bar opens an active SOS too, so the button can make room for a card.
+  const isSosButtonHidden = useAppSelector(selectIsSosActive) && isCompact;
   return (
-    <View style={styles.controls}>
+    <View onLayout={onLayout} style={styles.controls}>
       {!isCompact && (
         <View style={[styles.column, styles.leadingColumn]}>
           {!isCrewChipTrailing && <CrewChip />}
@@ -28,7 +32,7 @@ export function MapBottomControls({ isCompact }: MapBottomControlsProps): ReactE
       )}
       <View style={[styles.column, styles.trailingColumn]}>
         {!isCompact && (isCrewChipTrailing ? <CrewChip /> : <RecenterButton />)}
-        <SosButton />
+        {!isSosButtonHidden && <SosButton />}
       </View>
     </View>
   );

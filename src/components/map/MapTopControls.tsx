@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveIncomingSosCount } from '../../store/slices/incomingSosSlice';
+import { selectIsSosActive } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
 import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
 import { IconButton } from '../common';
@@ -19,29 +22,42 @@ interface MapTopControlsProps {
   /** Leaves out the chips, to make room for a card. */
   isCompact: boolean;
   onOpenLayers: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps): ReactElement {
+export function MapTopControls({
+  isCompact,
+  onOpenLayers,
+  onLayout,
+}: MapTopControlsProps): ReactElement {
+  const hasIncomingSos = useAppSelector(selectActiveIncomingSosCount) > 0;
+  const isEmergency = useAppSelector(selectIsSosActive) || hasIncomingSos;
+  // Above a card, a small phone has room for one row, and an incoming SOS takes it.
+  const hasStatsRow = !(isCompact && hasIncomingSos);
   return (
-    <View style={styles.controls}>
-      <View style={styles.statsRow}>
-        <OwnStats />
-        <IconButton icon="layers" label="Map layers" isFloating onPress={onOpenLayers} />
-      </View>
-      <IncomingSosChips />
-      <View style={styles.chipsRow}>
-        <View style={styles.chips}>
-          {!isCompact && (
-            <>
-              <VisibilityChip />
-              <LocationChip />
-              <FloatPlanChip />
-              <FollowChip />
-              <NearbyLimitNotice />
-            </>
-          )}
+    <View style={styles.container}>
+      <View onLayout={onLayout} style={styles.controls}>
+        {hasStatsRow && (
+          <View style={styles.statsRow}>
+            <OwnStats />
+            <IconButton icon="layers" label="Map layers" isFloating onPress={onOpenLayers} />
+          </View>
+        )}
+        <IncomingSosChips isCompact={isCompact} />
+        <View style={styles.chipsRow}>
+          <View style={styles.chips}>
+            {!isCompact && (
+              <>
+                {!isEmergency && <VisibilityChip />}
+                <LocationChip />
+                <FloatPlanChip />
+                <FollowChip />
+                <NearbyLimitNotice />
+              </>
+            )}
+          </View>
+          <ScaleBar />
         </View>
-        <ScaleBar />
       </View>
     </View>
   );
@@ -49,12 +65,11 @@ export function MapTopControls({ isCompact, onOpenLayers }: MapTopControlsProps)
 
 const styles = StyleSheet.create({
   // On a crowded screen these controls are clipped, never the SOS button below them.
+  container: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   controls: {
-    flex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
-    overflow: 'hidden',
     pointerEvents: 'box-none',
   },
   statsRow: {

@@ -10,7 +10,7 @@ import { mapFocusRequested } from '../../store/slices/mapSlice';
 import { AppText, Button, ButtonRow } from '../common';
 
 const ACK_BUTTONS = {
-  none: { label: 'Acknowledge', icon: 'check', variant: 'danger' },
+  none: { label: 'Acknowledge', variant: 'danger' },
   pending: { label: 'Sending…', icon: 'schedule', variant: 'outline', isDisabled: true },
   sent: { label: 'Acknowledged', variant: 'outline', isDisabled: true },
 } as const;

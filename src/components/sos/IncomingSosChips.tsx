@@ -3,29 +3,35 @@ import type { ReactElement } from 'react';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveIncomingAlerts } from '../../store/slices/incomingSosSlice';
-import { Button } from '../common';
 import { IncomingSosChip } from './IncomingSosChip';
+import { SosChip } from './SosChip';
 
 /** More chips would cover the map on a small phone. */
-const MAX_CHIPS = 2;
+const MAX_CHIP_COUNT = 2;
+
+interface IncomingSosChipsProps {
+  /** Limits the chips to one. */
+  isCompact: boolean;
+}
 
 /** Reopens an active incoming SOS from the map, also when its marker is out of view. */
-export function IncomingSosChips(): ReactElement {
+export function IncomingSosChips({ isCompact }: IncomingSosChipsProps): ReactElement {
   const openTab = useOpenTab();
   const alerts = useAppSelector(selectActiveIncomingAlerts);
+  if (alerts.length > (isCompact ? 1 : MAX_CHIP_COUNT)) {
+    return (
+      <SosChip
+        label={`${alerts.length} boaters need help`}
+        detail="See all"
+        onPress={() => openTab('Alerts')}
+      />
+    );
+  }
   return (
     <>
-      {alerts.slice(0, MAX_CHIPS).map(alert => (
+      {alerts.map(alert => (
         <IncomingSosChip key={alert.id} alert={alert} />
       ))}
-      {alerts.length > MAX_CHIPS && (
-        <Button
-          label={`${alerts.length - MAX_CHIPS} more SOS in Alerts`}
-          variant="dangerOutline"
-          isCompact
-          onPress={() => openTab('Alerts')}
-        />
-      )}
     </>
   );
 }

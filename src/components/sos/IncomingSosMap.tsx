@@ -1,13 +1,14 @@
 import { compact } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SosAlert, SosPosition } from '../../../domain/sos/sosAlert';
-import { useTheme } from '../../contexts/ThemeContext';
+import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 import { radii } from '../../theme';
-import { EndpointMarker, MapLine, MarineMap, OwnBoatMarker, type MarineMapHandle } from '../map';
+import { EndpointMarker, MarineMap, OwnBoatMarker, type MarineMapHandle } from '../map';
 import { useOwnFix } from '../map/useOwnFix';
+import { SosBearingLine } from './SosBearingLine';
 import { SosMarker } from './SosMarker';
 
 const FRAMING_MARGIN = { top: 36, right: 88, bottom: 44, left: 88 };
@@ -19,10 +20,9 @@ interface IncomingSosMapProps {
 
 /** Frames the sender and this boat. The sheet below it overlaps its bottom edge. */
 export function IncomingSosMap({ alert, position }: IncomingSosMapProps): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MarineMapHandle>(null);
-  const [height, setHeight] = useState(0);
+  const [height, measureMap] = useMeasuredHeight();
   const { fix, isCurrent } = useOwnFix();
   const points = compact([isCurrent && fix, position]);
 
@@ -31,7 +31,7 @@ export function IncomingSosMap({ alert, position }: IncomingSosMapProps): ReactE
   useEffect(() => framePoints(), [isCurrent, height]);
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.map}>
+    <View onLayout={measureMap} style={styles.map}>
       <MarineMap
         ref={mapRef}
         initialPoints={points}
@@ -42,7 +42,7 @@ export function IncomingSosMap({ alert, position }: IncomingSosMapProps): ReactE
           <EndpointMarker coordinates={position} kind="end" />
         ) : (
           <>
-            <MapLine coordinates={points} color={colors.danger} isDashed />
+            <SosBearingLine alert={alert} />
             <SosMarker alert={alert} />
           </>
         )}

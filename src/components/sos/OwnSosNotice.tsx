@@ -26,8 +26,8 @@ export function OwnSosNotice({ status, refusalMessage }: OwnSosNoticeProps): Rea
         <Notice
           tone="danger"
           icon="sync-problem"
-          title="Your SOS has not gone through yet."
-          message="Sternlight tries again every 10 seconds. Keep your phone on."
+          title="Not sent yet."
+          message="Trying again every 10 seconds. Keep your phone on."
         />
       );
     case 'disconnected':
@@ -35,8 +35,8 @@ export function OwnSosNotice({ status, refusalMessage }: OwnSosNoticeProps): Rea
         <Notice
           tone="danger"
           icon="cloud-off"
-          title="Your SOS is out, but your signal is gone."
-          message="Others see your last position, and the figures below may be old."
+          title="Sent, but your signal is gone."
+          message="Your position and the replies below are not updating."
         />
       );
     case 'expired':

@@ -22,6 +22,7 @@ import { SelectionRing } from '../../components/map/SelectionRing';
 import { StatusBarFade } from '../../components/map/StatusBarFade';
 import { SosMarkers } from '../../components/sos/SosMarkers';
 import { ActiveTripLine } from '../../components/trips/ActiveTripLine';
+import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectOwnFix } from '../../store/slices/boatsSlice';
 import {
@@ -44,8 +45,10 @@ export function MapScreen(): ReactElement {
     getSurroundingPoints(selectOwnFix(store.getState()) ?? DEFAULT_CENTER),
   );
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
-  const [cardHeight, setCardHeight] = useState(0);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [cardHeight, measureCard] = useMeasuredHeight();
+  const [sheetHeight, measureSheet] = useMeasuredHeight();
+  const [topControlsHeight, measureTopControls] = useMeasuredHeight();
+  const [bottomControlsHeight, measureBottomControls] = useMeasuredHeight();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const isCardOpen = cardHeight > 0;
   const padding = isLayersSheetOpen
@@ -94,21 +97,25 @@ export function MapScreen(): ReactElement {
         <SosMarkers />
       </MarineMap>
       <StatusBarFade />
-      <CameraController mapRef={mapRef} />
+      <CameraController
+        mapRef={mapRef}
+        controlInsets={{ top: topControlsHeight - STATS_ROW_HEIGHT, bottom: bottomControlsHeight }}
+      />
       {!isLayersSheetOpen && (
-        <MapTopControls isCompact={isCardOpen} onOpenLayers={() => setIsLayersSheetOpen(true)} />
+        <MapTopControls
+          isCompact={isCardOpen}
+          onOpenLayers={() => setIsLayersSheetOpen(true)}
+          onLayout={measureTopControls}
+        />
       )}
-      <MapBottomControls isCompact={isCardOpen} />
-      <View
-        onLayout={({ nativeEvent }) => setCardHeight(Math.round(nativeEvent.layout.height))}
-        style={styles.card}
-      >
+      <MapBottomControls isCompact={isCardOpen} onLayout={measureBottomControls} />
+      <View onLayout={measureCard} style={styles.card}>
         {selection && (
           <SelectionCard key={selection.id} selection={selection} onClose={closeCard} />
         )}
       </View>
       {isLayersSheetOpen && (
-        <LayersSheet onHeightChange={setSheetHeight} onClose={() => setIsLayersSheetOpen(false)} />
+        <LayersSheet onLayout={measureSheet} onClose={() => setIsLayersSheetOpen(false)} />
       )}
     </View>
   );
