@@ -1,10 +1,5 @@
-import { ALERTS_PATH, OBSERVATIONS_PATH, startSampleFeedServer } from '../../dev/feeds';
 import { ALERT_IMPORT_PATH } from '../../domain/alerts/alertsStatus';
-import { createHazardAlert } from '../../domain/alerts/hazardReport';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { importWeatherAlerts } from '../../functions/src/alerts/importWeatherAlerts';
-import { importWeatherObservations } from '../../functions/src/alerts/importWeatherObservations';
-import { listQueryCells } from '../../domain/alerts/alertCells';
+import { HOUR_MS } from '../../domain/time';
 import {
   expect,
   firestore,
@@ -13,48 +8,18 @@ import {
   getText,
   openTab,
   pressButton,
-  serverContext,
   test,
   updatePhone,
 } from '../e2e/support';
-import { BAY, buildHazard } from '../support/alertBuilders';
+import { BAY } from '../support/alertBuilders';
 import { captureScreen } from './captureScreen';
+import { BAY_LOCK } from './locks';
+import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
-const SAMPLE_DATA_RADIUS_M = 50_000;
+test.beforeEach(storeWeatherScene);
+test.afterEach(deleteWeatherScene);
 
-async function storeSampleData() {
-  const now = Date.now();
-  const server = await startSampleFeedServer(0);
-  await importWeatherAlerts(serverContext, `${server.origin}${ALERTS_PATH}`, now - MINUTE_MS);
-  await importWeatherObservations(serverContext, `${server.origin}${OBSERVATIONS_PATH}`, now);
-  await server.close();
-  const hazard = buildHazard({
-    note: 'Large log, mostly under water.',
-    coordinates: { lat: 37.8385, lon: -122.42 },
-    reportedAt: now - 25 * MINUTE_MS,
-  });
-  await firestore
-    .doc('safetyAlerts/hazard-screenshot')
-    .set(createHazardAlert('hazard-screenshot', hazard));
-}
-
-async function deleteSampleData() {
-  const cells = listQueryCells(BAY, SAMPLE_DATA_RADIUS_M);
-  for (const path of ['safetyAlerts', 'weatherObservations']) {
-    const { docs } = await firestore
-      .collection(path)
-      .where('geohashCells', 'array-contains-any', cells)
-      .get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-}
-
-// The tests share the Bay's alerts and the import document, so they run in order.
-test.describe.configure({ mode: 'default' });
-test.beforeEach(storeSampleData);
-test.afterEach(deleteSampleData);
-
-test('list and details', async ({ createBoater, openPhone }) => {
+test('list and details', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: BAY });
   await openTab(page, 'Alerts');
   await expect(getText(page, 'Floating debris')).toBeVisible();
@@ -67,11 +32,11 @@ test('list and details', async ({ createBoater, openPhone }) => {
   await pressButton(page, /Special Marine Warning/);
   await captureScreen(page, 'alerts-weather-detail');
 
-  await deleteSampleData();
+  await deleteWeatherScene();
   await captureScreen(page, 'alerts-ended');
 });
 
-test('map overlay and cards', async ({ createBoater, openPhone }) => {
+test('map overlay and cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: BAY });
   await pressButton(page, 'Floating debris');
   await captureScreen(page, 'alerts-map-hazard-card');
@@ -86,7 +51,7 @@ test('map overlay and cards', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-map-station-card');
 });
 
-test('report a hazard', async ({ createBoater, openPhone }) => {
+test('report a hazard', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: BAY });
   await openTab(page, 'Alerts');
   await pressButton(page, 'Report hazard');
@@ -103,7 +68,7 @@ test('report a hazard', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-offline-queued');
 });
 
-test('without alerts', async ({ createBoater, openPhone }) => {
+test('without alerts', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), {
     gps: { lat: 37.68, lon: -122.3 },
   });
@@ -118,7 +83,7 @@ test('without alerts', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-offline-empty');
 });
 
-test('before the first check', async ({ createBoater, openPhone }) => {
+test('before the first check', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: null });
   await openTab(page, 'Alerts');
   await captureScreen(page, 'alerts-no-position');
@@ -128,7 +93,7 @@ test('before the first check', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-never-checked');
 });
 
-test('location denied', async ({ createBoater, openPhone }) => {
+test('location denied', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater(), { permissions: { location: 'blocked' } });
   await openTab(page, 'Alerts');
   await expect(getButton(page, 'Turn on location')).toBeVisible();

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { MAX_BOATS_PER_CELL } from '../../domain/nearby/nearby';
@@ -9,16 +10,21 @@ import {
   pressButton,
   storePosition,
   test,
+  updatePhone,
 } from '../e2e/support';
 import { captureScreen } from './captureScreen';
-import { createCrewScene } from './crewScene';
+import { createCrewScene, LONG_NAMES } from './crewScene';
+import { BAY_LOCK } from './locks';
 
-/** Off Hunters Point: charted, and over 5 miles from the boats of other screenshots. */
+/** Off Hunters Point. */
 const CENTER = { lat: 37.7, lon: -122.33 };
-/** Out of range of `CENTER`, since the two tests can run at the same time. */
-const CROWD_CENTER = { lat: 37.6, lon: -122.22 };
 
-test('boats on the map', async ({ createBoater, openPhone }) => {
+async function openBoatCard(page: Page, displayName: string) {
+  await pressButton(page, /^Nearby boats/);
+  await page.getByRole('dialog').getByRole('button', { name: displayName }).click();
+}
+
+test('boats on the map', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const user = await createCrewScene(createBoater, CENTER);
   const page = await openPhone(user, { gps: { ...CENTER, speedMph: 2.2, headingDeg: 48 } });
   await storePosition(await createBoater({ displayName: 'Priya Nair', boatName: 'Kestrel' }), {
@@ -34,28 +40,38 @@ test('boats on the map', async ({ createBoater, openPhone }) => {
   await getButton(page, /^Luis Ferreira, nearby/).waitFor();
   await captureScreen(page, 'boats-markers');
 
-  await pressButton(page, /^Priya Nair, nearby/);
+  await pressButton(page, /^Nearby boats/);
+  await captureScreen(page, 'boats-list');
+  await pressButton(page, 'Close');
+  await openBoatCard(page, 'Priya Nair');
   await captureScreen(page, 'boats-nearby-card');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Maximiliana Featherstonehaughs, crew/);
+  await openBoatCard(page, LONG_NAMES.displayName);
   await captureScreen(page, 'boats-stale-card');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Maya Reyes, crew/);
+  await openBoatCard(page, 'Maya Reyes');
   await captureScreen(page, 'boats-crew-card');
 });
 
-test('a crowded cell, with course vectors', async ({ createBoater, openPhone }) => {
-  const user = await createCrewScene(createBoater, CROWD_CENTER);
+test('a crowded cell, with course vectors', BAY_LOCK, async ({ createBoater, openPhone }) => {
+  const user = await createCrewScene(createBoater, CENTER);
   await Promise.all(
     range(MAX_BOATS_PER_CELL).map(async index =>
-      storePosition(await createBoater(), offsetByMiles(CROWD_CENTER, 0.7 + index / 1000)),
+      storePosition(await createBoater(), offsetByMiles(CENTER, 0.7 + index / 1000)),
     ),
   );
-  const page = await openPhone(user, { gps: { ...CROWD_CENTER, speedMph: 2.2, headingDeg: 48 } });
+  const page = await openPhone(user, { gps: { ...CENTER, speedMph: 2.2, headingDeg: 48 } });
   await pressButton(page, 'Map layers');
   await page.getByRole('switch', { name: 'Marine traffic' }).click();
   await pressButton(page, 'Close');
-  await pressButton(page, /^\d crew /);
   await getText(page, 'Busy area').waitFor();
   await captureScreen(page, 'boats-crowded-with-vectors');
+});
+
+test('no boats nearby', async ({ createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater());
+  await pressButton(page, 'Nearby boats: 0');
+  await captureScreen(page, 'boats-list-empty');
+  await updatePhone(page, { network: 'offline' });
+  await captureScreen(page, 'boats-list-offline');
 });

@@ -17,7 +17,7 @@ const BOAT_DRAWING = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height
   <path d="M395 50V215H300ZM405 70V215H480Z" fill="#FFFFFF"/><path d="M290 225H500L470 255H315Z" fill="#1E293B"/>
 </svg>`;
 
-async function createPhotoUrl() {
+export async function createPhotoUrl() {
   const jpeg = await sharp(Buffer.from(BOAT_DRAWING)).jpeg().toBuffer();
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -15,6 +15,7 @@ import {
 } from '../e2e/support';
 import { PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
+import { BAY_LOCK } from './locks';
 
 const CAMERA_SETTLE_DELAY_MS = 1200;
 const OFF_ALCATRAZ = { lat: 37.8345, lon: -122.4305, speedMph: 6.2, headingDeg: 48 };
@@ -58,7 +59,7 @@ async function zoomInOnOwnBoat(page: Page) {
   await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
 }
 
-test('map styles', async ({ createBoater, openPhone }) => {
+test('map styles', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createSkipperWithBoats(createBoater), { gps: OFF_ALCATRAZ });
   await getButton(page, '2 crew live').waitFor();
 
@@ -68,7 +69,7 @@ test('map styles', async ({ createBoater, openPhone }) => {
   }
 });
 
-test('map overlays', async ({ createBoater, openPhone }) => {
+test('map overlays', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), { gps: OFF_ALCATRAZ });
   for (const name of ['Depth', 'Buoys and markers', 'Hazards']) {
     await pressLayerControl(page, 'switch', name);
@@ -89,7 +90,7 @@ test('map overlays', async ({ createBoater, openPhone }) => {
   }
 });
 
-test('style picker and legend', async ({ createBoater, openPhone }) => {
+test('style picker and legend', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), { gps: OFF_ALCATRAZ });
   await pressButton(page, 'Map layers');
   await page.getByRole('radio', { name: 'Chart' }).click();
@@ -104,7 +105,7 @@ test('style picker and legend', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'map-picker-offline');
 });
 
-test('chart cards', async ({ createBoater, openPhone }) => {
+test('chart cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), { gps: OFF_ALCATRAZ });
   await zoomInOnOwnBoat(page);
 
@@ -117,13 +118,13 @@ test('chart cards', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'map-card-hazard');
 });
 
-test('map before the first fix', async ({ createBoater, openPhone }) => {
+test('map before the first fix', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater(), { gps: null });
   await getText(page, 'Waiting for GPS').waitFor();
   await captureScreen(page, 'map-waiting-for-fix');
 });
 
-test('map with an old fix', async ({ createBoater, openPhone }) => {
+test('map with an old fix', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const user = await createBoater({ visibility: 'crew' });
   const page = await openPhone(user, {
     gps: OFF_ALCATRAZ,
@@ -138,7 +139,7 @@ test('map with an old fix', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'map-old-fix');
 });
 
-test('map with location denied', async ({ createBoater, openPhone }) => {
+test('map with location denied', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createSkipperWithBoats(createBoater), {
     permissions: { location: 'blocked' },
   });
@@ -146,7 +147,7 @@ test('map with location denied', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'map-location-denied');
 });
 
-test('map without a chart', async ({ createBoater, openPhone }) => {
+test('map without a chart', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), {
     gps: OFF_ALCATRAZ,
     preparePage: newPage => newPage.route('**/*.pmtiles', route => route.fulfill({ status: 404 })),

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { MINUTE_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
@@ -8,6 +6,7 @@ import { endSosAlerts } from '../../functions/src/sos/sosJobs';
 import { deleteSosData } from '../../functions/src/sos/userData';
 import {
   firestore,
+  getButton,
   getField,
   getText,
   openTab,
@@ -18,18 +17,19 @@ import {
   updatePhone,
   waitForPosition,
 } from '../e2e/support';
+import { storeFloatPlan } from '../e2e/support/floatPlans';
 import { choosePrivateSos, completeSosHold, getHoldButton, sendSosAs } from '../e2e/support/sos';
+import { startTrip } from '../e2e/support/trips';
 import { LAPSED_PLAN, PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
+import { createCrewScene, createPhotoUrl, LONG_NAMES } from './crewScene';
+import { BAY_LOCK } from './locks';
+import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
-/** San Pablo Strait is more than 5 miles from the boats of every other screenshot. */
+/** San Pablo Strait. */
 const SENDER_COORDINATES = { lat: 37.966, lon: -122.44 };
 const RESPONDER_COORDINATES = { lat: 37.988, lon: -122.415 };
 const NOTE = 'Engine out, drifting toward rocks';
-const LONG_NAMES = {
-  displayName: 'Maximiliana Featherstonehaughs',
-  boatName: 'The Unsinkable Molly Brown III',
-};
 
 const test = baseTest.extend({
   createBoater: async ({ createBoater }, provide) => {
@@ -43,8 +43,7 @@ const test = baseTest.extend({
   },
 });
 
-// These tests share one area, so each would receive the others' alerts if they ran in parallel.
-test.describe.configure({ mode: 'default' });
+test.afterEach(deleteWeatherScene);
 
 async function getAlertReference(sender: User) {
   const alerts = await firestore.collection('sosAlerts').where('senderId', '==', sender.id).get();
@@ -56,13 +55,7 @@ async function expireAlert(sender: User) {
   await endSosAlerts(serverContext, Date.now());
 }
 
-async function createPhotoUrl() {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="240"><path fill="#BFDBFE" d="M0 0h640v170H0z"/><path fill="#1D4E89" d="M0 170h640v70H0z"/><path fill="#FFF" d="M322 20v140h-90zm10 20v120h70zM215 168h205l-30 28H240z"/></svg>`;
-  const jpeg = await sharp(Buffer.from(svg)).jpeg().toBuffer();
-  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-}
-
-test('a public SOS', async ({ createBoater, openPhone }) => {
+test('a public SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const sender = await createBoater();
   const responder = await createBoater({ displayName: 'Priya Nair' });
   await storePosition(responder, RESPONDER_COORDINATES);
@@ -100,7 +93,7 @@ test('a public SOS', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-bar-resolving');
 });
 
-test('an SOS that reaches nobody', async ({ createBoater, openPhone }) => {
+test('an SOS that reaches nobody', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const sender = await createBoater({ ...LONG_NAMES, ...PLUS_PLAN });
   const page = await openPhone(sender, { gps: null });
   await choosePrivateSos(page);
@@ -122,7 +115,7 @@ test('an SOS that reaches nobody', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-own-expired');
 });
 
-test('a refused private SOS', async ({ createBoater, openPhone }) => {
+test('a refused private SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const [sender, contact] = await Promise.all([createBoater(PLUS_PLAN), createBoater()]);
   await storeCrewPair(firestore, { user: sender, trustedContact: true }, { user: contact });
   const page = await openPhone(sender, { gps: SENDER_COORDINATES });
@@ -136,7 +129,7 @@ test('a refused private SOS', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-make-public');
 });
 
-test('an incoming public SOS', async ({ createBoater, openPhone }) => {
+test('an incoming public SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const [sender, responder] = await Promise.all([createBoater(), createBoater()]);
   const gps = { ...RESPONDER_COORDINATES, speedMph: 5, headingDeg: 222 };
   const page = await openPhone(responder, { gps });
@@ -154,7 +147,9 @@ test('an incoming public SOS', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-incoming-acknowledged');
   await pressButton(page, 'Navigate');
   await captureScreen(page, 'sos-incoming-map');
+  await storeWeatherScene();
   await openTab(page, 'Alerts');
+  await getText(page, /checked \d/i).waitFor();
   await captureScreen(page, 'sos-incoming-alerts-tab');
 
   await pressButton(page, /^Sam Carter needs help/);
@@ -166,7 +161,7 @@ test('an incoming public SOS', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'sos-incoming-unavailable');
 });
 
-test('an incoming private SOS ashore', async ({ createBoater, openPhone }) => {
+test('an incoming private SOS ashore', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const boatPhotoUrl = await createPhotoUrl();
   const sender = await createBoater({ ...LONG_NAMES, ...PLUS_PLAN, boatPhotoUrl });
   const contact = await createBoater();
@@ -190,3 +185,35 @@ test('an incoming private SOS ashore', async ({ createBoater, openPhone }) => {
   await getText(page, 'no all-clear').waitFor();
   await captureScreen(page, 'sos-incoming-expired');
 });
+
+test('an SOS from another device', BAY_LOCK, async ({ createBoater, openPhone }) => {
+  const sender = await createBoater();
+  await sendSosAs(sender, SENDER_COORDINATES, { note: NOTE });
+  const page = await openPhone(sender, { gps: SENDER_COORDINATES });
+  await pressButton(page, 'Open your SOS');
+  await captureScreen(page, 'sos-own-other-device');
+});
+
+test(
+  'an own and an incoming SOS offline, with a trip and a float plan',
+  BAY_LOCK,
+  async ({ createBoater, openPhone }) => {
+    const user = await createCrewScene(createBoater, RESPONDER_COORDINATES);
+    await storeFloatPlan(user, [await createBoater()]);
+    const page = await openPhone(user, { gps: RESPONDER_COORDINATES });
+    await startTrip(page);
+    await waitForPosition(user);
+    await sendSosAs(await createBoater({ displayName: 'Ken Tanaka' }), SENDER_COORDINATES);
+    await pressButton(page, 'Close');
+    await getButton(page, /^\d crew live/).waitFor();
+    await updatePhone(page, { network: 'offline' });
+    await pressButton(page, 'SOS');
+    await completeSosHold(page);
+    await pressButton(page, 'Show map');
+    await captureScreen(page, 'sos-combined-map');
+
+    await getButton(page, /^Maya Reyes, crew/).press('Enter');
+    await page.getByRole('heading', { name: 'Maya Reyes' }).click();
+    await captureScreen(page, 'sos-combined-card');
+  },
+);
