@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { formatCoordinates, formatLatitude } from './coordinates';
 import { formatBearing, formatDistance, joinMeasurement } from './measurements';
-import { formatList, getInitials } from './text';
+import { formatList, getInitials, preventLineBreaks } from './text';
 import { formatAge, formatDuration } from './time';
 
 it('formats coordinates in degrees and decimal minutes', () => {
@@ -52,4 +52,8 @@ it.each([
 
 it('joins the last item of a list with "and"', () => {
   expect(formatList(['Dana', 'Lee', 'Maya'])).toBe('Dana, Lee and Maya');
+});
+
+it('replaces every space with a no-break space', () => {
+  expect(preventLineBreaks('9 min ago')).toBe('9\u00A0min\u00A0ago');
 });

@@ -24,3 +24,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatList(items: string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Replaces each space with a no-break space, so that a figure stays on the line of its unit. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, type ImageStyle, type StyleProp } from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../theme';
+import { Icon } from './Icon';
 
 interface BoatPhotoProps {
   url: string | null;
   boatName: string | null;
-  style?: StyleProp<ImageStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing when there is no photo or it cannot be loaded. */
@@ -18,16 +19,26 @@ export function BoatPhoto({ url, boatName, style }: BoatPhotoProps): ReactElemen
     return null;
   }
   return (
-    <Image
-      accessible
-      accessibilityLabel={`Photo of ${boatName ?? 'the boat'}`}
-      source={{ uri: url }}
-      onError={() => setFailedUrl(url)}
-      style={[styles.photo, { backgroundColor: colors.surfaceMuted }, style]}
-    />
+    <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}>
+      {/* Shows until the photo has loaded over it. */}
+      <Icon name="sailing" size={32} color="textPlaceholder" />
+      <Image
+        accessible
+        accessibilityLabel={`Photo of ${boatName ?? 'the boat'}`}
+        source={{ uri: url }}
+        onError={() => setFailedUrl(url)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 132, borderRadius: radii.control },
+  frame: {
+    height: 132,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+  },
 });

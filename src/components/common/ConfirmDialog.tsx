@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -30,10 +30,12 @@ export function ConfirmDialog({
   return (
     <Scrim label={title} onDismiss={() => onAnswer(false)} style={styles.scrim}>
       <Card style={styles.dialog}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{message}</AppText>
+        <ScrollView bounces={false} contentContainerStyle={styles.text}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
         <View style={styles.actions}>
           <Button
             label={confirmLabel}
@@ -48,7 +50,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: { justifyContent: 'center', paddingHorizontal: spacing.xl },
-  dialog: { padding: spacing.xl, gap: spacing.sm, borderRadius: radii.sheet },
+  scrim: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingBottom: spacing.xxl },
+  dialog: { flexShrink: 1, padding: spacing.xl, gap: spacing.sm, borderRadius: radii.sheet },
+  text: { gap: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

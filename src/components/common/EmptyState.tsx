@@ -32,7 +32,7 @@ export function EmptyState({
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-      {children && <View style={styles.actions}>{children}</View>}
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

@@ -32,13 +32,19 @@ export function Screen({
     >
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { borderColor: colors.outline }]}>{footer}</View>}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { borderColor: colors.outline }]}>{footer}</View>
+      )}
     </View>
   );
 }

@@ -94,13 +94,14 @@ export function SheetPanel({
       </GestureDetector>
       <ScrollView
         bounces={false}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
+      {Boolean(footer) && <View style={styles.content}>{footer}</View>}
     </Animated.View>
   );
 }

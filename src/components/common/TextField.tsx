@@ -41,6 +41,7 @@ export function TextField({
       <View style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={helperText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textPlaceholder}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -14,11 +14,12 @@ const VISIBLE_MS_PER_CHARACTER = 60;
 
 function renderToast(tone: Tone, icon: IconName, message = ''): ReactElement {
   return (
-    <View style={styles.toast}>
+    // A toast covers the header's buttons, so a press dismisses it.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => Toast.hide()} style={styles.toast}>
       {message !== '' && (
         <Notice tone={tone} icon={icon} message={message} style={shadows.floating} />
       )}
-    </View>
+    </Pressable>
   );
 }
 

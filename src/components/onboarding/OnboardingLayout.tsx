@@ -9,7 +9,7 @@ interface OnboardingLayoutProps {
   title: string;
   subtitle: string;
   onBack?: () => void;
-  footer: ReactNode;
+  footer: ReactElement;
   children: ReactNode;
 }
 

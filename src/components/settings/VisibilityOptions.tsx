@@ -15,11 +15,11 @@ export const VISIBILITY_DETAILS: Record<
     title: 'Visible',
     subtitle: 'Boaters within 5 miles see your name, position and speed.',
   },
-  crew: { icon: 'people', title: 'Crew only', subtitle: 'Only crew you share with see you.' },
+  crew: { icon: 'people', title: 'Crew only', subtitle: 'Only the crew you choose.' },
   hidden: {
     icon: 'visibility-off',
     title: 'Hidden',
-    subtitle: 'Like Crew only, and you stay unnamed when you answer a stranger’s SOS.',
+    subtitle: 'Crew only, and unnamed if you answer a stranger’s SOS.',
   },
 };
 
@@ -71,7 +71,7 @@ export function VisibilityOptions({ value, onChange }: VisibilityOptionsProps): 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   option: {
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.card,

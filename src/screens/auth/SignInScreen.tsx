@@ -31,6 +31,13 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
   return (
     <AuthLayout heading="Welcome aboard">
+      <Button
+        label="New here? Create an account"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('CreateAccount', { email: getValues('email') })}
+        style={[styles.link, styles.registrationLink]}
+      />
       <EmailField
         control={control}
         name="email"
@@ -43,21 +50,17 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         variant="text"
         isCompact
         onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
-        style={styles.resetLink}
+        style={[styles.link, styles.resetLink]}
       />
       <ErrorNotice message={errorMessage} />
       <Button label="Sign in" isLoading={isPending} onPress={submitForm} />
       <SocialSignInButtons />
-      <Button
-        label="New here? Create an account"
-        variant="text"
-        isCompact
-        onPress={() => navigation.navigate('CreateAccount', { email: getValues('email') })}
-      />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  resetLink: { alignSelf: 'flex-end', marginVertical: -spacing.md, paddingHorizontal: 0 },
+  link: { marginVertical: -spacing.md, paddingHorizontal: 0 },
+  registrationLink: { alignSelf: 'flex-start', marginTop: -spacing.xl, marginBottom: -spacing.sm },
+  resetLink: { alignSelf: 'flex-end' },
 });

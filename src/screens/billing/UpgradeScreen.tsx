@@ -35,7 +35,7 @@ function useCloseOnUpgrade(isSubscribed: boolean): void {
   }, [dispatch, isFocused, isSubscribed, navigation]);
 }
 
-export function UpgradeScreen(): ReactElement {
+export function UpgradeScreen(): ReactElement | null {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const feature = useRoute<RouteProp<RootStackParamList, 'Upgrade'>>().params?.feature;
@@ -50,6 +50,9 @@ export function UpgradeScreen(): ReactElement {
     }
   }, [canQueryStore, dispatch]);
 
+  if (userId === null) {
+    return null;
+  }
   // A user who came from the SOS sheet may be in an emergency.
   const subtitle =
     feature === 'privateSos'
@@ -67,7 +70,7 @@ export function UpgradeScreen(): ReactElement {
         isSubscribed ? (
           <SubscriptionPanel />
         ) : (
-          userId !== null && <PurchasePanel userId={userId} isLapsed={status === 'lapsed'} />
+          <PurchasePanel userId={userId} isLapsed={status === 'lapsed'} />
         )
       }
     >

@@ -12,20 +12,16 @@ export function NotificationsStepScreen(): ReactElement {
       subtitle="Alerts arrive while Sternlight is running."
       footer={<PermissionActions name="notifications" label="Allow notifications" />}
     >
-      <ListRow
-        icon="sos"
-        title="SOS alerts"
-        subtitle="From a boater within 5 miles, or from your crew."
-      />
+      <ListRow icon="sos" title="SOS alerts" subtitle="From crew, or boaters within 5 miles." />
       <ListRow
         icon="thunderstorm"
         title="Weather and hazards"
-        subtitle="One notice for each warning where you are."
+        subtitle="One notice for each local warning."
       />
       <ListRow
         icon="schedule"
         title="Float plan reminders"
-        subtitle="When you, or someone you watch, is due back."
+        subtitle="When you or your crew are due back."
       />
     </OnboardingLayout>
   );

@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement | null {
 
   const visibilityText = pendingVisibility
     ? `Changing to ${VISIBILITY_DETAILS[pendingVisibility].title}, not confirmed yet`
-    : `Visibility: ${VISIBILITY_DETAILS[user.visibility].title}`;
+    : VISIBILITY_DETAILS[user.visibility].title;
 
   return (
     <Screen title="Settings" isTab>
