@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
+import { formatCoordinates } from '../../domain/format/coordinates';
 import { MINUTE_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
+import { acceptCrewInvite } from '../../functions/src/crew/acceptCrewInvite';
+import { redeemInviteCode } from '../../functions/src/crew/redeemInviteCode';
 import { markOverdueFloatPlans } from '../../functions/src/floatPlans/markOverdueFloatPlans';
 import { LAPSED_PLAN, PLUS_PLAN } from '../support/builders';
 import {
@@ -159,6 +162,35 @@ test('a past plan is reused as a separate draft, which can be deleted', async ({
   await pressButton(page, 'Delete');
 
   await expect.poll(listPlanStates).toEqual(['returned']);
+});
+
+test('a contact who is invited from the editor appears in it', async ({
+  createBoater,
+  openPhone,
+}) => {
+  const skipper = await createBoater(PLUS_PLAN);
+  const page = await openPhone(skipper);
+  await openNewPlan(page);
+  await pressButton(page, /^Invite someone to your crew/);
+  const code = (await page.getByRole('img', { name: 'Invite code' }).textContent())!;
+
+  const request = { userId: contact.id, now: Date.now() };
+  await redeemInviteCode(serverContext, { ...request, input: { code } });
+  await acceptCrewInvite(serverContext, { ...request, input: { memberId: skipper.id } });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('switch', { name: 'Dana Wu', exact: true })).toBeVisible();
+});
+
+test('the current position becomes the departure', async ({ area, openPhone }) => {
+  const page = await openPhone(owner);
+  await waitForPosition(owner);
+  await openNewPlan(page);
+
+  await pressButton(page, /^Departure/);
+  await pressButton(page, /^Where I am now/);
+
+  await expect(getButton(page, `${formatCoordinates(area)} Departure`)).toBeVisible();
 });
 
 test('a position is picked on the map while offline', async ({ openPhone }) => {

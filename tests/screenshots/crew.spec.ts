@@ -89,6 +89,19 @@ test('joining a crew', async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'crew-joined');
 });
 
+test('joining a crew on the free plan, with notifications denied', async ({
+  createBoater,
+  openPhone,
+}) => {
+  const user = await createBoater();
+  await redeemCode(user, await createCode(await createBoater({ displayName: 'Maya Reyes' })));
+  const page = await openPhone(user, { permissions: { notifications: 'blocked' } });
+  await openTab(page, 'Crew');
+  await pressButton(page, 'Accept');
+  await getText(page, 'Keeping watch is free.').waitFor();
+  await captureScreen(page, 'crew-joined-free');
+});
+
 test('a full crew after a lapse, with location denied', async ({ createBoater, openPhone }) => {
   const user = await createBoater(LAPSED_PLAN);
   await storeCrewPair(
@@ -126,6 +139,7 @@ test('who can see me', async ({ area, createBoater, openPhone }) => {
 
   await updatePhone(page, { network: 'offline' });
   await pressButton(page, 'Stop all sharing');
+  await captureScreen(page, 'crew-stop-sharing-confirmation');
   await pressButton(page, 'Stop sharing');
   await captureScreen(page, 'crew-stop-sharing-pending');
 

@@ -10,12 +10,14 @@ import {
   getText,
   openTab,
   pressButton,
+  storePosition,
   test,
   updatePhone,
 } from '../e2e/support';
 import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from '../e2e/support/floatPlans';
 import { buildFix, PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
+import { BAY_LOCK } from './locks';
 
 const SAUSALITO = { lat: 37.858, lon: -122.478 };
 const OWNER = { ...PLUS_PLAN, visibility: 'hidden' } as const;
@@ -24,7 +26,7 @@ const CLIPPER_COVE = { destLabel: 'Clipper Cove', destLat: 37.815, destLon: -122
 
 function buildOverdueFields() {
   return {
-    state: 'overdue',
+    state: 'overdue' as const,
     expectedReturnAt: Date.now() - 47 * MINUTE_MS,
     lastPosition: buildFix({ lat: 37.848, lon: -122.45, recordedAt: Date.now() - 72 * MINUTE_MS }),
   };
@@ -36,7 +38,7 @@ async function captureAtText(page: Page, text: string | RegExp, name: string) {
   await captureScreen(page, `floatPlans-${name}`);
 }
 
-test('editor and place picker', async ({ createBoater, openPhone }) => {
+test('editor and place picker', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const owner = await createBoater(OWNER);
   const page = await openPhone(owner, { gps: SAUSALITO });
   await openFloatPlans(page);
@@ -44,6 +46,10 @@ test('editor and place picker', async ({ createBoater, openPhone }) => {
   await pressButton(page, 'New float plan');
   await pressButton(page, 'Activate');
   await captureAtText(page, 'Choose where you’re going.', 'editor-errors');
+
+  await pressButton(page, /^Invite someone/);
+  await captureAtText(page, 'Expires in 7 days', 'editor-invite');
+  await pressButton(page, 'Close');
 
   for (const displayName of ['Dana Wu', LONG_NAME]) {
     await storeCrewPair(firestore, { user: owner }, { user: await createBoater({ displayName }) });
@@ -66,10 +72,11 @@ test('editor and place picker', async ({ createBoater, openPhone }) => {
   await getField(page, 'Passenger 1').fill('Lee Park');
   await getField(page, 'Boat type').fill('sailboat');
   await getField(page, 'Length (ft)').fill('27');
-  await getField(page, 'Your phone').fill('415');
+  await captureAtText(page, /^Registration$/, 'editor-boat');
+  await getField(page, 'Your phone (optional)').fill('415');
   await pressButton(page, 'Activate');
   await captureAtText(page, /Enter a phone number/, 'editor-details');
-  await getField(page, 'Your phone').fill('415 555 0142');
+  await getField(page, 'Your phone (optional)').fill('415 555 0142');
   await pressButton(page, 'Activate');
   await captureAtText(page, 'Activate this plan?', 'activation');
 
@@ -82,7 +89,7 @@ test('editor and place picker', async ({ createBoater, openPhone }) => {
   await captureAtText(page, 'Search needs a signal', 'search-offline');
 });
 
-test('the owner’s plans', async ({ createBoater, openPhone }) => {
+test('the owner’s plans', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const owner = await createBoater(OWNER);
   const contacts = await Promise.all(
     ['Dana Wu', 'Maya Reyes'].map(displayName => createBoater({ displayName })),
@@ -151,6 +158,8 @@ test('the contact’s plans', async ({ createBoater, openPhone }) => {
   await captureAtText(page, /^Overdue$/, 'list-overdue');
   await pressButton(page, 'Back');
   await captureAtText(page, 'Maximiliana is overdue', 'trips-entry-overdue');
+  await openTab(page, 'Crew');
+  await captureAtText(page, 'Maximiliana is overdue', 'crew-card-overdue');
   await openTab(page, 'Map');
   await captureAtText(page, 'Maximiliana is overdue', 'map-chip-overdue');
   await pressFloatPlanChip(page);
@@ -162,4 +171,17 @@ test('the contact’s plans', async ({ createBoater, openPhone }) => {
   await captureAtText(page, 'This plan is no longer available', 'unavailable');
   await updatePhone(page, { network: 'offline' });
   await captureAtText(page, 'Can’t load float plans', 'load-error');
+});
+
+test('an overdue skipper who shares a live position', async ({ area, createBoater, openPhone }) => {
+  const [owner, contact] = [
+    await createBoater(OWNER),
+    await createBoater({ displayName: 'Dana Wu' }),
+  ];
+  await storeFloatPlan(owner, [contact], buildOverdueFields());
+  await storeCrewPair(firestore, { user: owner, shareLocation: true }, { user: contact });
+  await storePosition(owner, area);
+  const page = await openPhone(contact, { permissions: { location: 'blocked' } });
+  await pressFloatPlanChip(page);
+  await captureAtText(page, /^Live$/, 'overdue-live');
 });

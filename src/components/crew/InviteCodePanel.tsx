@@ -4,14 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Crew } from '../../../domain/crew/inviteCode';
 import { MINUTE_MS } from '../../../domain/time';
-import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch } from '../../store/hooks';
-import { showToast } from '../../store/slices/toastSlice';
 import { radii, spacing } from '../../theme';
-import { AppText, Button, ButtonRow, ErrorNotice } from '../common';
+import { AppText, CopyShareButtons } from '../common';
 
 interface InviteCodePanelProps {
   crew: Crew;
@@ -21,21 +17,9 @@ interface InviteCodePanelProps {
 export function InviteCodePanel({
   crew: { inviteCode, inviteExpiresAt },
 }: InviteCodePanelProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { sharing } = useServices();
   const { colors } = useTheme();
   const timeLeft = formatDistanceStrict(inviteExpiresAt, useNow(MINUTE_MS));
   const characters = Array.from(inviteCode);
-  const shareAction = useAsyncAction(() =>
-    sharing.shareText(
-      `Join my crew on Sternlight. Open the Crew tab, tap Enter code and type ${inviteCode}. The code expires in ${timeLeft}.`,
-    ),
-  );
-
-  function copyCode(): void {
-    sharing.copyText(inviteCode);
-    dispatch(showToast('Code copied.'));
-  }
 
   return (
     <>
@@ -56,11 +40,11 @@ export function InviteCodePanel({
       <AppText variant="detail" color="textSecondary" isCentered>
         {`Expires in ${timeLeft}`}
       </AppText>
-      <ButtonRow>
-        <Button label="Copy" icon="content-copy" variant="outline" onPress={copyCode} />
-        <Button label="Share" icon="ios-share" variant="tonal" onPress={shareAction.runAction} />
-      </ButtonRow>
-      <ErrorNotice message={shareAction.errorMessage} />
+      <CopyShareButtons
+        clipboardText={inviteCode}
+        copiedMessage="Code copied."
+        shareSheetText={`Join my crew on Sternlight. Open the Crew tab, tap Enter code and type ${inviteCode}. The code expires in ${timeLeft}.`}
+      />
     </>
   );
 }

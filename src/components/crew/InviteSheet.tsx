@@ -1,11 +1,10 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { isInviteExpired } from '../../../domain/crew/inviteCode';
-import { MINUTE_MS } from '../../../domain/time';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectCrew } from '../../store/slices/crewSlice';
+import { selectActiveMembers, selectCrew } from '../../store/slices/crewSlice';
 import { requestInviteCode } from '../../store/thunks/crewThunks';
 import { AppText, BottomSheet, Button, ErrorNotice, LoadingState } from '../common';
 import { InviteCodePanel } from './InviteCodePanel';
@@ -14,11 +13,18 @@ interface InviteSheetProps {
   onClose: () => void;
 }
 
-/** Shows the user's unexpired code, also offline, and requests one when there is none. */
+/**
+ * Shows the user's unexpired code, also offline, and requests one when there is none. It closes
+ * when someone joins, which reveals the new member.
+ */
 export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const crew = useAppSelector(selectCrew);
-  const now = useNow(MINUTE_MS);
+  const now = useServerNow();
+  const [openedAt] = useState(now);
+  const hasNewMember = useAppSelector(selectActiveMembers).some(
+    ({ joinedAt }) => joinedAt !== null && joinedAt > openedAt,
+  );
   const hasValidCode = crew !== null && !isInviteExpired(crew, now);
   const request = useAsyncAction(() => dispatch(requestInviteCode({ shouldReplace: false })));
   const requestCode = useEffectEvent(request.runAction);
@@ -28,6 +34,12 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
       void requestCode();
     }
   }, [hasValidCode]);
+
+  useEffect(() => {
+    if (hasNewMember) {
+      onClose();
+    }
+  }, [hasNewMember, onClose]);
 
   return (
     <BottomSheet title="Invite to your crew" onClose={onClose}>

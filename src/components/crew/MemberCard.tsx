@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { getFirstName } from '../../../domain/format/text';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useHasPlus } from '../../hooks/useHasPlus';
-import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsCrewBoat } from '../../store/slices/boatsSlice';
 import type { LocalCrewMember } from '../../store/slices/crewCommands';
-import { focusBoat } from '../../store/thunks/boatsThunks';
 import { removeCrewMember } from '../../store/thunks/crewThunks';
 import { spacing } from '../../theme';
 import { BoatPhoto, Card, Divider, IconButton, Touchable } from '../common';
+import { MemberPlanLink } from '../floatPlans/MemberPlanLink';
 import { MemberOptionsSheet } from './MemberOptionsSheet';
 import { MemberSummary } from './MemberSummary';
 import { MemberToggles } from './MemberToggles';
 import { ShareDurationSheet } from './ShareDurationSheet';
+import { useShowMemberOnMap } from './useShowMemberOnMap';
 
 interface MemberCardProps {
   member: LocalCrewMember;
@@ -23,7 +23,7 @@ interface MemberCardProps {
 
 export function MemberCard({ member }: MemberCardProps): ReactElement {
   const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const showMemberOnMap = useShowMemberOnMap();
   const requestConfirmation = useConfirm();
   const hasPlus = useHasPlus();
   const isOnMap = useAppSelector(state => selectIsCrewBoat(state, member.userId));
@@ -35,8 +35,7 @@ export function MemberCard({ member }: MemberCardProps): ReactElement {
 
   function showOnMap(): void {
     closeSheet();
-    dispatch(focusBoat(member.userId));
-    openTab('Map');
+    showMemberOnMap(member.userId);
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -69,6 +68,7 @@ export function MemberCard({ member }: MemberCardProps): ReactElement {
           onPress={() => setOpenSheet('options')}
         />
       </View>
+      <MemberPlanLink memberId={member.userId} />
       <BoatPhoto url={member.boatPhotoUrl} boatName={member.boatName} style={styles.photo} />
       <Divider />
       <MemberToggles member={member} />

@@ -8,6 +8,7 @@ import {
   formatSpeed,
   joinMeasurement,
 } from '../../../domain/format/measurements';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Position } from '../../../domain/position/position';
@@ -26,15 +27,18 @@ function describePosition(position: Position, ownFix: Coordinates | null, now: n
     joinMeasurement(formatSpeed(position.speedMph)),
     ...(ownFix ? [formatRelativePosition(ownFix, position)] : []),
     formatAge(position.recordedAt, now),
-  ].join(' · ');
+  ]
+    .map(preventLineBreaks)
+    .join(' · ');
 }
 
 interface MemberSummaryProps {
   member: CrewMember;
+  trailing?: ReactElement;
 }
 
 /** A member's avatar and name, with where they are or why that is unknown. */
-export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
+export function MemberSummary({ member, trailing }: MemberSummaryProps): ReactElement {
   const now = useNow();
   const position = useAppSelector(state => selectCrewPosition(state, member.userId));
   const ownFix = useAppSelector(selectOwnFix);
@@ -57,6 +61,7 @@ export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
           {position ? describePosition(position, ownFix, now) : noPositionText}
         </AppText>
       </View>
+      {trailing}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { selectCrewLoadStatus } from '../../store/slices/crewSlice';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
 import { selectLinksLoadStatus } from '../../store/slices/shareLinksSlice';
 import { selectSharingSummary, type SharingSummary } from '../../store/slices/sharingSummary';
-import { Notice } from '../common';
+import { Notice, PermissionNotice } from '../common';
 import { LocationOffNotice } from './LocationOffNotice';
 
 function listViewers(summary: SharingSummary): string[] {
@@ -40,7 +40,18 @@ export function SharingSummaryNotice(): ReactElement | null {
     );
   }
   if (!hasLocationPermission) {
-    return <LocationOffNotice />;
+    // Nearby boaters lose a position within minutes. Every other viewer keeps the last one.
+    const remainingViewers = upperFirst(
+      formatList(listViewers({ ...summary, visibility: 'hidden' })),
+    );
+    return remainingViewers === '' ? (
+      <LocationOffNotice />
+    ) : (
+      <PermissionNotice
+        name="location"
+        consequence={`${remainingViewers} may still see your last position.`}
+      />
+    );
   }
   if (!isCrewLoaded || !areLinksLoaded) {
     return null;

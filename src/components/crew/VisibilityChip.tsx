@@ -23,8 +23,8 @@ function describeVisibility(
   const { icon, title } = VISIBILITY_DETAILS[visibility];
   const labelParts = compact([
     title,
-    viewerCount > 0 && `sharing with ${viewerCount}`,
     linkCount > 0 && formatCount(linkCount, 'link'),
+    viewerCount > 0 && `sharing with ${viewerCount}`,
   ]);
   return { icon, label: labelParts.join(' · ') };
 }

@@ -27,7 +27,7 @@ export function PlanListItem({ plan, now }: PlanListItemProps): ReactElement {
     : PLAN_STATUS_STYLES[getPlanStatus(plan, now)];
   const time = isClosed(plan)
     ? formatZonedDate(plan.closedAt ?? plan.expectedReturnAt, plan.timeZone)
-    : `Due back at ${formatZonedTime(plan.expectedReturnAt, plan.timeZone, now)}`;
+    : `Due ${formatZonedTime(plan.expectedReturnAt, plan.timeZone, now)}`;
 
   return (
     <Touchable onPress={() => navigation.navigate('FloatPlanDetail', { planId: plan.id })}>

@@ -15,6 +15,7 @@ import { PlanCountdownCard } from './PlanCountdownCard';
 import { PlanRouteSection } from './PlanRouteSection';
 import { PlanStateCard } from './PlanStateCard';
 import { PLAN_STATUS_STYLES } from './planStatusStyles';
+import { SkipperPositionCard } from './SkipperPositionCard';
 import { usePlanClock } from './usePlanClock';
 
 interface WatchedPlanViewProps {
@@ -51,6 +52,7 @@ export function WatchedPlanView({ plan }: WatchedPlanViewProps): ReactElement {
               message="The plan may have changed since this phone last had a signal."
             />
           )}
+          <SkipperPositionCard skipperId={plan.userId} />
           {needsContactAction(plan, now) && <OverdueSteps plan={plan} />}
           <NotificationsOffNotice />
         </>

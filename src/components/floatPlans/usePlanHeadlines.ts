@@ -12,6 +12,7 @@ import { usePlanClock } from './usePlanClock';
 
 interface PlanHeadline extends PlanStatusStyle {
   planId: string;
+  ownerId: string;
 }
 
 /** Returns one headline for each open plan that the user owns or watches, most urgent first. */
@@ -24,7 +25,11 @@ export function usePlanHeadlines(): PlanHeadline[] {
   );
 
   function createHeadline(plan: FloatPlan): PlanHeadline {
-    const headline = { ...PLAN_STATUS_STYLES[getPlanStatus(plan, now)], planId: plan.id };
+    const headline = {
+      ...PLAN_STATUS_STYLES[getPlanStatus(plan, now)],
+      planId: plan.id,
+      ownerId: plan.userId,
+    };
     if (plan !== ownPlan) {
       return { ...headline, label: formatContactHeadline(plan, now) };
     }

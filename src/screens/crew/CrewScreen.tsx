@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Screen, screenContentStyle } from '../../components/common';
-import { CrewFullCard } from '../../components/crew/CrewFullCard';
+import { FREE_CREW_LIMIT } from '../../../domain/crew/crew';
+import {
+  Button,
+  EmptyState,
+  LockedFeatureCard,
+  Screen,
+  screenContentStyle,
+} from '../../components/common';
 import { CrewLoadState } from '../../components/crew/CrewLoadState';
 import { InviteSheet } from '../../components/crew/InviteSheet';
 import { LocationOffNotice } from '../../components/crew/LocationOffNotice';
@@ -11,6 +17,7 @@ import { MemberCard } from '../../components/crew/MemberCard';
 import { PendingInvites } from '../../components/crew/PendingInvites';
 import { PendingRemovalNotice } from '../../components/crew/PendingRemovalNotice';
 import { useCanAddMember } from '../../components/crew/useCanAddMember';
+import { useHasPlus } from '../../hooks/useHasPlus';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectActiveMembers,
@@ -26,9 +33,11 @@ export function CrewScreen(): ReactElement {
   const invites = useAppSelector(selectInvites);
   const removedMembers = useAppSelector(selectPendingRemovals);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
+  const hasPlus = useHasPlus();
   const canAddMember = useCanAddMember();
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
-  const hasLocationNotice = !hasLocationPermission && members.length > 0;
+  // A free member only watches, which needs no location.
+  const hasLocationNotice = hasPlus && !hasLocationPermission && members.length > 0;
   const hasRemovalNotice = removedMembers.length > 0;
 
   function startInvite(): void {
@@ -86,7 +95,13 @@ export function CrewScreen(): ReactElement {
         ListFooterComponentStyle={styles.section}
         ListFooterComponent={
           <>
-            {!canAddMember && <CrewFullCard />}
+            {!canAddMember && (
+              <LockedFeatureCard
+                feature="crewSize"
+                title="Your crew is full"
+                subtitle={`A free crew holds ${FREE_CREW_LIMIT} people.`}
+              />
+            )}
             <PendingInvites />
           </>
         }

@@ -7,20 +7,26 @@ import { VisibilityOptions } from '../../components/settings/VisibilityOptions';
 import { LinkSharingList } from '../../components/shareLinks/LinkSharingList';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPlanInProgress } from '../../store/slices/floatPlansSlice';
 import { selectSharingSummary } from '../../store/slices/sharingSummary';
 import { stopAllSharing } from '../../store/thunks/crewThunks';
 import { changeVisibility } from '../../store/thunks/sessionThunks';
+
+const STOP_MESSAGE =
+  'You’ll be hidden from nearby boaters and your crew, and your trip links will end. An SOS still includes your position.';
+const OPEN_PLAN_MESSAGE =
+  'Your float plan stays active. Its contacts get your last position if you’re overdue.';
 
 export function WhoCanSeeMeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
   const visibility = useAppSelector(state => selectSharingSummary(state).visibility);
+  const hasOpenPlan = useAppSelector(selectPlanInProgress) !== null;
 
   async function confirmStop(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Stop all sharing?',
-      message:
-        'You’ll be hidden from everyone and your trip links will end. An SOS that you send still includes your position.',
+      message: hasOpenPlan ? `${STOP_MESSAGE}\n\n${OPEN_PLAN_MESSAGE}` : STOP_MESSAGE,
       confirmLabel: 'Stop sharing',
       isDestructive: true,
     });

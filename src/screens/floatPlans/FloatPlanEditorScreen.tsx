@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   ErrorNotice,
+  FormField,
   Notice,
   Screen,
   SectionLabel,
@@ -96,9 +97,19 @@ export function FloatPlanEditorScreen({
       </Card>
       <SectionLabel>Alert if I’m overdue</SectionLabel>
       <ContactsField control={control} />
+      <Card>
+        <FormField
+          control={control}
+          name="skipperPhone"
+          label="Your phone (optional)"
+          hint="Contacts call you first if you’re overdue."
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </Card>
       <SectionLabel>Passengers</SectionLabel>
       <PassengersField control={control} />
-      <SectionLabel>Skipper and boat (optional)</SectionLabel>
+      <SectionLabel>Boat (optional)</SectionLabel>
       <RescueDetailsFields control={control} />
     </Screen>
   );

@@ -62,7 +62,11 @@ export function FloatPlansScreen(): ReactElement {
             <EmptyState
               icon="schedule"
               title="No float plans yet"
-              message="Say where you’re going and when you’ll be back. If you’re overdue, we alert your contacts and show them what to do."
+              message={
+                hasPlus
+                  ? 'Say where you’re going and when you’ll be back. If you’re overdue, we alert your contacts and show them what to do.'
+                  : 'A float plan alerts a boater’s contacts if they aren’t back on time. Plans that name you as a contact appear here.'
+              }
             />
           ) : (
             <PlansLoadingState />

@@ -44,7 +44,12 @@ export function PlaceMapScreen({ navigation, route }: RootScreenProps<'PlaceMap'
             title={point?.name ?? label}
             subtitle={(point && formatPointCoordinates(point)) ?? hint}
           />
-          <Button label="Use this position" isDisabled={point === null} onPress={selectPoint} />
+          <Button
+            label="Use this position"
+            isLoading={isFetching}
+            isDisabled={point === null}
+            onPress={selectPoint}
+          />
         </>
       }
     >

@@ -3,12 +3,15 @@ import { Keyboard } from 'react-native';
 
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import { roundCoordinates } from '../../../domain/geo/roundCoordinates';
-import { PLACE_NAME_MAX_LENGTH, type Place } from '../../../domain/places/place';
+import { isPositionStale } from '../../../domain/nearby/nearby';
+import { PLACE_NAME_MAX_LENGTH, type NamedPoint } from '../../../domain/places/place';
 import { Button, IconButton, Screen, TextField } from '../../components/common';
 import { ROUTE_FIELDS } from '../../components/floatPlans/routeFields';
+import { CurrentPositionCard } from '../../components/places/CurrentPositionCard';
 import { PlaceResults } from '../../components/places/PlaceResults';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
+import { selectOwnFix } from '../../store/slices/boatsSlice';
 import { selectLatestFix } from '../../store/slices/locationSlice';
 
 /** About 1 km, so that each new fix does not repeat the search. */
@@ -21,8 +24,13 @@ export function PlaceSearchScreen({
   const { field, nearbyPoint } = route.params;
   const [query, setQuery] = useState('');
   const origin = useAppSelector(state => nearbyPoint ?? selectLatestFix(state));
+  const ownFix = useAppSelector(selectOwnFix);
+  // Read once, so that each new fix does not repeat the name lookup.
+  const [currentFix] = useState(() =>
+    ownFix !== null && !isPositionStale(ownFix, Date.now()) ? ownFix : null,
+  );
 
-  function selectPlace({ name, lat, lon }: Place): void {
+  function selectPlace({ name, lat, lon }: NamedPoint): void {
     navigation.popTo(
       'FloatPlanEditor',
       { pickedPlace: { field, point: { name, lat, lon } } },
@@ -66,6 +74,9 @@ export function PlaceSearchScreen({
         isCompact
         onPress={() => openMap(origin)}
       />
+      {field === 'departure' && query === '' && currentFix !== null && (
+        <CurrentPositionCard coordinates={currentFix} onSelect={selectPlace} />
+      )}
       <PlaceResults
         query={query.trim()}
         near={origin && roundCoordinates(origin, ORIGIN_DECIMAL_PLACES)}

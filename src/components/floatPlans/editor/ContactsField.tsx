@@ -1,11 +1,12 @@
 import { without } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useOpenTab } from '../../../navigation/useOpenTab';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveMembers } from '../../../store/slices/crewSlice';
 import { Avatar, Card, ListRow, SwitchRow } from '../../common';
+import { CrewLoadState } from '../../crew/CrewLoadState';
+import { InviteSheet } from '../../crew/InviteSheet';
 import { FieldErrorText } from './FieldErrorText';
 import type { PlanFormControl } from './planFormControl';
 
@@ -14,18 +15,20 @@ interface ContactsFieldProps {
 }
 
 export function ContactsField({ control }: ContactsFieldProps): ReactElement {
-  const openTab = useOpenTab();
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
   const members = useAppSelector(selectActiveMembers);
   const { field, fieldState } = useController({ control, name: 'notifyUserIds' });
   return (
     <Card isList>
       {members.length === 0 && (
-        <ListRow
-          icon="person-add"
-          title="Invite someone to your crew"
-          subtitle="Contacts come from your crew. Save this plan, and activate it once they join."
-          onPress={() => openTab('Crew')}
-        />
+        <CrewLoadState>
+          <ListRow
+            icon="person-add"
+            title="Invite someone to your crew"
+            subtitle="They appear here once they join."
+            onPress={() => setIsInviteSheetOpen(true)}
+          />
+        </CrewLoadState>
       )}
       {members.map(({ userId, displayName }) => (
         <SwitchRow
@@ -39,6 +42,7 @@ export function ContactsField({ control }: ContactsFieldProps): ReactElement {
         />
       ))}
       <FieldErrorText message={fieldState.error?.message} />
+      {isInviteSheetOpen && <InviteSheet onClose={() => setIsInviteSheetOpen(false)} />}
     </Card>
   );
 }

@@ -27,13 +27,6 @@ export function RescueDetailsFields({ control }: RescueDetailsFieldsProps): Reac
       <AppText variant="detail" color="textSecondary">
         Rescuers ask for these first. We remember them for your next plan.
       </AppText>
-      <FormField
-        control={control}
-        name="skipperPhone"
-        label="Your phone"
-        inputMode="tel"
-        autoComplete="tel"
-      />
       <View style={styles.grid}>
         {BOAT_FIELDS.map(fieldProps => (
           <View key={fieldProps.name} style={styles.cell}>
