@@ -5,10 +5,14 @@ import {
   type LinkRequest,
   type ShareLink,
 } from '../../domain/shareLinks/shareLink';
+import { SECOND_MS } from '../../domain/time';
 import type { Unsubscribe } from '../utils/subscription';
 import type { FirebaseServices } from './firebase';
 import { callEndpoint } from './request';
 import { subscribeToQuery, type Observer } from './subscriptions';
+
+/** Creation is not retried automatically, so one attempt allows for a cold start on a weak signal. */
+const CREATION_TIMEOUT_MS = 25 * SECOND_MS;
 
 export function subscribeToUnrevokedLinks(
   { firestore }: FirebaseServices,
@@ -23,5 +27,5 @@ export function createShareLink(
   firebase: FirebaseServices,
   request: LinkRequest,
 ): Promise<ShareLink> {
-  return callEndpoint(firebase, createShareLinkEndpoint, request);
+  return callEndpoint(firebase, createShareLinkEndpoint, request, CREATION_TIMEOUT_MS);
 }
