@@ -4,9 +4,9 @@ import type { Subscription } from '../billing/subscription';
 import { emptySchema, type Endpoint } from '../endpoint';
 import { timestampSchema } from '../time';
 
-export const DISPLAY_NAME_MIN_LENGTH = 2;
-export const DISPLAY_NAME_MAX_LENGTH = 30;
-export const BOAT_NAME_MAX_LENGTH = 30;
+const DISPLAY_NAME_MIN_LENGTH = 2;
+const DISPLAY_NAME_MAX_LENGTH = 30;
+const BOAT_NAME_MAX_LENGTH = 30;
 
 function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
@@ -75,8 +75,8 @@ export function hasPlus(user: Pick<User, 'plan' | 'planExpiresAt'>, now: number)
 
 const visibilityRequestSchema = z.object({
   visibility: visibilitySchema,
-  /** When the user chose `visibility`. The default is the time of arrival. */
-  requestedAt: timestampSchema.optional(),
+  /** When the user chose `visibility`, so that the server can refuse a delayed request. */
+  requestedAt: timestampSchema,
 });
 export type VisibilityRequest = z.infer<typeof visibilityRequestSchema>;
 

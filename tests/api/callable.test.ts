@@ -22,7 +22,10 @@ it('rejects a signed-out caller', async () => {
 });
 
 it('refuses input that does not match the schema', async () => {
-  const call = callFunction(phone.services.firebase, 'setVisibility', { visibility: 'public' });
+  const call = callFunction(phone.services.firebase, 'setVisibility', {
+    visibility: 'public',
+    requestedAt: Date.now(),
+  });
 
   await expect(call).rejects.toMatchObject({ reason: 'invalid-input' });
 });

@@ -23,7 +23,7 @@ export async function setVisibility(
   { firestore }: ServerContext,
   { userId, input, now }: CallRequest<VisibilityRequest>,
 ): Promise<void> {
-  const { visibility, requestedAt = now } = input;
+  const { visibility, requestedAt } = input;
   // A phone clock that is ahead must not supersede later requests.
   const visibilityRequestedAt = Math.min(requestedAt, now);
 
