@@ -1,5 +1,6 @@
 import { setLogLevel } from 'firebase/app';
 import { browserSessionPersistence } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 
 import { createFirestorePushGateway } from '../../src/api/firestorePushGateway';
 import type { AppServices } from '../../src/services/appServices';
@@ -22,6 +23,8 @@ export function createPreviewServices(fakes: DeviceFakes): AppServices {
   // The SDK logs each simulated outage as an error.
   setLogLevel('silent');
   const firebase = createEmulatorClient({ persistence: browserSessionPersistence });
+  // The emulator keeps evaluating the listeners of a page that closed without ending them.
+  window.addEventListener('pagehide', () => terminate(firebase.firestore));
   return {
     ...fakes,
     config: {

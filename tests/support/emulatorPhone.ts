@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { delay } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -15,6 +16,8 @@ import { createTestRuntime } from './testRuntime';
 
 /** Longer than the Firestore SDK's longest backoff, which a benchmark's baseline waits for. */
 const STATE_TIMEOUT_MS = 180_000;
+
+const LISTENER_CLOSE_DELAY_MS = 300;
 
 export type EmulatorPhone = Awaited<ReturnType<typeof openEmulatorPhone>>;
 
@@ -34,12 +37,14 @@ export async function openEmulatorPhone(user: User, { roundTripMs = 0 } = {}) {
   await signInWithEmailAndPassword(firebase.auth, getTestEmail(user.id), TEST_PASSWORD);
   const runtime = await createTestRuntime({ user, services: { firebase } });
 
-  async function close() {
+  async function closePhone() {
+    // The emulator fails a write that matches a listener whose connection closed before it ended.
+    await delay(2 * roundTripMs + LISTENER_CLOSE_DELAY_MS);
     await deleteApp(firebase.auth.app);
     proxy.close();
   }
 
-  return { ...runtime, user, proxy, close };
+  return { ...runtime, user, proxy, close: closePhone };
 }
 
 export function waitForState(store: AppStore, isExpected: (state: RootState) => boolean) {

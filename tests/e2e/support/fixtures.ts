@@ -35,6 +35,12 @@ interface Fixtures {
 /** Chromium logs this for every 4xx response, which includes an expected refusal. */
 const HTTP_STATUS_LOG_PREFIX = 'Failed to load resource';
 
+/** Leaving the page ends its Firestore listeners, which closing the context alone does not. */
+async function closeContext(context: BrowserContext) {
+  await Promise.all(context.pages().map(page => page.goto('about:blank')));
+  await context.close();
+}
+
 export const test = baseTest.extend<Fixtures>({
   area: ({}, provide) => provide({ lat: random(-48, -30), lon: random(-160, -90) }),
 
@@ -83,7 +89,7 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(consoleErrors).toEqual([]);
   },
 });
