@@ -5,7 +5,7 @@ import { renderScreen } from '../../../tests/support/renderScreen';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
 import { MINUTE_MS } from '../../../domain/time';
 import { networkChanged } from '../../store/slices/connectivitySlice';
-import { clockChecked } from '../../store/slices/locationSlice';
+import { clockChecked, locationWatchFailed } from '../../store/slices/locationSlice';
 import { storageStatusChanged } from '../../store/slices/tripsSlice';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -30,4 +30,14 @@ it.each([
   renderScreen(<OfflineBanner />, runtime);
 
   expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
+});
+
+it('says that there is no GPS position after the location watch fails twice', async () => {
+  const runtime = await createTestRuntime();
+  runtime.store.dispatch(locationWatchFailed());
+  runtime.store.dispatch(locationWatchFailed());
+
+  renderScreen(<OfflineBanner />, runtime);
+
+  expect(screen.getByText('No GPS position.')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { describeClockError } from '../../../domain/position/clock';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connectivitySlice';
-import { selectClockErrorMs } from '../../store/slices/locationSlice';
+import { selectClockErrorMs, selectIsLocationUnavailable } from '../../store/slices/locationSlice';
 import { selectIsStorageFailing, selectQueuedPointCount } from '../../store/slices/tripsSlice';
 import { spacing } from '../../theme';
 import { BannerRow } from './BannerRow';
@@ -20,7 +20,8 @@ export function OfflineBanner(): ReactElement | null {
   const queuedPointCount = useAppSelector(selectQueuedPointCount);
   const clockErrorMs = useAppSelector(selectClockErrorMs);
   const isStorageFailing = useAppSelector(selectIsStorageFailing);
-  if (!isOffline && clockErrorMs === null && !isStorageFailing) {
+  const isLocationUnavailable = useAppSelector(selectIsLocationUnavailable);
+  if (!isOffline && !isLocationUnavailable && clockErrorMs === null && !isStorageFailing) {
     return null;
   }
 
@@ -41,6 +42,13 @@ export function OfflineBanner(): ReactElement | null {
               ? `${formatCount(queuedPointCount, 'trip point')} waiting to upload.`
               : 'Showing last known positions.'
           }
+        />
+      )}
+      {isLocationUnavailable && (
+        <BannerRow
+          icon="location-off"
+          title="No GPS position."
+          message="Check that Location is on."
         />
       )}
       {clockErrorMs !== null && (
