@@ -12,12 +12,14 @@ import { HazardTypeField } from '../../components/alerts/HazardTypeField';
 import { Button, FormField, Notice, Screen } from '../../components/common';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/types';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reportHazard } from '../../store/slices/alertsSlice';
+import { selectIsOffline } from '../../store/slices/connectivitySlice';
 import { showToast } from '../../store/slices/toastSlice';
 
 export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard'>): ReactElement {
   const dispatch = useAppDispatch();
+  const isOffline = useAppSelector(selectIsOffline);
   const { control, handleSubmit, watch } = useForm<HazardForm>({
     resolver: zodResolver(hazardFormSchema),
     defaultValues: { note: '' },
@@ -27,6 +29,9 @@ export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard
 
   function sendReport(form: HazardForm): void {
     dispatch(reportHazard({ ...form, reportedAt: Date.now() }));
+    if (isOffline) {
+      dispatch(showToast('Report saved. It goes out when you have a signal.', 'info'));
+    }
     disableDiscardGuard();
     navigation.goBack();
   }
