@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { useSafetyAlert } from '../../hooks/useSafetyAlert';
-import { AppText, Button, IconButton, SheetPanel } from '../common';
+import { AppText, Button, SheetPanel } from '../common';
+import { CardCloseButton } from '../map/CardCloseButton';
 import { AlertHeading } from './AlertHeading';
 import { AlertSourceLabel } from './AlertSourceLabel';
 
@@ -27,10 +28,7 @@ export function AlertMapCard({ alertId, onClose }: AlertMapCardProps): ReactElem
   }
   return (
     <SheetPanel hasBottomInset={false} onClose={onClose}>
-      <AlertHeading
-        alert={alert}
-        trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
-      />
+      <AlertHeading alert={alert} trailing={<CardCloseButton onPress={onClose} />} />
       {alert.summary !== '' && <AppText numberOfLines={3}>{alert.summary}</AppText>}
       <AlertSourceLabel alert={alert} />
       <Button

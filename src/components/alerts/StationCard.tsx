@@ -11,7 +11,8 @@ import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppSelector } from '../../store/hooks';
 import { selectKnownObservations } from '../../store/slices/alertsSelectors';
 import { selectLatestFix } from '../../store/slices/locationSlice';
-import { AppText, Divider, IconButton, ListRow, SheetPanel, StatStrip } from '../common';
+import { AppText, Divider, ListRow, SheetPanel, StatStrip } from '../common';
+import { CardCloseButton } from '../map/CardCloseButton';
 
 interface StationCardProps {
   stationId: string;
@@ -41,7 +42,7 @@ export function StationCard({ stationId, onClose }: StationCardProps): ReactElem
         icon="sensors"
         title={`Station ${stationId}`}
         subtitle={formatPositionAndAge(fix, observation, observation.observedAt, now)}
-        trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+        trailing={<CardCloseButton onPress={onClose} />}
       />
       <StatStrip
         stats={[

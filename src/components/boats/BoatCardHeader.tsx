@@ -7,7 +7,8 @@ import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { AppText, Avatar, Badge, BoatPhoto, IconButton } from '../common';
+import { AppText, Avatar, Badge, BoatPhoto } from '../common';
+import { CardCloseButton } from '../map/CardCloseButton';
 
 const AVATAR_SIZE = 56;
 
@@ -42,13 +43,7 @@ export function BoatCardHeader({ position, member, onClose }: BoatCardHeaderProp
           {boatName === null ? `Updated ${age}` : `${boatName} · updated ${age}`}
         </AppText>
       </View>
-      <IconButton
-        icon="close"
-        label="Close"
-        color="textSecondary"
-        onPress={onClose}
-        style={styles.closeButton}
-      />
+      <CardCloseButton onPress={onClose} />
     </View>
   );
 }
@@ -60,5 +55,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
-  closeButton: { marginHorizontal: -spacing.md },
 });

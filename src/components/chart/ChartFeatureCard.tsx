@@ -8,7 +8,8 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import { useAppSelector } from '../../store/hooks';
 import { selectMapStyle, type SelectableFeature } from '../../store/slices/mapSlice';
 import { radii, sizes, spacing } from '../../theme';
-import { AppText, IconButton, SheetPanel } from '../common';
+import { AppText, SheetPanel } from '../common';
+import { CardCloseButton } from '../map/CardCloseButton';
 import { useOwnFix } from '../map/useOwnFix';
 import { formatChartCredit } from './chartCredit';
 import { ChartSymbol } from './ChartSymbol';
@@ -52,7 +53,7 @@ export function ChartFeatureCard({
             </AppText>
           )}
         </View>
-        <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
+        <CardCloseButton onPress={onClose} />
       </View>
       {feature.kind !== 'aid' && feature.description !== null && (
         <AppText>{feature.description}</AppText>
@@ -87,9 +88,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.card,
   },
-  close: { marginHorizontal: -spacing.md },
   facts: { gap: spacing.xs },
   fact: { flexDirection: 'row', gap: spacing.sm },
-  factLabel: { minWidth: 68 },
+  factLabel: { minWidth: '26%' },
   fill: { flex: 1 },
 });

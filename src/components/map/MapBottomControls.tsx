@@ -10,6 +10,7 @@ import { SosButton } from '../sos/SosButton';
 import { TripControl } from '../trips/TripControl';
 import { CREDITS_STRIP_HEIGHT } from './MapCredits';
 import { RecenterButton } from './RecenterButton';
+import { useIsEmergency } from './useIsEmergency';
 
 interface MapBottomControlsProps {
   /** Shows only the SOS button, to make room for a card. */
@@ -22,17 +23,18 @@ export function MapBottomControls({ isCompact, onLayout }: MapBottomControlsProp
   const isCrewChipTrailing = useAppSelector(selectIsLocationDenied);
   // The SOS bar opens an active SOS too, so the button can make room for a card.
   const isSosButtonHidden = useAppSelector(selectIsSosActive) && isCompact;
+  const crewChip = useIsEmergency() ? null : <CrewChip />;
   return (
     <View onLayout={onLayout} style={styles.controls}>
       {!isCompact && (
         <View style={[styles.column, styles.leadingColumn]}>
-          {!isCrewChipTrailing && <CrewChip />}
+          {!isCrewChipTrailing && crewChip}
           <TripControl />
         </View>
       )}
       <View style={[styles.column, styles.trailingColumn]}>
-        {!isCompact && (isCrewChipTrailing ? <CrewChip /> : <RecenterButton />)}
-        {!isSosButtonHidden && <SosButton />}
+        {!isCompact && (isCrewChipTrailing ? crewChip : <RecenterButton />)}
+        {!isSosButtonHidden && <SosButton isCompact={isCompact} />}
       </View>
     </View>
   );

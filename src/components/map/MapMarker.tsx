@@ -22,7 +22,7 @@ const MARKER_LAYERS = [
   'sos',
 ] as const;
 
-export type MarkerLayer = (typeof MARKER_LAYERS)[number];
+type MarkerLayer = (typeof MARKER_LAYERS)[number];
 
 const CENTER_ANCHOR: Point = { x: 0.5, y: 0.5 };
 const VIEW_TRACKING_DURATION_MS = 250;

@@ -14,6 +14,7 @@ import { FollowChip } from './FollowChip';
 import { LocationChip } from './LocationChip';
 import { OwnStats } from './OwnStats';
 import { ScaleBar } from './ScaleBar';
+import { useIsEmergency } from './useIsEmergency';
 
 /** The height of the first row, which spans the screen. */
 export const STATS_ROW_HEIGHT = 64;
@@ -31,7 +32,8 @@ export function MapTopControls({
   onLayout,
 }: MapTopControlsProps): ReactElement {
   const hasIncomingSos = useAppSelector(selectActiveIncomingSosCount) > 0;
-  const isEmergency = useAppSelector(selectIsSosActive) || hasIncomingSos;
+  const isEmergency = useIsEmergency();
+  const isSosActive = useAppSelector(selectIsSosActive);
   // Above a card, a small phone has room for one row, and an incoming SOS takes it.
   const hasStatsRow = !(isCompact && hasIncomingSos);
   return (
@@ -50,7 +52,7 @@ export function MapTopControls({
               <>
                 {!isEmergency && <VisibilityChip />}
                 <LocationChip />
-                <FloatPlanChip />
+                {!isSosActive && <FloatPlanChip />}
                 <FollowChip />
                 <NearbyLimitNotice />
               </>

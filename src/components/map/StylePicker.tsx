@@ -68,7 +68,7 @@ export function StylePicker(): ReactElement {
       {isOffline && (
         <Notice
           icon="cloud-off"
-          message="Satellite, Road and Seamarks need a signal to load new areas. Ocean and Chart work without one."
+          message="Satellite, Road and Seamarks need a signal to load new areas."
         />
       )}
     </>

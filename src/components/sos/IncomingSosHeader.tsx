@@ -9,6 +9,9 @@ import { spacing } from '../../theme';
 import { AppText, Badge, IconButton } from '../common';
 import { getIncomingSosAppearance, getStateChangedAt } from './incomingSosAppearance';
 
+/** A longer title in the large type would push the distance out of view on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 interface IncomingSosHeaderProps {
   alert: SosAlert;
   onClose: () => void;
@@ -30,7 +33,7 @@ export function IncomingSosHeader({ alert, onClose }: IncomingSosHeaderProps): R
         </AppText>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
         {title}
       </AppText>
       <AppText variant="detail" color="textSecondary">

@@ -7,6 +7,7 @@ import type { SosAlert, SosPosition } from '../../../domain/sos/sosAlert';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 import { radii } from '../../theme';
 import { EndpointMarker, MarineMap, OwnBoatMarker, type MarineMapHandle } from '../map';
+import { StatusBarFade } from '../map/StatusBarFade';
 import { useOwnFix } from '../map/useOwnFix';
 import { SosBearingLine } from './SosBearingLine';
 import { SosMarker } from './SosMarker';
@@ -47,6 +48,7 @@ export function IncomingSosMap({ alert, position }: IncomingSosMapProps): ReactE
           </>
         )}
       </MarineMap>
+      <StatusBarFade />
     </View>
   );
 }

@@ -8,10 +8,16 @@ import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../store/slices/sosSlice';
 import { radii, sizes } from '../../theme';
 import { AppText, Touchable } from '../common';
+import { EmergencyCallButton } from './EmergencyCallButton';
 import { EmergencyGuidanceCard } from './EmergencyGuidanceCard';
 
+interface SosButtonProps {
+  /** Reduces the emergency guidance to its call button. */
+  isCompact: boolean;
+}
+
 /** The map's SOS button. Without the location permission, emergency guidance replaces it. */
-export function SosButton(): ReactElement {
+export function SosButton({ isCompact }: SosButtonProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isLocationDenied = useAppSelector(selectIsLocationDenied);
@@ -20,7 +26,7 @@ export function SosButton(): ReactElement {
   );
 
   if (isLocationDenied && !isActive) {
-    return <EmergencyGuidanceCard />;
+    return isCompact ? <EmergencyCallButton /> : <EmergencyGuidanceCard />;
   }
   return (
     <Touchable

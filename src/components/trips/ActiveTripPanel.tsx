@@ -21,7 +21,7 @@ export function ActiveTripPanel({ trip, onStop }: ActiveTripPanelProps): ReactEl
   const { label, tone } = useRecordingStatus(trip, now);
   const statusColor = TONE_COLORS[tone].content;
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <View accessible style={styles.summary}>
         <View style={styles.status}>
           <View style={[styles.dot, { backgroundColor: colors[statusColor] }]} />
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
     paddingLeft: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.card,
     ...shadows.floating,
   },

@@ -7,10 +7,12 @@ import { buildFix, buildPosition, NOW } from '../../../tests/support/builders';
 import { buildChartScene, BUOY } from '../../../tests/support/chartScene';
 import { createRecordingMap } from '../../../tests/support/recordingMap';
 import { renderScreen } from '../../../tests/support/renderScreen';
+import { buildSosAlert } from '../../../tests/support/sosBuilders';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
 import { boatsClockTicked, cellResultsReceived } from '../../store/slices/boatsSlice';
 import { networkChanged } from '../../store/slices/connectivitySlice';
 import { permissionsChecked } from '../../store/slices/deviceSlice';
+import { incomingAlertReceived } from '../../store/slices/incomingSosSlice';
 import { fixAccepted } from '../../store/slices/locationSlice';
 import {
   followTargetChanged,
@@ -217,6 +219,33 @@ describe('boat list', () => {
     await dispatch(networkChanged(false));
 
     expect(screen.queryByText(/^No other Sternlight boaters/)).toBeNull();
+  });
+});
+
+describe('incoming SOS', () => {
+  function createAlertAction(id) {
+    return incomingAlertReceived({ alert: buildSosAlert({ id, senderId: id }), now: NOW });
+  }
+
+  it('replaces the chips of three alerts with one', async () => {
+    const { dispatch } = await renderMapScreen();
+
+    for (const id of ['first', 'second', 'third']) {
+      await dispatch(createAlertAction(id));
+    }
+
+    expect(screen.getByText(/needs? help/)).toHaveTextContent('3 boaters need help');
+  });
+
+  it("draws a line from the user's boat to the sender", async () => {
+    const { map, dispatch } = await renderMapScreen();
+
+    await dispatch(createAlertAction('first'));
+
+    expect(map.Polyline.mock.lastCall[0].coordinates).toEqual([
+      { latitude: 37.83, longitude: -122.43 },
+      { latitude: 37.827, longitude: -122.4325 },
+    ]);
   });
 });
 
