@@ -30,14 +30,15 @@ export function TripControl(): ReactElement {
     setOpenSheet(null);
   }
 
-  function endTrip(): void {
+  async function endTrip(): Promise<void> {
     closeSheet();
     store.dispatch(tripEnded(Date.now()));
+    await offerMarkReturned();
     const trip = selectPastTrips(store.getState()).find(({ id }) => id === localTrip?.trip.id);
-    if (trip) {
+    // An incoming SOS can open during the offer, and the trip must not cover it.
+    if (trip && navigation.isFocused()) {
       navigation.navigate('TripDetail', { trip });
     }
-    void offerMarkReturned();
   }
 
   if (localTrip !== null) {
