@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { AlertsStatus } from '../../../domain/alerts/alertsStatus';
+import { useAlertBadgeCount } from '../../hooks/useAlertBadgeCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { enablePermission } from '../../store/slices/deviceSlice';
-import { selectActiveIncomingSosCount } from '../../store/slices/incomingSosSlice';
 import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { Button, EmptyState, LoadingState } from '../common';
 import type { AlertFilter } from './AlertFilterChips';
@@ -32,7 +32,7 @@ export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): Rea
   const dispatch = useAppDispatch();
   const statusMessage = useStatusMessage(status);
   const isLocationDenied = useAppSelector(selectIsLocationDenied);
-  const hasIncomingSos = useAppSelector(selectActiveIncomingSosCount) > 0;
+  const hasOtherCards = useAlertBadgeCount() > 0;
 
   if (status === 'loading') {
     return <LoadingState message="Checking for alerts…" />;
@@ -46,7 +46,7 @@ export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): Rea
       </EmptyState>
     );
   }
-  if (hasIncomingSos && filter === 'all') {
+  if (hasOtherCards && filter === 'all') {
     return null;
   }
   return <EmptyState icon="notifications-none" {...EMPTY_TEXTS[filter]} />;

@@ -13,6 +13,7 @@ import { AlertsSubtitle } from '../../components/alerts/AlertsSubtitle';
 import { ConditionsCard } from '../../components/alerts/ConditionsCard';
 import { useStatusMessage } from '../../components/alerts/useStatusMessage';
 import { Button, Notice, Screen, screenContentStyle } from '../../components/common';
+import { OverduePlanCards } from '../../components/floatPlans/OverduePlanCards';
 import { IncomingSosCards } from '../../components/sos/IncomingSosCards';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useLocalAlerts } from '../../hooks/useLocalAlerts';
@@ -53,6 +54,7 @@ export function AlertsScreen(): ReactElement {
           <View style={styles.header}>
             <AlertsSubtitle status={status} />
             <IncomingSosCards />
+            <OverduePlanCards />
             {hasAlerts && statusMessage && <Notice {...statusMessage} />}
             <ConditionsCard />
             {hasAlerts && (
