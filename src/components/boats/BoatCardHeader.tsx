@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CrewMember } from '../../../domain/crew/crew';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
@@ -22,7 +23,7 @@ interface BoatCardHeaderProps {
 export function BoatCardHeader({ position, member, onClose }: BoatCardHeaderProps): ReactElement {
   const now = useNow();
   const { userId, displayName, boatName, recordedAt } = position;
-  const age = formatAge(recordedAt, now);
+  const age = preventLineBreaks(formatAge(recordedAt, now));
   return (
     <View style={styles.header}>
       <View>

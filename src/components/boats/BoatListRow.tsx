@@ -6,6 +6,7 @@ import {
   formatSpeed,
   joinMeasurement,
 } from '../../../domain/format/measurements';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import type { Position } from '../../../domain/position/position';
 import { useAppSelector } from '../../store/hooks';
@@ -24,7 +25,7 @@ export function BoatListRow({ position, now, onSelect }: BoatListRowProps): Reac
   const details = compact([
     ownFix && formatRelativePosition(ownFix, position),
     joinMeasurement(formatSpeed(speedMph)),
-    formatAge(recordedAt, now),
+    preventLineBreaks(formatAge(recordedAt, now)),
   ]);
   return (
     <ListRow

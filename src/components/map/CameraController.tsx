@@ -70,15 +70,24 @@ export function CameraController({ mapRef, controlInsets }: CameraControllerProp
   }, [canMoveCamera, focusPoints, dispatch]);
 
   useEffect(() => {
-    if (canMoveCamera && isAwaitingOwnFix) {
+    if (canMoveCamera && isAwaitingOwnFix && selection === null) {
       const crewPositions = Object.values(selectCrewPositions(store.getState()));
       const points = getOverviewPoints(crewPositions, chartBounds);
       if (points !== null) {
-        frameBetweenControls(points);
+        // A single point would be centred on the map, which can be under the controls.
+        frameBetweenControls(points.length === 1 ? getSurroundingPoints(points[0]) : points);
       }
       isOverviewShown.current = true;
     }
-  }, [canMoveCamera, isAwaitingOwnFix, crewBoatCount, chartBounds, store]);
+  }, [
+    canMoveCamera,
+    isAwaitingOwnFix,
+    selection,
+    crewBoatCount,
+    chartBounds,
+    controlInsets.bottom,
+    store,
+  ]);
 
   useEffect(() => {
     if (!canMoveCamera || followedPosition === null) {

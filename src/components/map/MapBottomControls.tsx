@@ -3,9 +3,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocationDenied } from '../../store/slices/locationSlice';
-import { selectIsSosActive } from '../../store/slices/sosSlice';
+import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
 import { CrewChip } from '../boats/CrewChip';
+import { EmergencyCallButton } from '../sos/EmergencyCallButton';
+import { EmergencyGuidanceCard } from '../sos/EmergencyGuidanceCard';
 import { SosButton } from '../sos/SosButton';
 import { TripControl } from '../trips/TripControl';
 import { CREDITS_STRIP_HEIGHT } from './MapCredits';
@@ -19,35 +21,45 @@ interface MapBottomControlsProps {
 }
 
 export function MapBottomControls({ isCompact, onLayout }: MapBottomControlsProps): ReactElement {
-  // The emergency guidance that replaces the SOS button leaves no room for the chip beside it.
-  const isCrewChipTrailing = useAppSelector(selectIsLocationDenied);
+  const isEmergency = useIsEmergency();
+  const isSosActive = useAppSelector(
+    state => selectIsSosActive(state) || selectIsSosActiveElsewhere(state),
+  );
+  const isSosUnavailable = useAppSelector(selectIsLocationDenied) && !isSosActive;
   // The SOS bar opens an active SOS too, so the button can make room for a card.
-  const isSosButtonHidden = useAppSelector(selectIsSosActive) && isCompact;
-  const crewChip = useIsEmergency() ? null : <CrewChip />;
+  const hasSosButton = !isSosUnavailable && !(isSosActive && isCompact);
   return (
     <View onLayout={onLayout} style={styles.controls}>
-      {!isCompact && (
-        <View style={[styles.column, styles.leadingColumn]}>
-          {!isCrewChipTrailing && crewChip}
-          <TripControl />
+      <View style={styles.row}>
+        {!isCompact && (
+          <View style={[styles.column, styles.leadingColumn]}>
+            {!isEmergency && <CrewChip />}
+            <TripControl />
+          </View>
+        )}
+        <View style={[styles.column, styles.trailingColumn]}>
+          {!isCompact && <RecenterButton />}
+          {hasSosButton && <SosButton isActive={isSosActive} />}
+          {isSosUnavailable && isCompact && <EmergencyCallButton />}
         </View>
-      )}
-      <View style={[styles.column, styles.trailingColumn]}>
-        {!isCompact && (isCrewChipTrailing ? crewChip : <RecenterButton />)}
-        {!isSosButtonHidden && <SosButton isCompact={isCompact} />}
       </View>
+      {isSosUnavailable && !isCompact && <EmergencyGuidanceCard />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingBottom: CREDITS_STRIP_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingBottom: CREDITS_STRIP_HEIGHT,
     pointerEvents: 'box-none',
   },
   column: { gap: spacing.md, pointerEvents: 'box-none' },

@@ -51,8 +51,8 @@ export function MapTopControls({
             {!isCompact && (
               <>
                 {!isEmergency && <VisibilityChip />}
-                <LocationChip />
                 {!isSosActive && <FloatPlanChip />}
+                <LocationChip />
                 <FollowChip />
                 <NearbyLimitNotice />
               </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import type { SosAlert } from '../../../domain/sos/sosAlert';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -18,7 +19,7 @@ export function IncomingSosCard({ alert }: IncomingSosCardProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { title, badgeLabel, tone, icon } = getIncomingSosAppearance(alert);
-  const age = formatAge(getStateChangedAt(alert), useServerNow());
+  const age = preventLineBreaks(formatAge(getStateChangedAt(alert), useServerNow()));
   const relativePosition = useRelativeSosPosition(alert);
   const isActive = alert.state === 'active';
   const summary = isActive && relativePosition !== null ? relativePosition : badgeLabel;

@@ -2,6 +2,7 @@ import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { getSosPosition, type SosAlert } from '../../../domain/sos/sosAlert';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -22,7 +23,7 @@ export function IncomingSosHeader({ alert, onClose }: IncomingSosHeaderProps): R
   const { title, badgeLabel, tone } = getIncomingSosAppearance(alert);
   const position = getSosPosition(alert);
   const positionAge = position
-    ? `position updated ${formatAge(position.recordedAt, now)}`
+    ? `position updated ${preventLineBreaks(formatAge(position.recordedAt, now))}`
     : 'no position';
   return (
     <View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatLatitude, formatLongitude } from '../../../domain/format/coordinates';
 import { formatDistance, joinMeasurement } from '../../../domain/format/measurements';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../common';
@@ -25,7 +26,7 @@ export function MaydayPosition(): ReactElement {
       </InsetBox>
     );
   }
-  const age = formatAge(fix.recordedAt, now);
+  const age = preventLineBreaks(formatAge(fix.recordedAt, now));
   return (
     <InsetBox>
       <AppText variant="title">{formatLatitude(fix.lat)}</AppText>

@@ -3,31 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsLocationDenied } from '../../store/slices/locationSlice';
-import { selectIsSosActive, selectIsSosActiveElsewhere } from '../../store/slices/sosSlice';
 import { radii, sizes } from '../../theme';
 import { AppText, Touchable } from '../common';
-import { EmergencyCallButton } from './EmergencyCallButton';
-import { EmergencyGuidanceCard } from './EmergencyGuidanceCard';
 
 interface SosButtonProps {
-  /** Reduces the emergency guidance to its call button. */
-  isCompact: boolean;
+  /** Opens the account's active SOS in place of the sheet for a new one. */
+  isActive: boolean;
 }
 
-/** The map's SOS button. Without the location permission, emergency guidance replaces it. */
-export function SosButton({ isCompact }: SosButtonProps): ReactElement {
+export function SosButton({ isActive }: SosButtonProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const isLocationDenied = useAppSelector(selectIsLocationDenied);
-  const isActive = useAppSelector(
-    state => selectIsSosActive(state) || selectIsSosActiveElsewhere(state),
-  );
-
-  if (isLocationDenied && !isActive) {
-    return isCompact ? <EmergencyCallButton /> : <EmergencyGuidanceCard />;
-  }
   return (
     <Touchable
       aria-label={isActive ? 'Open your SOS' : 'SOS'}

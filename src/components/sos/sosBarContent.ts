@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { getOwnSosStatus, type OwnSos } from '../../../domain/sos/ownSos';
 import type { SosAlert } from '../../../domain/sos/sosAlert';
@@ -23,7 +24,7 @@ export function describeOwnSos(sos: OwnSos, now: number): SosBarContent {
   }
   const detail =
     status === 'disconnected'
-      ? `No signal. Last sent ${formatAge(delivery.lastConfirmedAt, now)}`
+      ? `No signal. Last sent ${preventLineBreaks(formatAge(delivery.lastConfirmedAt, now))}`
       : `Sent ${formatAge(delivery.firstConfirmedAt, now)}`;
   return { title: `${kindLabel} active`, detail };
 }
