@@ -20,9 +20,7 @@ export function AuthLayout({ heading, onBack, children }: AuthLayoutProps): Reac
         onBack && <IconButton icon="arrow-back" label="Back" color="onBrand" onPress={onBack} />
       }
     >
-      <AppText role="heading" variant="title">
-        {heading}
-      </AppText>
+      
       {!isNetworkConnected && (
         <Notice
           title="No signal."
@@ -30,7 +28,8 @@ export function AuthLayout({ heading, onBack, children }: AuthLayoutProps): Reac
           action={<EmergencyCallButton isCompact />}
         />
       )}
-      {children}
+      <AppText role="heading" variant="title">{heading}</AppText>
+{children}
     </BrandScreen>
   );
 }
