@@ -1,4 +1,5 @@
 import { TEST_PASSWORD } from '../../dev/seed/accounts';
+import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { PLUS_PLAN } from '../support/builders';
 import {
   expect,
@@ -12,7 +13,6 @@ import {
   waitForPosition,
 } from './support';
 import { addBoatPhoto } from './support/boatPhoto';
-import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 
 test('shows a changed name to a crew member', async ({ createBoater, openPhone }) => {
   const [owner, member] = await Promise.all([

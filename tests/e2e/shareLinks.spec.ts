@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { Coordinates } from '../../domain/geo/coordinates';
 import { HOUR_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
 import { PLUS_PLAN } from '../support/builders';
@@ -21,7 +22,7 @@ import { openTripLinks, storeShareLink } from './support/shareLinks';
 const ENDED_TEXT = 'This link has ended.';
 
 /** Opens a new link of `owner`, whose boat is at `coordinates`. */
-async function openLiveLink(viewer: Page, owner: User, coordinates) {
+async function openLiveLink(viewer: Page, owner: User, coordinates: Coordinates) {
   const link = await storeShareLink(owner);
   await storePosition(owner, coordinates);
   await viewer.goto(link.url);

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import {
@@ -16,6 +14,7 @@ import {
 } from '../e2e/support';
 import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from '../e2e/support/floatPlans';
 import { buildFix, PLUS_PLAN } from '../support/builders';
+import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
 import { BAY_LOCK } from './locks';
 
@@ -32,61 +31,55 @@ function buildOverdueFields() {
   };
 }
 
-/** Captures the screen with `text` scrolled into view. */
-async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await getText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, `floatPlans-${name}`);
-}
-
 test('editor and place picker', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const owner = await createBoater(OWNER);
   const page = await openPhone(owner, { gps: SAUSALITO });
   await openFloatPlans(page);
-  await captureAtText(page, 'No float plans yet', 'empty');
+  await captureAtText(page, 'No float plans yet', 'floatPlans-empty');
   await pressButton(page, 'New float plan');
   await pressButton(page, 'Activate');
-  await captureAtText(page, 'Choose where you’re going.', 'editor-errors');
+  await captureAtText(page, 'Choose where you’re going.', 'floatPlans-editor-errors');
 
   await pressButton(page, /^Invite someone/);
-  await captureAtText(page, 'Expires in 7 days', 'editor-invite');
+  await captureAtText(page, 'Expires in 7 days', 'floatPlans-editor-invite');
   await pressButton(page, 'Close');
 
   for (const displayName of ['Dana Wu', LONG_NAME]) {
     await storeCrewPair(firestore, { user: owner }, { user: await createBoater({ displayName }) });
   }
   await pressButton(page, /^Departure/);
-  await captureAtText(page, 'Find a place', 'search-empty');
+  await captureAtText(page, 'Find a place', 'floatPlans-search-empty');
   await getField(page, 'Place or coordinates').fill('Xyzzyx reef');
-  await captureAtText(page, 'No places found', 'search-no-results');
+  await captureAtText(page, 'No places found', 'floatPlans-search-no-results');
   await pressButton(page, 'Pick on the map');
-  await captureAtText(page, 'Use this position', 'map-picker');
+  await captureAtText(page, 'Use this position', 'floatPlans-map-picker');
   await pressButton(page, 'Use this position');
   await pressButton(page, /^Destination/);
   await getField(page, 'Place or coordinates').fill('richmond');
-  await captureAtText(page, /^Richmond$/, 'search-results');
+  await captureAtText(page, /^Richmond$/, 'floatPlans-search-results');
   await pressButton(page, /^Richmond California/);
   await page.getByRole('switch', { name: 'Dana Wu' }).click();
-  await captureAtText(page, /^Trip$/, 'editor');
+  await captureAtText(page, /^Trip$/, 'floatPlans-editor');
 
   await pressButton(page, 'Add passenger');
   await getField(page, 'Passenger 1').fill('Lee Park');
   await getField(page, 'Boat type').fill('sailboat');
   await getField(page, 'Length (ft)').fill('27');
-  await captureAtText(page, /^Registration$/, 'editor-boat');
+  await captureAtText(page, /^Registration$/, 'floatPlans-editor-boat');
   await getField(page, 'Your phone (optional)').fill('415');
   await pressButton(page, 'Activate');
-  await captureAtText(page, /Enter a phone number/, 'editor-details');
+  await captureAtText(page, /Enter a phone number/, 'floatPlans-editor-details');
   await getField(page, 'Your phone (optional)').fill('415 555 0142');
   await pressButton(page, 'Activate');
-  await captureAtText(page, 'Activate this plan?', 'activation');
+  await captureAtText(page, 'Activate this plan?', 'floatPlans-activation');
 
   await updatePhone(page, { network: 'offline' });
   await pressButton(page, 'Activate');
   await expect(getText(page, /Can’t reach Sternlight. Check/)).toBeVisible();
-  await captureAtText(page, /You can fill this in now/, 'editor-offline');
+  await captureAtText(page, /You can fill this in now/, 'floatPlans-editor-offline');
   await pressButton(page, /Destination$/);
   await getField(page, 'Place or coordinates').fill('tiburon');
-  await captureAtText(page, 'Search needs a signal', 'search-offline');
+  await captureAtText(page, 'Search needs a signal', 'floatPlans-search-offline');
 });
 
 test('the owner’s plans', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -102,33 +95,33 @@ test('the owner’s plans', BAY_LOCK, async ({ createBoater, openPhone }) => {
   });
   await storeFloatPlan(owner, contacts, { state: 'returned', closedAt: Date.now() - 6 * DAY_MS });
   const page = await openPhone(owner, { gps: SAUSALITO });
-  await captureAtText(page, /^Due back in/, 'map-chip');
+  await captureAtText(page, /^Due back in/, 'floatPlans-map-chip');
   await openFloatPlans(page);
-  await captureAtText(page, 'Your plan', 'list');
+  await captureAtText(page, 'Your plan', 'floatPlans-list');
   await pressButton(page, /Draft$/);
-  await captureAtText(page, /Nobody is watching yet/, 'draft');
+  await captureAtText(page, /Nobody is watching yet/, 'floatPlans-draft');
   await pressButton(page, 'Back');
   await pressButton(page, /Returned$/);
-  await captureAtText(page, 'The watch has ended.', 'returned');
+  await captureAtText(page, 'The watch has ended.', 'floatPlans-returned');
   await pressButton(page, 'Back');
 
   await pressButton(page, /Active$/);
-  await captureAtText(page, 'Watch confirmed', 'active');
-  await captureAtText(page, 'Cancel plan', 'active-details');
+  await captureAtText(page, 'Watch confirmed', 'floatPlans-active');
+  await captureAtText(page, 'Cancel plan', 'floatPlans-active-details');
   await planReference.update(buildOverdueFields());
-  await captureAtText(page, /We alert your contacts every hour/, 'overdue-owner');
+  await captureAtText(page, /We alert your contacts every hour/, 'floatPlans-overdue-owner');
   await planReference.update({
     state: 'active',
     expectedReturnAt: Date.now() + 12 * MINUTE_MS,
     lastPosition: null,
     notifyUserIds: [],
   });
-  await captureAtText(page, /^No contacts$/, 'no-contacts');
+  await captureAtText(page, /^No contacts$/, 'floatPlans-no-contacts');
   await planReference.update({ notifyUserIds: [contacts[0].id] });
   await expect(getText(page, 'Watch confirmed')).toBeVisible();
   await updatePhone(page, { network: 'offline' });
   await pressButton(page, 'Add 1 hour');
-  await captureAtText(page, 'Not sent yet', 'pending');
+  await captureAtText(page, 'Not sent yet', 'floatPlans-pending');
 });
 
 test('the contact’s plans', async ({ createBoater, openPhone }) => {
@@ -136,13 +129,13 @@ test('the contact’s plans', async ({ createBoater, openPhone }) => {
   const contact = await createBoater({ displayName: 'Dana Wu' });
   const page = await openPhone(contact, { permissions: { location: 'blocked' } });
   await openFloatPlans(page);
-  await captureAtText(page, 'No float plans yet', 'locked');
+  await captureAtText(page, 'No float plans yet', 'floatPlans-locked');
 
   const planReference = await storeFloatPlan(owner, [contact], {
     notes: 'VHF on 16, flares and 4 life jackets.',
   });
   await pressButton(page, /Active$/);
-  await captureAtText(page, /we alert you and show you/, 'watched');
+  await captureAtText(page, /we alert you and show you/, 'floatPlans-watched');
   await pressButton(page, /^2 passengers/);
   await expect(getButton(page, 'Call Lee Park')).toBeVisible();
   await captureScreen(page, 'floatPlans-passengers');
@@ -150,27 +143,27 @@ test('the contact’s plans', async ({ createBoater, openPhone }) => {
   await planReference.update({ expectedReturnAt: Date.now() - 20 * MINUTE_MS });
   await expect(getText(page, 'What to do')).toBeVisible();
   await updatePhone(page, { network: 'offline' });
-  await captureAtText(page, 'Saved copy.', 'watched-offline');
+  await captureAtText(page, 'Saved copy.', 'floatPlans-watched-offline');
   await updatePhone(page, { network: 'online' });
 
   await planReference.update(buildOverdueFields());
   await pressButton(page, 'Back');
-  await captureAtText(page, /^Overdue$/, 'list-overdue');
+  await captureAtText(page, /^Overdue$/, 'floatPlans-list-overdue');
   await pressButton(page, 'Back');
-  await captureAtText(page, 'Maximiliana is overdue', 'trips-entry-overdue');
+  await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-trips-entry-overdue');
   await openTab(page, 'Crew');
-  await captureAtText(page, 'Maximiliana is overdue', 'crew-card-overdue');
+  await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-crew-card-overdue');
   await openTab(page, 'Map');
-  await captureAtText(page, 'Maximiliana is overdue', 'map-chip-overdue');
+  await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-map-chip-overdue');
   await pressFloatPlanChip(page);
-  await captureAtText(page, /^Overdue$/, 'overdue');
-  await captureAtText(page, /^Last position, /, 'overdue-position');
+  await captureAtText(page, /^Overdue$/, 'floatPlans-overdue');
+  await captureAtText(page, /^Last position, /, 'floatPlans-overdue-position');
   await planReference.update({ state: 'returned', closedAt: Date.now(), lastPosition: null });
-  await captureAtText(page, /no longer need to keep watch/, 'all-clear');
+  await captureAtText(page, /no longer need to keep watch/, 'floatPlans-all-clear');
   await planReference.delete();
-  await captureAtText(page, 'This plan is no longer available', 'unavailable');
+  await captureAtText(page, 'This plan is no longer available', 'floatPlans-unavailable');
   await updatePhone(page, { network: 'offline' });
-  await captureAtText(page, 'Can’t load float plans', 'load-error');
+  await captureAtText(page, 'Can’t load float plans', 'floatPlans-load-error');
 });
 
 test('an overdue skipper who shares a live position', async ({ area, createBoater, openPhone }) => {
@@ -183,5 +176,5 @@ test('an overdue skipper who shares a live position', async ({ area, createBoate
   await storePosition(owner, area);
   const page = await openPhone(contact, { permissions: { location: 'blocked' } });
   await pressFloatPlanChip(page);
-  await captureAtText(page, /^Live$/, 'overdue-live');
+  await captureAtText(page, /^Live$/, 'floatPlans-overdue-live');
 });

@@ -20,7 +20,9 @@ import { openTripLinks, storeShareLink } from '../e2e/support/shareLinks';
 import { LAPSED_PLAN, PLUS_PLAN } from '../support/builders';
 import { storeTripPoints } from '../support/shareLinkBuilders';
 import { buildTrackPoint, buildTrip } from '../support/tripBuilders';
+import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
+import { BAY_LOCK } from './locks';
 
 const OWNER = { ...PLUS_PLAN, visibility: 'hidden' } as const;
 const LONG_NAMES = {
@@ -58,11 +60,6 @@ async function storeSharedTrip(owner: User, origin: Coordinates, ageMs = 0) {
   return storeShareLink(owner, { createdAt: startedAt, expiresAt: startedAt + 4 * HOUR_MS });
 }
 
-async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await getText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, `shareLinks-${name}`);
-}
-
 async function captureViewer(page: Page, text: string | RegExp, name: string) {
   await page.setViewportSize(DESKTOP);
   await page.reload();
@@ -81,35 +78,35 @@ test('trip links screen', async ({ createBoater, openPhone }) => {
   const owner = await createBoater(OWNER);
   const page = await openPhone(owner);
   await openTripLinks(page);
-  await captureAtText(page, 'No active links', 'empty');
+  await captureAtText(page, 'No active links', 'shareLinks-empty');
 
   await page.route('**/createShareLink', route => route.abort());
   await pressButton(page, 'Create link');
-  await captureAtText(page, /^Can’t reach Sternlight/, 'error');
+  await captureAtText(page, /^Can’t reach Sternlight/, 'shareLinks-error');
 
   await page.unrouteAll();
   await storeShareLink(owner, { createdAt: Date.now() - 38 * MINUTE_MS });
   await pressButton(page, 'Create link');
   await expect(getText(page, '4 h left')).toBeVisible();
-  await captureAtText(page, 'Active links', 'active');
+  await captureAtText(page, 'Active links', 'shareLinks-active');
 
   await firestore.doc(`users/${owner.id}`).update(LAPSED_PLAN);
-  await captureAtText(page, 'New links need Plus', 'locked');
+  await captureAtText(page, 'New links need Plus', 'shareLinks-locked');
 
   await firestore.doc(`users/${owner.id}`).update(PLUS_PLAN);
   await expect(getText(page, 'Create link')).toBeVisible();
   await updatePhone(page, { network: 'offline' });
   await pressButton(page, /^Revoke the link/);
   await pressButton(page, 'Revoke');
-  await captureAtText(page, 'Revoke pending', 'offline');
+  await captureAtText(page, 'Revoke pending', 'shareLinks-offline');
 
   await pressButton(page, 'Back');
   await openTab(page, 'Map');
   await pressButton(page, /^Who can see me/);
-  await captureAtText(page, 'Revoke pending', 'who-can-see-me');
+  await captureAtText(page, 'Revoke pending', 'shareLinks-who-can-see-me');
 });
 
-test('viewer on the chart', async ({ createBoater, page, context }) => {
+test('viewer on the chart', BAY_LOCK, async ({ createBoater, page, context }) => {
   const link = await storeSharedTrip(await createBoater(OWNER), OFF_MARINA_GREEN);
   await page.goto(link.url);
   await captureViewer(page, /^Live$/, 'live');

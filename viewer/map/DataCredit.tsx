@@ -18,9 +18,11 @@ export function DataCredit({ metadata, coverage }: DataCreditProps): ReactElemen
   ]);
   return (
     <div className="map-credit">
-      <AppText variant="caption" color="textSecondary">
-        {credits.join(' · ')}
-      </AppText>
+      {credits.map(credit => (
+        <AppText key={credit} variant="caption" color="textSecondary">
+          {credit}
+        </AppText>
+      ))}
     </div>
   );
 }

@@ -20,7 +20,6 @@ export function AuthLayout({ heading, onBack, children }: AuthLayoutProps): Reac
         onBack && <IconButton icon="arrow-back" label="Back" color="onBrand" onPress={onBack} />
       }
     >
-      
       {!isNetworkConnected && (
         <Notice
           title="No signal."
@@ -28,8 +27,10 @@ export function AuthLayout({ heading, onBack, children }: AuthLayoutProps): Reac
           action={<EmergencyCallButton isCompact />}
         />
       )}
-      <AppText role="heading" variant="title">{heading}</AppText>
-{children}
+      <AppText role="heading" variant="title">
+        {heading}
+      </AppText>
+      {children}
     </BrandScreen>
   );
 }

@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTimeLeft } from '../../../domain/shareLinks/shareLink';
-import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useAppDispatch } from '../../store/hooks';
 import type { LocalShareLink } from '../../store/slices/shareLinksSlice';
-import { showToast } from '../../store/slices/toastSlice';
 import { radii, sizes, spacing } from '../../theme';
-import { AppText, Button, ButtonRow, Card, ErrorNotice, Icon, Touchable } from '../common';
+import { AppText, Card, CopyShareButtons, Icon, Touchable } from '../common';
 import { LinkRow } from './LinkRow';
 
 interface LinkCardProps {
@@ -19,20 +15,8 @@ interface LinkCardProps {
 }
 
 export function LinkCard({ link, now }: LinkCardProps): ReactElement {
-  const dispatch = useAppDispatch();
   const openLink = useOpenLink();
-  const { sharing } = useServices();
   const { colors } = useTheme();
-  const shareAction = useAsyncAction(() =>
-    sharing.shareText(
-      `Follow my trip live on Sternlight (${formatTimeLeft(link.expiresAt, now)}): ${link.url}`,
-    ),
-  );
-
-  function copyLink(): void {
-    sharing.copyText(link.url);
-    dispatch(showToast('Link copied.'));
-  }
 
   return (
     <Card isList>
@@ -56,23 +40,11 @@ export function LinkCard({ link, now }: LinkCardProps): ReactElement {
             </AppText>
             <Icon name="open-in-new" size={20} color="textSecondary" />
           </Touchable>
-          <ButtonRow>
-            <Button
-              label="Copy"
-              icon="content-copy"
-              variant="outline"
-              isCompact
-              onPress={copyLink}
-            />
-            <Button
-              label="Share"
-              icon="ios-share"
-              variant="tonal"
-              isCompact
-              onPress={shareAction.runAction}
-            />
-          </ButtonRow>
-          <ErrorNotice message={shareAction.errorMessage} />
+          <CopyShareButtons
+            clipboardText={link.url}
+            copiedMessage="Link copied."
+            shareSheetText={`Follow my trip live on Sternlight (${formatTimeLeft(link.expiresAt, now)}): ${link.url}`}
+          />
         </View>
       )}
     </Card>
@@ -80,7 +52,7 @@ export function LinkCard({ link, now }: LinkCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, paddingBottom: spacing.md },
+  actions: { gap: spacing.md, paddingBottom: spacing.md },
   address: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

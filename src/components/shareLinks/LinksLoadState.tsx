@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { reconnectListeners } from '../../api/subscriptions';
-import { useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectLinksLoadStatus } from '../../store/slices/shareLinksSlice';
-import { Button, EmptyState, LoadingState } from '../common';
+import { ListenerLoadState } from '../common';
 
 interface LinksLoadStateProps {
   /** The empty state, shown only after the server has confirmed that there are no links. */
@@ -12,23 +10,14 @@ interface LinksLoadStateProps {
 }
 
 export function LinksLoadState({ children }: LinksLoadStateProps): ReactElement {
-  const { firebase } = useServices();
   const loadStatus = useAppSelector(selectLinksLoadStatus);
-  switch (loadStatus) {
-    case 'loading':
-      return <LoadingState message="Loading your links…" />;
-    case 'failed':
-      return (
-        <EmptyState
-          icon="cloud-off"
-          tone="warning"
-          title="Can’t load your links"
-          message="Check your signal. Links you created earlier may still be active."
-        >
-          <Button label="Try again" variant="tonal" onPress={() => reconnectListeners(firebase)} />
-        </EmptyState>
-      );
-    case 'loaded':
-      return children;
-  }
+  return loadStatus === 'loaded' ? (
+    children
+  ) : (
+    <ListenerLoadState
+      subject="your links"
+      hasFailed={loadStatus === 'failed'}
+      failureHint="Links you created earlier may still be active."
+    />
+  );
 }

@@ -28,7 +28,11 @@ export function NewLinkCard(): ReactElement {
       </View>
       <DurationPicker value={durationHours} onChange={setDurationHours} />
       {isOffline ? (
-        <Notice icon="cloud-off" tone="neutral" message="You need a signal to create a link." />
+        <Notice
+          icon="cloud-off"
+          title="No signal."
+          message="You can create a link when you have one."
+        />
       ) : (
         <ErrorNotice message={creation.errorMessage} />
       )}

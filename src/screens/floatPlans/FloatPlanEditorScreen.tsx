@@ -84,7 +84,8 @@ export function FloatPlanEditorScreen({
       {isOffline && (
         <Notice
           icon="cloud-off"
-          message="You can fill this in now. Saving and activating need a signal."
+          title="No signal."
+          message="You can fill this in now and save it when you have one."
         />
       )}
       <SectionLabel>Trip</SectionLabel>

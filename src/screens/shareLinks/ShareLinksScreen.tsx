@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, Screen, SectionLabel } from '../../components/common';
+import { EmptyState, LockedFeatureCard, Screen, SectionLabel } from '../../components/common';
 import { LinkCard } from '../../components/shareLinks/LinkCard';
 import { LinksLoadState } from '../../components/shareLinks/LinksLoadState';
-import { LinksLockedCard } from '../../components/shareLinks/LinksLockedCard';
 import { LinkTrackingNotice } from '../../components/shareLinks/LinkTrackingNotice';
 import { NewLinkCard } from '../../components/shareLinks/NewLinkCard';
 import { useActiveLinks } from '../../components/shareLinks/useActiveLinks';
@@ -14,7 +13,15 @@ export function ShareLinksScreen(): ReactElement {
   const { links, now } = useActiveLinks();
   return (
     <Screen title="Trip links">
-      {hasPlus ? <NewLinkCard /> : <LinksLockedCard />}
+      {hasPlus ? (
+        <NewLinkCard />
+      ) : (
+        <LockedFeatureCard
+          feature="shareLinks"
+          title="New links need Plus"
+          subtitle="Let anyone follow your trip."
+        />
+      )}
       {links.length === 0 ? (
         <LinksLoadState>
           <EmptyState
