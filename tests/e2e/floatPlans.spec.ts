@@ -24,6 +24,7 @@ import {
   waitForPosition,
 } from './support';
 import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from './support/floatPlans';
+import { endTrip, startTrip } from './support/trips';
 
 let owner: User;
 let contact: User;
@@ -124,11 +125,9 @@ test('ending a trip offers to mark the plan returned', async ({ openPhone }) => 
   await storeFloatPlan(owner, [contact]);
   const page = await openPhone(owner);
   await expect(getButton(page, /^Float plan: /)).toBeVisible();
-  await pressButton(page, 'Start trip');
-  await pressButton(page, 'Start recording');
+  await startTrip(page);
 
-  await pressButton(page, 'Stop trip');
-  await pressButton(page, 'End trip');
+  await endTrip(page);
   await pressButton(page, 'Mark returned');
 
   await expect.poll(listPlanStates).toEqual(['returned']);

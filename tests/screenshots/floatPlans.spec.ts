@@ -153,6 +153,8 @@ test('the contact’s plans', async ({ createBoater, openPhone }) => {
   await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-trips-entry-overdue');
   await openTab(page, 'Crew');
   await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-crew-card-overdue');
+  await openTab(page, 'Alerts');
+  await captureAtText(page, /^Overdue$/, 'floatPlans-alerts-overdue');
   await openTab(page, 'Map');
   await captureAtText(page, 'Maximiliana is overdue', 'floatPlans-map-chip-overdue');
   await pressFloatPlanChip(page);

@@ -28,7 +28,7 @@ export function InviteCodeForm({ onRedeemed }: InviteCodeFormProps): ReactElemen
   return (
     <>
       <AppText color="textSecondary">
-        {`Enter the ${INVITE_CODE_LENGTH}-character code from the person who invited you. You’ll see whose crew it is before you join.`}
+        {`Enter the ${INVITE_CODE_LENGTH}-character code from your invite. You’ll see whose crew it is before you join.`}
       </AppText>
       <FormField
         control={control}

@@ -7,18 +7,19 @@ import { isInviteExpired } from '../../../domain/crew/inviteCode';
 import { MINUTE_MS } from '../../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
-import { selectCrew, selectInvites } from '../../store/slices/crewSlice';
+import { selectCrew } from '../../store/slices/crewSlice';
 import { SectionLabel } from '../common';
 import { InviteCodeCard } from './InviteCodeCard';
 import { ReceivedInviteCard } from './ReceivedInviteCard';
 import { SentInviteCard } from './SentInviteCard';
 import { useCanAddMember } from './useCanAddMember';
+import { useUnexpiredInvites } from './useUnexpiredInvites';
 
 export function PendingInvites(): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
   const crew = useAppSelector(selectCrew);
-  const invites = useAppSelector(selectInvites).filter(invite => !isInviteExpired(invite, now));
+  const invites = useUnexpiredInvites();
   const hasUsableCode = useCanAddMember() && crew !== null && !isInviteExpired(crew, now);
   if (!hasUsableCode && invites.length === 0) {
     return null;

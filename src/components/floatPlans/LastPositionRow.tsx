@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import { formatZonedTime } from '../../../domain/floatPlans/zonedTime';
-import { formatCoordinates } from '../../../domain/format/coordinates';
+import { formatLatitude, formatLongitude } from '../../../domain/format/coordinates';
 import { formatBearing, formatSpeed, joinMeasurement } from '../../../domain/format/measurements';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { ListRow } from '../common';
 
@@ -26,7 +27,7 @@ export function LastPositionRow({
       />
     );
   }
-  const { recordedAt, speedMph, headingDeg } = lastPosition;
+  const { lat, lon, recordedAt, speedMph, headingDeg } = lastPosition;
   const speed = joinMeasurement(formatSpeed(speedMph));
   const motion =
     headingDeg === null ? speed : `${speed} · ${joinMeasurement(formatBearing(headingDeg))}`;
@@ -34,7 +35,7 @@ export function LastPositionRow({
     <ListRow
       icon="sailing"
       tone="danger"
-      title={formatCoordinates(lastPosition)}
+      title={[formatLatitude(lat), formatLongitude(lon)].map(preventLineBreaks).join(', ')}
       subtitle={`Last position, ${formatAge(recordedAt, now)}\n${formatZonedTime(recordedAt, timeZone, now)} · ${motion}`}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import { useMarkReturnedOffer } from '../../hooks/useMarkReturnedOffer';
@@ -10,7 +10,7 @@ import {
 } from '../../store/slices/floatPlansSlice';
 import { extendFloatPlan } from '../../store/thunks/floatPlansThunks';
 import { spacing } from '../../theme';
-import { Badge, Button, ButtonRow, Notice } from '../common';
+import { Badge, Button, Notice } from '../common';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { PendingChangeNotice } from './PendingChangeNotice';
 import { PlanCountdownCard } from './PlanCountdownCard';
@@ -47,7 +47,7 @@ export function OpenPlanControls({ plan, now, guidance }: OpenPlanControlsProps)
         badge={<Badge label={label} tone={tone} />}
         guidance={guidance}
       />
-      <ButtonRow>
+      <View style={styles.buttons}>
         <Button
           label="Mark returned"
           icon="check"
@@ -63,7 +63,7 @@ export function OpenPlanControls({ plan, now, guidance }: OpenPlanControlsProps)
           onPress={() => dispatch(extendFloatPlan(plan))}
           style={styles.button}
         />
-      </ButtonRow>
+      </View>
       <PendingChangeNotice plan={plan} now={now} />
       <NotificationsOffNotice />
       {plan.notifyUserIds.length === 0 && (
@@ -78,6 +78,7 @@ export function OpenPlanControls({ plan, now, guidance }: OpenPlanControlsProps)
 }
 
 const styles = StyleSheet.create({
-  // Keeps "Mark returned" on one line on a 360-point screen.
-  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  // The buttons stack when large text does not fit side by side.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1 },
 });

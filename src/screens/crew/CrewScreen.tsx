@@ -17,20 +17,17 @@ import { MemberCard } from '../../components/crew/MemberCard';
 import { PendingInvites } from '../../components/crew/PendingInvites';
 import { PendingRemovalNotice } from '../../components/crew/PendingRemovalNotice';
 import { useCanAddMember } from '../../components/crew/useCanAddMember';
+import { useUnexpiredInvites } from '../../components/crew/useUnexpiredInvites';
 import { useHasPlus } from '../../hooks/useHasPlus';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectActiveMembers,
-  selectInvites,
-  selectPendingRemovals,
-} from '../../store/slices/crewSlice';
+import { selectActiveMembers, selectPendingRemovals } from '../../store/slices/crewSlice';
 import { selectHasLocationPermission } from '../../store/slices/deviceSlice';
 import { spacing } from '../../theme';
 
 export function CrewScreen(): ReactElement {
   const navigation = useNavigation();
   const members = useAppSelector(selectActiveMembers);
-  const invites = useAppSelector(selectInvites);
+  const invites = useUnexpiredInvites();
   const removedMembers = useAppSelector(selectPendingRemovals);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const hasPlus = useHasPlus();
@@ -80,17 +77,17 @@ export function CrewScreen(): ReactElement {
           ) : null
         }
         ListEmptyComponent={
-          <CrewLoadState>
-            <EmptyState
-              icon="people"
-              title="No crew yet — invite someone."
-              message="Friends and family in your crew can follow each other on the water."
-            >
-              {invites.length === 0 && (
+          invites.length > 0 ? null : (
+            <CrewLoadState>
+              <EmptyState
+                icon="people"
+                title="No crew yet — invite someone."
+                message="Friends and family in your crew can follow each other on the water."
+              >
                 <Button label="Invite someone" icon="person-add" onPress={startInvite} />
-              )}
-            </EmptyState>
-          </CrewLoadState>
+              </EmptyState>
+            </CrewLoadState>
+          )
         }
         ListFooterComponentStyle={styles.section}
         ListFooterComponent={

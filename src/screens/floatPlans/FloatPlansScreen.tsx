@@ -39,7 +39,7 @@ export function FloatPlansScreen(): ReactElement {
         <>
           {!hasPlus && (
             <AppText variant="detail" color="textSecondary" isCentered>
-              Filing a plan needs Plus. Watching one is free.
+              Filing a plan needs Plus. Watching is free.
             </AppText>
           )}
           <Button
