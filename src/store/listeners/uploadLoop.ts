@@ -6,7 +6,7 @@ import type { RootState } from '../rootReducer';
 import { selectReconnectCount } from '../slices/connectivitySlice';
 import type { AppStore } from '../store';
 
-export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
+const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 interface UploadPath<Item> {
   /** Returns the next item to upload, or null. It runs after every action, so it must be cheap. */
