@@ -8,6 +8,7 @@ import { createTestRuntime } from '../../../tests/support/testRuntime';
 import type { FirebaseServices } from '../../api/firebase';
 import { fixAccepted } from '../slices/locationSlice';
 import { selectOwnSos, sosMadePublic, sosResolved, sosStarted } from '../slices/sosSlice';
+import { selectLatestToast } from '../slices/toastSlice';
 import type { AppRuntime } from '../store';
 import { startSosUploads } from './sosUploads';
 import { startTrackArchiving } from './tracking/trackArchiving';
@@ -197,4 +198,27 @@ it('sends the SOS within a second when a storage write never settles', async () 
   await jest.advanceTimersByTimeAsync(1_000);
 
   expect(getStatus(runtime)).toBe('active');
+});
+
+describe('when the server confirms a resolution', () => {
+  beforeEach(acceptRequests);
+
+  it('tells the user that the SOS has ended', async () => {
+    const { store } = await startSos();
+
+    store.dispatch(sosResolved());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectLatestToast(store.getState())?.message).toBe('Your SOS has ended.');
+  });
+
+  it('shows nothing if another SOS started during the request', async () => {
+    const { store } = await startSos();
+
+    store.dispatch(sosResolved());
+    store.dispatch(sosStarted('public', ''));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectLatestToast(store.getState())).toBeNull();
+  });
 });

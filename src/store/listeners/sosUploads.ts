@@ -63,6 +63,10 @@ export function startSosUploads({ store, services, flushStorage }: ListenerConte
         const message = `Contacts were not alerted. ${response.contactsRefusalMessage}`;
         store.dispatch(showToast(message, 'error'));
       }
+      // The user may have started another SOS during the request.
+      if (request.state === 'resolved' && selectOwnSos(store.getState()) === null) {
+        store.dispatch(showToast('Your SOS has ended.'));
+      }
     } catch (error) {
       if (isRefusal(error)) {
         store.dispatch(sosSyncRefused({ alertId: request.alertId, message: error.message }));
