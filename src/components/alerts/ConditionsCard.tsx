@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPositionAndAge } from '../../../domain/alerts/alertText';
+import type { AlertsStatus } from '../../../domain/alerts/alertsStatus';
 import {
   findNearestConditions,
   formatTemperature,
@@ -27,8 +28,13 @@ function formatStationLabel(station: WeatherObservation, conditions: Conditions)
   return `${prefix} ${station.stationId}`;
 }
 
+interface ConditionsCardProps {
+  /** Only with `current` is it known that no station has a reading. */
+  status: AlertsStatus;
+}
+
 /** The nearest wind, waves and water temperature, each with its station and age. */
-export function ConditionsCard(): ReactElement | null {
+export function ConditionsCard({ status }: ConditionsCardProps): ReactElement | null {
   const now = useAlertClock();
   const coordinates = useAppSelector(selectAreaCoordinates);
   const observations = useAppSelector(selectKnownObservations);
@@ -39,6 +45,9 @@ export function ConditionsCard(): ReactElement | null {
   const conditions = findNearestConditions(observations, coordinates, now);
   const { wind, waves, water } = conditions;
   const stations = uniq(compact([wind, waves, water]));
+  if (stations.length === 0 && status !== 'current') {
+    return null;
+  }
   return (
     <Card>
       <StatStrip

@@ -42,7 +42,7 @@ export function useStatusMessage(status: AlertsStatus): StatusMessage | null {
       return {
         icon: 'cloud-off',
         title: 'Can’t check for alerts.',
-        message: `${formatLastCheck(syncedAt)} Sternlight checks again when you have a signal.`,
+        message: `${formatLastCheck(syncedAt)} ${RADIO_ADVICE}`,
       };
     case 'weatherUnavailable':
       return {

@@ -56,7 +56,7 @@ export function AlertsScreen(): ReactElement {
             <IncomingSosCards />
             <OverduePlanCards />
             {hasAlerts && statusMessage && <Notice {...statusMessage} />}
-            <ConditionsCard />
+            <ConditionsCard status={status} />
             {hasAlerts && (
               <AlertFilterChips alerts={alerts} filter={filter} onChange={setChosenFilter} />
             )}
