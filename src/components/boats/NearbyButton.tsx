@@ -23,7 +23,7 @@ export function NearbyButton(): ReactElement {
         onPress={() => setIsListOpen(true)}
         style={[styles.button, { borderColor: colors.outline }]}
       >
-        <View aria-hidden>
+        <View importantForAccessibility="no-hide-descendants">
           <StatStrip valueVariant="heading" stats={[{ label: 'Nearby', value, unit: '' }]} />
         </View>
         <View style={styles.chevron}>

@@ -2,8 +2,9 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCoordinates } from '../../../domain/format/coordinates';
+import { formatLatitude, formatLongitude } from '../../../domain/format/coordinates';
 import { formatRelativePosition } from '../../../domain/format/measurements';
+import { preventLineBreaks } from '../../../domain/format/text';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import { useAppSelector } from '../../store/hooks';
 import { selectMapStyle, type SelectableFeature } from '../../store/slices/mapSlice';
@@ -31,10 +32,11 @@ export function ChartFeatureCard({
   const palette = useChartPalette(useAppSelector(selectMapStyle));
   const metadata = useChartMetadata();
   const { fix, isCurrent } = useOwnFix();
+  const positionParts = [formatLatitude(coordinates.lat), formatLongitude(coordinates.lon)];
   const facts = compact([
     ...listFeatureFacts(feature),
     fix && isCurrent && { label: 'From you', value: formatRelativePosition(fix, coordinates) },
-    { label: 'Position', value: formatCoordinates(coordinates) },
+    { label: 'Position', value: positionParts.map(preventLineBreaks).join(', ') },
   ]);
 
   return (

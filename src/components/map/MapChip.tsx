@@ -36,7 +36,7 @@ export function MapChip({
     >
       <Icon name={icon} size={18} color={tint?.content ?? 'primary'} />
       <View style={styles.text}>
-        <AppText variant="label" color={tint?.content} numberOfLines={1}>
+        <AppText variant="label" color={tint?.content} numberOfLines={2}>
           {label}
         </AppText>
         {hint !== undefined && (
