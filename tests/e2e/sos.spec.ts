@@ -107,7 +107,7 @@ test('a hold released before 3 seconds sends nothing', async ({ createBoater, op
   await getHoldButton(page).click({ delay: 500 });
   await page.waitForTimeout(SOS_HOLD_DURATION_MS);
 
-  await expect(getText(page, 'Hold to send')).toBeVisible();
+  await expect(getHoldButton(page).getByText('Hold to send')).toBeVisible();
   expect(await listAlertStates(sender)).toEqual([]);
 });
 
