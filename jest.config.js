@@ -1,9 +1,8 @@
 // Jest loads CommonJS, so packages whose names start with these prefixes are transformed too.
 // prettier-ignore
 const ESM_PACKAGES = [
-  '@mapbox', 'clipper2-ts', 'd3-', 'geokdbush', 'geojson-vt', 'internmap', 'jose', 'kdbush', 'p-', 'pbf',
-  'polylabel', 'quickselect', 'rbush', 'robust-predicates', 'supercluster', 'tinyqueue', 'yocto-queue',
-  'flatbush', 'flatqueue', 'earcut', 'nanoid',
+  '@mapbox', 'clipper2-ts', 'flatqueue', 'geojson-vt', 'geokdbush', 'jose', 'kdbush', 'nanoid', 'p-',
+  'pbf', 'polylabel', 'supercluster', 'tinyqueue', 'yocto-queue',
 ];
 // prettier-ignore
 const REACT_NATIVE_PACKAGES = [

@@ -23,12 +23,10 @@ it('decodes the same rings as the reference vector tile reader', () => {
   const expectedRings = feature
     .toGeoJSON(ADDRESS.x, ADDRESS.y, ADDRESS.zoom)
     .geometry.coordinates.map(ring =>
-      ring
-        .slice(0, -1)
-        .map(([lon, lat]) => ({
-          latitude: expect.closeTo(lat, 7),
-          longitude: expect.closeTo(lon, 7),
-        })),
+      ring.slice(0, -1).map(([lon, lat]) => ({
+        latitude: expect.closeTo(lat, 7),
+        longitude: expect.closeTo(lon, 7),
+      })),
     );
 
   const { coordinates, holes } = new ChartTile(ADDRESS, buffer).getAreas('land')[0].decode();

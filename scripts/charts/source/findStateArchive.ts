@@ -2,6 +2,7 @@ import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import type { ReadableStream } from 'node:stream/web';
 
 import { describeError } from '../describeError';
 import { listCells } from './encArchive';
@@ -41,7 +42,7 @@ async function downloadArchive(
     }
     log(`Downloading ${url}`);
     await mkdir(path.dirname(outputPath), { recursive: true });
-    await pipeline(response.body, createWriteStream(temporaryPath));
+    await pipeline(response.body as ReadableStream, createWriteStream(temporaryPath));
     // A response that is not an archive, such as a Wi-Fi sign-in page, must not enter the cache.
     await listCells(temporaryPath);
     await rename(temporaryPath, outputPath);
