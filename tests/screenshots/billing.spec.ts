@@ -26,11 +26,12 @@ test('a purchase from a locked feature', async ({ createBoater, openPhone }) => 
   await pressButton(page, /photo/i);
   await captureScreen(page, 'billing-highlighted');
 
-  await page.route('**/verifyPurchase', route => route.abort(), { times: 1 });
+  await page.route('**/verifyPurchase', route => route.abort());
   await purchasePlus(page);
   await captureScreen(page, 'billing-unconfirmed');
 
-  await pressButton(page, 'Restore purchase');
+// The app retries the verification by itself.
+await page.unroute('**/verifyPurchase');
   await getText(page, 'Plus is on').waitFor();
   await captureScreen(page, 'billing-purchased');
 });

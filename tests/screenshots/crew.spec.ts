@@ -14,6 +14,7 @@ import {
   updatePhone,
 } from '../e2e/support';
 import { LAPSED_PLAN, PLUS_PLAN } from '../support/builders';
+import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
 import { createCrewScene, LONG_NAMES } from './crewScene';
 
@@ -118,6 +119,16 @@ test('a full crew after a lapse, with location denied', async ({ createBoater, o
   await openTab(page, 'Crew');
   await getText(page, 'Your crew is full').waitFor();
   await captureScreen(page, 'crew-locked');
+});
+
+test('a sharer with location denied', async ({ area, createBoater, openPhone }) => {
+  const page = await openPhone(await createCrewScene(createBoater, area), { permissions: { location: 'blocked' } });
+  await openTab(page, 'Crew');
+  await captureAtText(page, 'Location is off.', 'crew-location-off');
+
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Who can see me/);
+  await captureAtText(page, 'may still see your last position', 'crew-who-can-see-me-location-off');
 });
 
 test('a crew that is not cached while requests time out', async ({ createBoater, openPhone }) => {

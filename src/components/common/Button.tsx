@@ -21,7 +21,7 @@ const VARIANT_COLORS: Record<
   dangerOutline: { content: 'onDangerContainer', fill: 'surface', border: 'outlineStrong' },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

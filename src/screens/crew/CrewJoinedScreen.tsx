@@ -33,7 +33,7 @@ export function CrewJoinedScreen({
       ) : (
         <>
           <View style={styles.introduction}>
-            <Avatar userId={member.userId} displayName={member.displayName} size={80} />
+            <Avatar userId={member.userId} displayName={member.displayName} size={72} />
             <AppText role="heading" variant="title" isCentered>
               {`You and ${getFirstName(member.displayName)} are crew`}
             </AppText>
@@ -52,7 +52,7 @@ export function CrewJoinedScreen({
           </Card>
           <PermissionNotice
             name="notifications"
-            consequence="You may miss an alert from your crew."
+            consequence="You may miss an alert."
           />
         </>
       )}
@@ -61,5 +61,5 @@ export function CrewJoinedScreen({
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  introduction: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
 });
