@@ -30,8 +30,8 @@ test('a purchase from a locked feature', async ({ createBoater, openPhone }) => 
   await purchasePlus(page);
   await captureScreen(page, 'billing-unconfirmed');
 
-// The app retries the verification by itself.
-await page.unroute('**/verifyPurchase');
+  // The app retries the verification by itself.
+  await page.unroute('**/verifyPurchase');
   await getText(page, 'Plus is on').waitFor();
   await captureScreen(page, 'billing-purchased');
 });

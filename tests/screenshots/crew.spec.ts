@@ -122,13 +122,15 @@ test('a full crew after a lapse, with location denied', async ({ createBoater, o
 });
 
 test('a sharer with location denied', async ({ area, createBoater, openPhone }) => {
-  const page = await openPhone(await createCrewScene(createBoater, area), { permissions: { location: 'blocked' } });
+  const page = await openPhone(await createCrewScene(createBoater, area), {
+    permissions: { location: 'blocked' },
+  });
   await openTab(page, 'Crew');
   await captureAtText(page, 'Location is off.', 'crew-location-off');
 
   await openTab(page, 'Settings');
   await pressButton(page, /^Who can see me/);
-  await captureAtText(page, 'may still see your last position', 'crew-who-can-see-me-location-off');
+  await captureAtText(page, 'Location is off.', 'crew-who-can-see-me-location-off');
 });
 
 test('a crew that is not cached while requests time out', async ({ createBoater, openPhone }) => {

@@ -11,13 +11,20 @@ import { selectSharingSummary, type SharingSummary } from '../../store/slices/sh
 import { Notice, PermissionNotice } from '../common';
 import { LocationOffNotice } from './LocationOffNotice';
 
+/** These viewers have a copy of the position, which outlasts the live one. */
+function listEmergencyViewers(summary: SharingSummary): string[] {
+  return compact([
+    summary.isPlanOverdue && 'your float plan contacts',
+    summary.isSosActive && 'anyone who gets your SOS',
+  ]);
+}
+
 function listViewers(summary: SharingSummary): string[] {
   return compact([
     summary.visibility === 'visible' && 'nearby boaters',
     summary.viewerCount > 0 && formatCount(summary.viewerCount, 'crew member'),
     summary.linkCount > 0 && 'anyone with your trip link',
-    summary.isPlanOverdue && 'your float plan contacts',
-    summary.isSosActive && 'anyone who gets your SOS',
+    ...listEmergencyViewers(summary),
   ]);
 }
 
@@ -25,6 +32,7 @@ function listViewers(summary: SharingSummary): string[] {
 export function SharingSummaryNotice(): ReactElement | null {
   const summary = useAppSelector(selectSharingSummary);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
+  const hasPublishedPosition = useAppSelector(state => state.location.hasPublishedPosition);
   const isCrewLoaded = useAppSelector(selectCrewLoadStatus) === 'loaded';
   const areLinksLoaded = useAppSelector(selectLinksLoadStatus) === 'loaded';
   const viewers = listViewers(summary);
@@ -40,16 +48,14 @@ export function SharingSummaryNotice(): ReactElement | null {
     );
   }
   if (!hasLocationPermission) {
-    // Nearby boaters lose a position within minutes. Every other viewer keeps the last one.
-    const remainingViewers = upperFirst(
-      formatList(listViewers({ ...summary, visibility: 'hidden' })),
-    );
-    return remainingViewers === '' ? (
+    // A denial deletes the live position, but only when the phone has a signal.
+    const remainingViewers = hasPublishedPosition ? viewers : listEmergencyViewers(summary);
+    return remainingViewers.length === 0 ? (
       <LocationOffNotice />
     ) : (
       <PermissionNotice
         name="location"
-        consequence={`${remainingViewers} may still see your last position.`}
+        consequence={`${upperFirst(formatList(remainingViewers))} may still see your last position.`}
       />
     );
   }

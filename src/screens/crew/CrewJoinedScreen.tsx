@@ -50,10 +50,7 @@ export function CrewJoinedScreen({
               <WatcherBenefits firstName={getFirstName(member.displayName)} />
             )}
           </Card>
-          <PermissionNotice
-            name="notifications"
-            consequence="You may miss an alert."
-          />
+          <PermissionNotice name="notifications" consequence="You may miss an alert." />
         </>
       )}
     </Screen>

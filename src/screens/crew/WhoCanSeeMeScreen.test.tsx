@@ -3,7 +3,6 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildUser, PLUS_PLAN } from '../../../tests/support/builders';
 import { buildActivePlan } from '../../../tests/support/floatPlanBuilders';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import { buildShareLink } from '../../../tests/support/shareLinkBuilders';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
 import { membersReceived } from '../../store/slices/crewSlice';
 import { permissionsChecked } from '../../store/slices/deviceSlice';
@@ -31,13 +30,13 @@ it('does not say that nobody sees the user before the links have loaded', async 
   expect(screen.queryByText(/^Nobody can see your position/)).toBeNull();
 });
 
-it('says that a link keeps the last position after location is denied', async () => {
+it('says that the contacts of an overdue plan keep the last position after location is denied', async () => {
   await renderAfterActions([
-    linksReceived([buildShareLink({ createdAt: Date.now() })]),
+    ownPlansReceived([buildActivePlan({ state: 'overdue' })]),
     permissionsChecked({ location: 'blocked' }),
   ]);
 
-  expect(screen.getByText(/trip link may still see your last position/)).toBeOnTheScreen();
+  expect(screen.getByText(/plan contacts may still see your last position/)).toBeOnTheScreen();
 });
 
 it('says that "Stop all sharing" leaves an open float plan running', async () => {
