@@ -12,7 +12,13 @@ import { AppText, Button, ButtonRow } from '../common';
 const ACK_BUTTONS = {
   none: { label: 'Acknowledge', variant: 'danger' },
   pending: { label: 'Sending…', icon: 'schedule', variant: 'outline', isDisabled: true },
-  sent: { label: 'Acknowledged', variant: 'outline', isDisabled: true },
+  sent: {
+    label: 'Sent',
+    accessibilityLabel: 'Acknowledged',
+    icon: 'done-all',
+    variant: 'outline',
+    isDisabled: true,
+  },
 } as const;
 
 interface IncomingSosActionsProps {

@@ -52,7 +52,7 @@ export function IncomingSosScreen({
             icon="location-searching"
             tone="warning"
             title="No position"
-            message="Their phone has not reported where they are."
+            message="Their phone hasn’t sent one."
           />
         )}
       </View>
