@@ -106,6 +106,20 @@ test('a hazard can be reported at a position picked on the map', async ({
   await expect(getButton(page, /Shallow water [\d.]+ mi NW.*Reported by you/)).toBeVisible();
 });
 
+test('a report takes the first fix that arrives while its form is open', async ({
+  area,
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater(), { gps: null });
+  await openTab(page, 'Alerts');
+  await pressButton(page, 'Report hazard');
+
+  await updatePhone(page, { gps: { ...area, speedMph: 0, headingDeg: 0 } });
+
+  await expect(getText(page, /° .* S, /)).toBeVisible();
+});
+
 test('a report without a fix needs a position picked on the map', async ({
   createBoater,
   openPhone,

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,12 +18,20 @@ interface HazardPositionFieldProps {
   control: Control<HazardForm>;
 }
 
-/** Starts at the user's position. Without a current fix, it has no value until the map is moved. */
+/** Starts at the user's position. It has no value until there is a current fix or the map is moved. */
 export function HazardPositionField({ control }: HazardPositionFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'coordinates' });
   const { fix, isCurrent } = useOwnFix();
   const [resetCount, setResetCount] = useState(0);
   const firstCenter = useRef<Coordinates | null>(null);
+  const isAwaitingFix = useRef(!isCurrent);
+
+  useEffect(() => {
+    if (isAwaitingFix.current && isCurrent && !field.value) {
+      isAwaitingFix.current = false;
+      setResetCount(count => count + 1);
+    }
+  }, [isCurrent, field.value]);
 
   function handleCenterChange(center: Coordinates): void {
     firstCenter.current ??= center;
