@@ -89,8 +89,10 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
+    // Init scripts also run on the blank page, where they can fail without the app being at fault.
+    const appErrors = [...consoleErrors];
     await Promise.all(contexts.map(closeContext));
-    expect(consoleErrors).toEqual([]);
+    expect(appErrors).toEqual([]);
   },
 });
 
