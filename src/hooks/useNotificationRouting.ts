@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Vibration } from 'react-native';
 
 import type { NotificationTarget } from '../../domain/push/push';
@@ -23,6 +23,8 @@ export function useNotificationRouting(): void {
   const isCallingForHelp = useNavigationState(({ routes, index }) =>
     DISTRESS_ROUTE_NAMES.includes(routes[index].name),
   );
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  const canOpenAlert = isNavigatorMounted && isForeground && !isCallingForHelp;
 
   const openTarget = useEffectEvent(({ type, id }: NotificationTarget) => {
     switch (type) {
@@ -39,13 +41,16 @@ export function useNotificationRouting(): void {
     }
   });
 
+  // The navigator's mount effect runs after this one, and overwrites any navigation before it.
+  useEffect(() => setIsNavigatorMounted(true), []);
+
   useEffect(() => notifications.onPress(target => openTarget(target)), [notifications]);
 
   useEffect(() => {
-    if (unopenedAlertId !== null && isForeground && !isCallingForHelp) {
+    if (unopenedAlertId !== null && canOpenAlert) {
       Keyboard.dismiss();
       Vibration.vibrate(INCOMING_SOS_VIBRATION_PATTERN_MS);
       openTarget({ type: 'incomingSos', id: unopenedAlertId });
     }
-  }, [unopenedAlertId, isForeground, isCallingForHelp]);
+  }, [unopenedAlertId, canOpenAlert]);
 }

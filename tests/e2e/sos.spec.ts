@@ -153,6 +153,24 @@ test('the sender sees who acknowledged', async ({ area, createBoater, openPhone 
   await expect(getText(senderPage, 'Priya acknowledged')).toBeVisible();
 });
 
+test('an SOS that arrives during a permission step opens after that step', async ({
+  area,
+  createBoater,
+  openPhone,
+}) => {
+  const recipient = await createBoater();
+  await storePosition(recipient, area);
+  await sendSosAs(await createBoater(), area);
+  const page = await openPhone(recipient, { permissions: { notifications: 'requestable' } });
+  await expect
+    .poll(() => page.evaluate(() => sessionStorage.getItem('account:incomingSos')))
+    .toContain('wasOpened');
+
+  await pressButton(page, 'Not now');
+
+  await expect(getButton(page, 'Acknowledge')).toBeVisible();
+});
+
 test('each of two incoming alerts reopens from the map', async ({
   area,
   createBoater,

@@ -77,7 +77,7 @@ describe('notifyUsers', () => {
     await storeUser(context, { id: 'lee' });
     const completedTokens: string[] = [];
     let completePendingSend: () => void;
-    async function send(deviceToken: string) {
+    async function sendPush(deviceToken: string) {
       if (deviceToken === 'dana.phone') {
         await new Promise<void>(resolve => (completePendingSend = resolve));
       }
@@ -85,7 +85,12 @@ describe('notifyUsers', () => {
       completePendingSend();
     }
 
-    await notifyUsers({ ...context, pushSender: { send } }, ['dana', 'lee'], PAYLOAD, NOW);
+    await notifyUsers(
+      { ...context, pushSender: { send: sendPush } },
+      ['dana', 'lee'],
+      PAYLOAD,
+      NOW,
+    );
 
     expect(completedTokens).toEqual(['lee.phone', 'dana.phone']);
   });
