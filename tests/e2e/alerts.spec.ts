@@ -37,6 +37,7 @@ async function reportDebris(page: Page) {
   await pressButton(page, 'Report hazard');
   await page.getByRole('radio', { name: 'Floating debris' }).click();
   await getField(page, 'Note (optional)').fill('Large log');
+  await getText(page, /° .* S, /).waitFor();
   await pressButton(page, 'Send report');
 }
 
@@ -56,6 +57,7 @@ test('a hazard warns a nearby boater until its reporter withdraws it', async ({
   const reporterPage = await openPhone(await createBoater());
   const nearbyPage = await openPhone(await createBoater(), { gps: offsetByMiles(area, 3) });
   await openTab(nearbyPage, 'Alerts');
+  await getText(nearbyPage, 'No alerts nearby.').waitFor();
 
   await reportDebris(reporterPage);
   await expect(
