@@ -37,7 +37,6 @@ async function reportDebris(page: Page) {
   await pressButton(page, 'Report hazard');
   await page.getByRole('radio', { name: 'Floating debris' }).click();
   await getField(page, 'Note (optional)').fill('Large log');
-  await getText(page, /° .* S, /).waitFor();
   await pressButton(page, 'Send report');
 }
 
@@ -93,6 +92,7 @@ test('a hazard can be reported at a position picked on the map', async ({
 }) => {
   const page = await openPhone(await createBoater());
   await openTab(page, 'Alerts');
+  await getText(page, 'No alerts nearby.').waitFor();
   await pressButton(page, 'Report hazard');
   await page.getByRole('radio', { name: 'Shallow water' }).click();
   const positionText = getText(page, /° .* S, /);
