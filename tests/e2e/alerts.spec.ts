@@ -21,6 +21,9 @@ import {
   waitForPosition,
 } from './support';
 
+/** The position text also changes by a few metres while the map lays out and starts to pan. */
+const CAMERA_SETTLE_DELAY_MS = 1500;
+
 async function storeAdvisory(center: Coordinates) {
   const alert = buildWeatherAlert({
     id: `weather-${randomUUID()}`,
@@ -96,12 +99,15 @@ test('a hazard can be reported at a position picked on the map', async ({
   await pressButton(page, 'Report hazard');
   await page.getByRole('radio', { name: 'Shallow water' }).click();
   const positionText = getText(page, /° .* S, /);
+  await positionText.waitFor();
+  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
   const ownPosition = await positionText.innerText();
 
   await page
     .locator('.leaflet-container')
     .last()
     .click({ position: { x: 100, y: 20 } });
+  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
   await expect(positionText).not.toHaveText(ownPosition);
   await pressButton(page, 'Send report');
 
