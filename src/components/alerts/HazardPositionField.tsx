@@ -1,47 +1,56 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { HazardForm } from '../../../domain/alerts/hazardReport';
 import { formatCoordinates } from '../../../domain/format/coordinates';
 import type { Coordinates } from '../../../domain/geo/coordinates';
-import { calculateDistanceM } from '../../../domain/geo/geodesy';
 import { radii, spacing } from '../../theme';
 import { AppText, IconButton } from '../common';
 import { PositionPicker } from '../map';
 import { useOwnFix } from '../map/useOwnFix';
 
-/** A smaller change of the map's centre comes from its layout, not from the user. */
-const MIN_PICK_DISTANCE_M = 20;
-
 interface HazardPositionFieldProps {
   control: Control<HazardForm>;
+  /** True while a gesture moves the map. The field has no value then. */
+  isMapMoving: boolean;
+  onMapMovingChange: (isMapMoving: boolean) => void;
 }
 
 /** Starts at the user's position. It has no value until there is a current fix or the map is moved. */
-export function HazardPositionField({ control }: HazardPositionFieldProps): ReactElement {
+export function HazardPositionField({
+  control,
+  isMapMoving,
+  onMapMovingChange,
+}: HazardPositionFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'coordinates' });
   const { fix, isCurrent } = useOwnFix();
   const [resetCount, setResetCount] = useState(0);
-  const firstCenter = useRef<Coordinates | null>(null);
-  const isAwaitingFix = useRef(!isCurrent);
+  const emptyText = isMapMoving ? 'Moving the pin…' : 'No position picked yet';
 
-  useEffect(() => {
-    if (isAwaitingFix.current && isCurrent && !field.value) {
-      isAwaitingFix.current = false;
-      setResetCount(count => count + 1);
-    }
-  }, [isCurrent, field.value]);
+  function setPosition(coordinates: Coordinates | null): void {
+    field.onChange(coordinates);
+    onMapMovingChange(coordinates === null);
+  }
 
-  function handleCenterChange(center: Coordinates): void {
-    firstCenter.current ??= center;
-    const isMoved = calculateDistanceM(firstCenter.current, center) >= MIN_PICK_DISTANCE_M;
-    const isAtCurrentFix =
-      fix !== null && isCurrent && calculateDistanceM(fix, center) < MIN_PICK_DISTANCE_M;
-    if (field.value || isMoved || isAtCurrentFix) {
-      field.onChange(center);
+  function resetToOwnPosition(): void {
+    if (fix !== null) {
+      setPosition({ lat: fix.lat, lon: fix.lon });
+      setResetCount(resetCount + 1);
     }
   }
+
+  const fillEmptyField = useEffectEvent(() => {
+    if (!field.value && !isMapMoving) {
+      resetToOwnPosition();
+    }
+  });
+
+  useEffect(() => {
+    if (isCurrent) {
+      fillEmptyField();
+    }
+  }, [isCurrent]);
 
   return (
     <View style={styles.field}>
@@ -49,14 +58,14 @@ export function HazardPositionField({ control }: HazardPositionFieldProps): Reac
         Where is it? Move the map under the pin.
       </AppText>
       <View style={styles.map}>
-        <PositionPicker key={resetCount} initialCoordinates={fix} onChange={handleCenterChange} />
+        <PositionPicker key={resetCount} initialCoordinates={fix} onChange={setPosition} />
         {isCurrent && (
           <IconButton
             icon="my-location"
             label="Use my position"
             color="primary"
             isFloating
-            onPress={() => setResetCount(resetCount + 1)}
+            onPress={resetToOwnPosition}
             style={styles.resetButton}
           />
         )}
@@ -66,9 +75,7 @@ export function HazardPositionField({ control }: HazardPositionFieldProps): Reac
         variant="detail"
         color={fieldState.error ? 'onDangerContainer' : 'textSecondary'}
       >
-        {field.value
-          ? formatCoordinates(field.value)
-          : (fieldState.error?.message ?? 'No position picked yet')}
+        {field.value ? formatCoordinates(field.value) : (fieldState.error?.message ?? emptyText)}
       </AppText>
     </View>
   );

@@ -6,6 +6,7 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import {
   calculateMetersPerPoint,
   calculateViewport,
+  type Camera,
   type MapFrame,
   type Viewport,
 } from '../../../domain/geo/viewport';
@@ -37,8 +38,8 @@ export interface MapCanvasProps {
   onChartMarkerPress?: (marker: ChartMarker) => void;
   /** Called when the user starts to pan or zoom. */
   onGestureStart?: () => void;
-  /** Called with the first centre, then after each movement. */
-  onCenterChange?: (center: Coordinates) => void;
+  /** Called when the camera stops after a gesture, an animation or a layout change. */
+  onCameraIdle?: (camera: Camera) => void;
   onViewportChange?: (viewport: Viewport) => void;
   ref?: Ref<MarineMapHandle>;
   children?: ReactNode;
@@ -52,13 +53,13 @@ export function MapCanvas({
   onPress,
   onChartMarkerPress,
   onGestureStart,
-  onCenterChange,
+  onCameraIdle,
   onViewportChange,
   ref,
   children,
 }: MapCanvasProps): ReactElement {
   const { MapView } = useServices().map;
-  const { camera, mapViewProps } = useMapCamera(initialPoints, frame, ref);
+  const { camera, mapViewProps } = useMapCamera(initialPoints, frame, ref, onCameraIdle);
   const viewport = useSettledViewport(calculateViewport(camera, frame));
   const metersPerPoint = calculateMetersPerPoint(viewport);
   const mapStyle = useAppSelector(selectMapStyle);
@@ -67,11 +68,7 @@ export function MapCanvas({
   const isOutsideChart = scene?.coverage === 'none';
   const hasSeamarkTiles = mapStyle === 'seamarks';
 
-  const reportCenter = useEffectEvent((center: Coordinates) => onCenterChange?.(center));
   const reportViewport = useEffectEvent((value: Viewport) => onViewportChange?.(value));
-  useEffect(() => {
-    reportCenter(camera.center);
-  }, [camera]);
   useEffect(() => {
     reportViewport(viewport);
   }, [viewport]);

@@ -39,6 +39,7 @@ export function useMapCamera(
   initialPoints: Coordinates[],
   frame: MapFrame,
   handleRef: Ref<MarineMapHandle> | undefined,
+  onIdle: ((camera: Camera) => void) | undefined,
 ): MapCamera {
   const mapViewRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState(() => frameCamera(initialPoints, frame));
@@ -76,7 +77,9 @@ export function useMapCamera(
       onRegionChangeComplete: region => {
         // Android reports an empty region before its first layout.
         if (region.longitudeDelta !== 0) {
-          setCamera(convertToCamera(region, frame));
+          const idleCamera = convertToCamera(region, frame);
+          setCamera(idleCamera);
+          onIdle?.(idleCamera);
         }
       },
     },

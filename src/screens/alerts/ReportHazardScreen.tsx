@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
 import {
@@ -24,6 +24,7 @@ export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard
     resolver: zodResolver(hazardFormSchema),
     defaultValues: { note: '' },
   });
+  const [isMapMoving, setIsMapMoving] = useState(false);
   const note = watch('note');
   const disableDiscardGuard = useDiscardGuard(note.trim() !== '');
 
@@ -47,7 +48,13 @@ export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard
   return (
     <Screen
       title="Report a hazard"
-      footer={<Button label="Send report" onPress={handleSubmit(sendReport, showFirstError)} />}
+      footer={
+        <Button
+          label="Send report"
+          isDisabled={isMapMoving}
+          onPress={handleSubmit(sendReport, showFirstError)}
+        />
+      }
     >
       <HazardTypeField control={control} />
       <FormField
@@ -61,7 +68,11 @@ export function ReportHazardScreen({ navigation }: RootScreenProps<'ReportHazard
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      <HazardPositionField control={control} />
+      <HazardPositionField
+        control={control}
+        isMapMoving={isMapMoving}
+        onMapMovingChange={setIsMapMoving}
+      />
       <Notice
         tone="neutral"
         icon="visibility-off"
