@@ -1,34 +1,18 @@
 import { difference, intersection } from 'es-toolkit';
 
-import type { PushPayload } from '../push/push';
-import type { FloatPlan } from './floatPlan';
-import {
-  getLatestReminderAt,
-  getOverdueAt,
-  getWarningAt,
-  REMINDER_INTERVAL_MS,
-  type DueNotice,
-} from './schedule';
+import type { PushPayload, PushRequest } from '../push/push';
+import { isClosed, isOpen, type FloatPlan } from './floatPlan';
+import { getDueNotice, getOverdueAt, getWarningAt, REMINDER_INTERVAL_MS } from './schedule';
 import { formatRoute } from './summary';
 import { CLOSED_PLAN_ACCESS_MS } from './transitions';
 import { formatZonedDateTime, formatZonedTime } from './zonedTime';
 
 export const PLAN_EVENT_PREFIX = 'floatPlan-';
 
-export interface PlanMessage {
-  userIds: string[];
-  payload: PushPayload;
-}
-
 type MessageContent = Pick<PushPayload, 'channel' | 'title' | 'body' | 'expiresAt'>;
 
 export function createEventId(plan: FloatPlan, eventName: string): string {
   return `${PLAN_EVENT_PREFIX}${plan.id}-${plan.updatedAt}-${eventName}`;
-}
-
-/** Returns the id of the latest alert to contacts at `now`. An edit does not change it. */
-export function createOverdueEventId(plan: FloatPlan, now: number): string {
-  return `${PLAN_EVENT_PREFIX}${plan.id}-overdue-${getLatestReminderAt(plan, now)}`;
 }
 
 function createPayload(plan: FloatPlan, eventId: string, content: MessageContent): PushPayload {
@@ -55,22 +39,32 @@ export function createWarningPayload(plan: FloatPlan): PushPayload {
   });
 }
 
-export function createNoContactsPayload(plan: FloatPlan, now: number): PushPayload {
-  return createPayload(plan, createEventId(plan, 'noContacts'), {
+/** Returns the warning to the owner of an open `plan` that has no contact left. */
+export function listNoContactsPushes(plan: FloatPlan, now: number): PushRequest[] {
+  if (!isOpen(plan) || plan.notifyUserIds.length > 0) {
+    return [];
+  }
+  const payload = createPayload(plan, createEventId(plan, 'noContacts'), {
     channel: 'alerts',
     title: 'Nobody is watching your float plan',
     body: 'Its last contact is no longer in your crew. Add a contact or share the plan.',
     expiresAt: Math.max(getOverdueAt(plan), now + REMINDER_INTERVAL_MS),
   });
+  return [{ userIds: [plan.userId], payload }];
 }
 
-/** Returns the messages of a notice that the scheduled job found due. */
-export function listNoticeMessages(plan: FloatPlan, { type, dueAt }: DueNotice): PlanMessage[] {
+/** Returns the warning, overdue alert or reminder that is due at `now` and has not been sent. */
+export function listDuePushes(plan: FloatPlan, now: number): PushRequest[] {
+  const notice = isOpen(plan) ? getDueNotice(plan, now) : null;
+  if (notice === null) {
+    return [];
+  }
+  const { type, dueAt } = notice;
   if (type === 'warning') {
     return [{ userIds: [plan.userId], payload: createWarningPayload(plan) }];
   }
   const expiresAt = dueAt + REMINDER_INTERVAL_MS;
-  const contactPayload = createPayload(plan, createOverdueEventId(plan, dueAt), {
+  const contactPayload = createPayload(plan, createEventId(plan, `overdue-${dueAt}`), {
     channel: 'alerts',
     title: `${plan.displayName} is ${type === 'reminder' ? 'still overdue' : 'overdue'}`,
     body: `Due back at ${formatReturnTime(plan)}. Open the float plan to see what to do.`,
@@ -107,8 +101,7 @@ function createRemovedPayload(plan: FloatPlan): PushPayload {
   });
 }
 
-/** Depends only on the closed `plan`, so that a repeated request can send it. */
-export function createClosedPayload(plan: FloatPlan): PushPayload {
+function createClosedPayload(plan: FloatPlan): PushPayload {
   return createPayload(plan, createEventId(plan, plan.state), {
     // The end of an overdue alert is as urgent as the alert.
     channel: plan.updatedAt >= getOverdueAt(plan) ? 'alerts' : 'updates',
@@ -130,9 +123,12 @@ function createRescheduledPayload(previousPlan: FloatPlan, plan: FloatPlan): Pus
   });
 }
 
-/** Returns the messages that tell contacts about an edit, activation or extension. */
-export function listChangeMessages(previousPlan: FloatPlan, plan: FloatPlan): PlanMessage[] {
-  const messages = [
+/** Returns the pushes that tell contacts about an edit, activation, extension or closing. */
+export function listChangePushes(previousPlan: FloatPlan, plan: FloatPlan): PushRequest[] {
+  if (isClosed(plan)) {
+    return [{ userIds: plan.watcherIds, payload: createClosedPayload(plan) }];
+  }
+  const requests = [
     {
       userIds: difference(plan.watcherIds, previousPlan.watcherIds),
       payload: createAddedPayload(plan),
@@ -144,10 +140,10 @@ export function listChangeMessages(previousPlan: FloatPlan, plan: FloatPlan): Pl
   ];
   const isRescheduled = plan.expectedReturnAt !== previousPlan.expectedReturnAt;
   if (isRescheduled && plan.updatedAt < getOverdueAt(plan)) {
-    messages.push({
+    requests.push({
       userIds: intersection(plan.watcherIds, previousPlan.watcherIds),
       payload: createRescheduledPayload(previousPlan, plan),
     });
   }
-  return messages.filter(({ userIds }) => userIds.length > 0);
+  return requests;
 }

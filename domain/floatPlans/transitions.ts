@@ -93,7 +93,11 @@ export function closePlan(plan: FloatPlan, state: ClosedState, now: number): Flo
   };
 }
 
+/** Returns `plan` itself unless `contactId` is one of its contacts. */
 export function removePlanContact(plan: FloatPlan, contactId: string): FloatPlan {
+  if (!plan.notifyUserIds.includes(contactId)) {
+    return plan;
+  }
   return {
     ...plan,
     notifyUserIds: without(plan.notifyUserIds, contactId),

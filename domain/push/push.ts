@@ -21,6 +21,12 @@ export interface PushPayload extends NotificationContent {
   subjectUserId: string | null;
 }
 
+/** One payload for every device of `userIds`. */
+export interface PushRequest {
+  userIds: string[];
+  payload: PushPayload;
+}
+
 /** `users/{userId}/pushDevices/{deviceToken}`. */
 export interface PushDevice {
   userId: string;

@@ -72,12 +72,12 @@ it('sends one alert after three hours of missed runs', async () => {
   expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
 });
 
-it('sends the alert of a run that failed after marking the plan overdue', async () => {
+it('sends the alert that the previous run failed to store', async () => {
   await storePlan(CORRUPT_PLAN);
   await runJobAt(OVERDUE_AT);
   await storePlan({ ...(await readPlan()), watcherIds: ['contact'] });
 
-  await runJobAt(OVERDUE_AT + 2 * MINUTE_MS);
+  await runJobAt(OVERDUE_AT + MINUTE_MS);
 
   expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
 });
@@ -95,6 +95,15 @@ describe('an alert that the push gateway rejected', () => {
     await retryPushDeliveries(context, retryAt);
 
     expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
+  });
+
+  it('is retried after an alert about another plan', async () => {
+    await storePlan(buildActivePlan({ id: 'other', userId: 'crew', displayName: 'Maya Reyes' }));
+    await runJobAt(OVERDUE_AT + MINUTE_MS);
+
+    await retryPushDeliveries(context, retryAt);
+
+    expect(listPushTitles('contact')).toEqual(['Maya Reyes is overdue', OVERDUE_TITLE]);
   });
 
   it('is not retried after the all-clear', async () => {

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { MINUTE_MS } from '../../domain/time';
+import { MAX_DEVICES_PER_QUERY } from '../../functions/src/push/deviceTokens';
 import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
-import { MAX_DEVICES_PER_QUERY, notifyUsers } from '../../functions/src/push/notifyUsers';
+import { notifyUsers } from '../../functions/src/push/notifyUsers';
 import { deleteExpiredPushes, retryPushDeliveries } from '../../functions/src/push/pushJobs';
 import { deletePushData } from '../../functions/src/push/userData';
 import { buildPushDevice, NOW } from '../support/builders';

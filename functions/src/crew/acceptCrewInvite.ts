@@ -7,7 +7,7 @@ import { DAY_MS } from '../../../domain/time';
 import type { User } from '../../../domain/user/user';
 import type { CallRequest, ServerContext } from '../core/context';
 import { requireUser } from '../core/users';
-import { notifyUsers } from '../push/notifyUsers';
+import { runTransactionWithPushes } from '../push/runTransactionWithPushes';
 import { assertCrewCapacity, createMemberRow, getMemberReference, readMember } from './members';
 
 function createJoinedPayload(member: User, now: number): PushPayload {
@@ -31,10 +31,10 @@ export async function acceptCrewInvite(
   const inviterRow = getMemberReference(firestore, userId, inviterId);
   const callerRow = getMemberReference(firestore, inviterId, userId);
 
-  const joinedUser = await firestore.runTransaction(async transaction => {
+  await runTransactionWithPushes(context, now, async (transaction, queuePushes) => {
     const invite = await readMember(transaction, inviterRow);
     if (invite?.status === 'active') {
-      return null;
+      return;
     }
     if (!invite || !isInvite(invite) || !isReceivedInvite(invite) || isInviteExpired(invite, now)) {
       throw new RefusalError('invite-ended', 'This invite has ended. Ask for a new code.');
@@ -45,10 +45,6 @@ export async function acceptCrewInvite(
 
     transaction.set(inviterRow, createMemberRow(userId, inviter, now));
     transaction.set(callerRow, createMemberRow(inviterId, caller, now));
-    return caller;
+    queuePushes([{ userIds: [inviterId], payload: createJoinedPayload(caller, now) }]);
   });
-
-  if (joinedUser !== null) {
-    await notifyUsers(context, [inviterId], createJoinedPayload(joinedUser, now), now);
-  }
 }

@@ -1,9 +1,9 @@
 import type { ReturnTimeInput } from '../../../domain/floatPlans/endpoints';
+import { listChangePushes } from '../../../domain/floatPlans/messages';
 import { extendPlan } from '../../../domain/floatPlans/transitions';
 import { assertNoErrors, listReturnLimitErrors } from '../../../domain/floatPlans/validation';
 import type { CallRequest, ServerContext } from '../core/context';
-import { assertOwner, getPlansCollection, updatePlan } from './planStore';
-import { sendChangeMessages } from './sendMessages';
+import { assertOwner, updatePlanWithPushes } from './planStore';
 
 /** Needs no Plus plan: an open plan outlives a lapse, and a refusal would cause a false alert. */
 export async function extendFloatPlan(
@@ -11,9 +11,11 @@ export async function extendFloatPlan(
   { userId, input: { planId, expectedReturnAt }, now }: CallRequest<ReturnTimeInput>,
 ): Promise<void> {
   assertNoErrors(listReturnLimitErrors(expectedReturnAt, now));
-  const change = await updatePlan(getPlansCollection(context.firestore).doc(planId), plan => {
-    assertOwner(plan, userId);
-    return extendPlan(plan, expectedReturnAt, now);
+  await updatePlanWithPushes(context, planId, now, {
+    transform: plan => {
+      assertOwner(plan, userId);
+      return extendPlan(plan, expectedReturnAt, now);
+    },
+    listPushes: listChangePushes,
   });
-  await sendChangeMessages(context, change, now);
 }

@@ -1,18 +1,13 @@
 import { pick } from 'es-toolkit';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { isOpen, type FloatPlan } from '../../../domain/floatPlans/floatPlan';
-import { listNoticeMessages } from '../../../domain/floatPlans/messages';
-import { getDueNotice, getNextCheckAt, getOverdueAt } from '../../../domain/floatPlans/schedule';
+import { listDuePushes } from '../../../domain/floatPlans/messages';
+import { getNextCheckAt, getOverdueAt } from '../../../domain/floatPlans/schedule';
 import type { FilteredFix, Position } from '../../../domain/position/position';
-import { SECOND_MS } from '../../../domain/time';
 import type { ServerContext } from '../core/context';
 import { processDocuments } from '../core/paging';
-import { getPlansCollection, updatePlan } from './planStore';
-import { sendMessages } from './sendMessages';
-
-/** An overlapping run skips a leased plan. If a run fails, a later one repeats its check. */
-const LEASE_MS = 90 * SECOND_MS;
+import { getPlansCollection, updatePlanWithPushes } from './planStore';
 
 async function readLastPosition(firestore: Firestore, userId: string): Promise<FilteredFix | null> {
   const position = (await firestore.doc(`positions/${userId}`).get()).data() as
@@ -22,42 +17,20 @@ async function readLastPosition(firestore: Firestore, userId: string): Promise<F
     : null;
 }
 
-/** Applies the state that is due at `now`, and leases an open plan by deferring `nextCheckAt`. */
-async function beginCheck(firestore: Firestore, plan: FloatPlan, now: number): Promise<FloatPlan> {
+/** Returns the state of `plan` at `now`, or `plan` itself when an overlapping run has checked it. */
+async function checkPlan(firestore: Firestore, plan: FloatPlan, now: number): Promise<FloatPlan> {
   if (plan.nextCheckAt === null || plan.nextCheckAt > now) {
     return plan;
   }
   if (!isOpen(plan)) {
     return { ...plan, watcherIds: [], receiptUserIds: [], nextCheckAt: null };
   }
-  const leasedPlan = { ...plan, nextCheckAt: now + LEASE_MS };
+  const checkedPlan = { ...plan, lastCheckedAt: now, nextCheckAt: getNextCheckAt(plan, now) };
   if (now < getOverdueAt(plan)) {
-    return leasedPlan;
+    return checkedPlan;
   }
   const lastPosition = (await readLastPosition(firestore, plan.userId)) ?? plan.lastPosition;
-  return { ...leasedPlan, state: 'overdue', lastPosition };
-}
-
-async function checkPlan(
-  context: ServerContext,
-  reference: DocumentReference,
-  now: number,
-): Promise<void> {
-  const change = await updatePlan(reference, plan => beginCheck(context.firestore, plan, now));
-  if (change === null || !isOpen(change.plan)) {
-    return;
-  }
-  const leasedPlan = change.plan;
-  const notice = getDueNotice(leasedPlan, now);
-  if (notice !== null) {
-    await sendMessages(context, listNoticeMessages(leasedPlan, notice), now);
-  }
-  // A different `nextCheckAt` means that the owner closed or rescheduled the plan meanwhile.
-  await updatePlan(reference, plan =>
-    plan.nextCheckAt === leasedPlan.nextCheckAt
-      ? { ...plan, lastCheckedAt: now, nextCheckAt: getNextCheckAt(plan, now) }
-      : plan,
-  );
+  return { ...checkedPlan, state: 'overdue', lastPosition };
 }
 
 /**
@@ -67,6 +40,10 @@ async function checkPlan(
 export async function markOverdueFloatPlans(context: ServerContext, now: number): Promise<void> {
   await processDocuments(
     getPlansCollection(context.firestore).where('nextCheckAt', '<=', now).orderBy('nextCheckAt'),
-    ({ ref }) => checkPlan(context, ref, now),
+    ({ id }) =>
+      updatePlanWithPushes(context, id, now, {
+        transform: plan => checkPlan(context.firestore, plan, now),
+        listPushes: previousPlan => listDuePushes(previousPlan, now),
+      }),
   );
 }

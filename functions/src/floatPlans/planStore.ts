@@ -7,11 +7,16 @@ import type {
 } from 'firebase-admin/firestore';
 
 import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
+import type { PushRequest } from '../../../domain/push/push';
 import { RefusalError } from '../../../domain/refusal';
+import type { ServerContext } from '../core/context';
+import { runTransactionWithPushes } from '../push/runTransactionWithPushes';
 
-export interface PlanChange {
-  previousPlan: FloatPlan;
-  plan: FloatPlan;
+type PlanTransform = (plan: FloatPlan) => FloatPlan | Promise<FloatPlan>;
+
+interface PlanUpdate {
+  transform: PlanTransform;
+  listPushes: (previousPlan: FloatPlan, plan: FloatPlan) => PushRequest[];
 }
 
 export function getPlansCollection(firestore: Firestore): CollectionReference {
@@ -35,24 +40,46 @@ export function assertOwner(plan: FloatPlan, userId: string): void {
   }
 }
 
-/**
- * Stores the result of `transform` in a transaction. Writes nothing and returns null when the plan
- * does not exist or `transform` returns its argument.
- */
-export function updatePlan(
+/** Writes nothing and returns null when the plan does not exist or `transform` returns its argument. */
+async function writeTransformedPlan(
+  transaction: Transaction,
   reference: DocumentReference,
-  transform: (plan: FloatPlan) => FloatPlan | Promise<FloatPlan>,
-): Promise<PlanChange | null> {
-  return reference.firestore.runTransaction(async transaction => {
-    const previousPlan = await readPlan(transaction, reference);
-    if (previousPlan === null) {
-      return null;
+  transform: PlanTransform,
+): Promise<{ previousPlan: FloatPlan; plan: FloatPlan } | null> {
+  const previousPlan = await readPlan(transaction, reference);
+  if (previousPlan === null) {
+    return null;
+  }
+  const plan = await transform(previousPlan);
+  if (plan === previousPlan) {
+    return null;
+  }
+  transaction.set(reference, plan);
+  return { previousPlan, plan };
+}
+
+/** Stores the result of `transform` in a transaction. */
+export async function updatePlan(
+  reference: DocumentReference,
+  transform: PlanTransform,
+): Promise<void> {
+  await reference.firestore.runTransaction(transaction =>
+    writeTransformedPlan(transaction, reference, transform),
+  );
+}
+
+/** Like `updatePlan`, and sends the result of `listPushes` when the plan changes. */
+export function updatePlanWithPushes(
+  context: ServerContext,
+  planId: string,
+  now: number,
+  { transform, listPushes }: PlanUpdate,
+): Promise<void> {
+  const reference = getPlansCollection(context.firestore).doc(planId);
+  return runTransactionWithPushes(context, now, async (transaction, queuePushes) => {
+    const change = await writeTransformedPlan(transaction, reference, transform);
+    if (change !== null) {
+      queuePushes(listPushes(change.previousPlan, change.plan));
     }
-    const plan = await transform(previousPlan);
-    if (plan === previousPlan) {
-      return null;
-    }
-    transaction.set(reference, plan);
-    return { previousPlan, plan };
   });
 }

@@ -8,6 +8,7 @@ import {
   OPEN_STATES,
   type FloatPlan,
 } from '../../../domain/floatPlans/floatPlan';
+import { listChangePushes } from '../../../domain/floatPlans/messages';
 import { activatePlan, createDraftPlan, editPlan } from '../../../domain/floatPlans/transitions';
 import {
   assertNoErrors,
@@ -17,8 +18,8 @@ import {
 import { RefusalError } from '../../../domain/refusal';
 import type { CallRequest, ServerContext } from '../core/context';
 import { assertPlus, requireUser } from '../core/users';
+import { runTransactionWithPushes } from '../push/runTransactionWithPushes';
 import { assertOwner, getPlansCollection, queryUserPlans, readPlan } from './planStore';
-import { sendChangeMessages } from './sendMessages';
 
 async function assertContactsInCrew(
   firestore: Firestore,
@@ -63,14 +64,14 @@ async function assertWithinPlanLimits(
   }
 }
 
-async function storePlanDetails(
+function storePlanDetails(
   context: ServerContext,
   { userId, input: { planId, details }, now }: CallRequest<PlanDetailsInput>,
   { shouldActivate }: { shouldActivate: boolean },
 ): Promise<FloatPlan> {
   const { firestore } = context;
   const reference = getPlansCollection(firestore).doc(planId);
-  const change = await firestore.runTransaction(async transaction => {
+  return runTransactionWithPushes(context, now, async (transaction, queuePushes) => {
     const owner = await requireUser(firestore, userId, transaction);
     assertPlus(owner, now);
     const previousPlan =
@@ -90,10 +91,9 @@ async function storePlanDetails(
     await assertContactsInCrew(firestore, transaction, plan);
     await assertWithinPlanLimits(firestore, transaction, plan);
     transaction.set(reference, plan);
-    return { previousPlan, plan };
+    queuePushes(listChangePushes(previousPlan, plan));
+    return plan;
   });
-  await sendChangeMessages(context, change, now);
-  return change.plan;
 }
 
 /** Creates a draft, or edits a draft or an open plan. */

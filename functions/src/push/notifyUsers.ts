@@ -4,29 +4,13 @@ import pMap from 'p-map';
 
 import type { PushPayload } from '../../../domain/push/push';
 import type { ServerContext } from '../core/context';
+import { listDeviceTokens, MAX_USERS_PER_QUERY } from './deviceTokens';
 import {
   getDeliveryReference,
   PUSH_RETRY_DELAY_MS,
   sendDeliveries,
   type PushDelivery,
 } from './pushDeliveries';
-
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_USERS_PER_QUERY = 30;
-/** The rules cannot limit a user's devices, and one account must not stall an SOS to the others. */
-export const MAX_DEVICES_PER_QUERY = 150;
-
-async function listDeviceTokens(firestore: Firestore, userIds: string[]): Promise<string[]> {
-  const { docs } = await firestore
-    .collectionGroup('pushDevices')
-    .where('userId', 'in', userIds)
-    .limit(MAX_DEVICES_PER_QUERY)
-    .get();
-  if (docs.length < MAX_DEVICES_PER_QUERY || userIds.length === 1) {
-    return docs.map(({ id }) => id);
-  }
-  return (await pMap(userIds, userId => listDeviceTokens(firestore, [userId]))).flat();
-}
 
 /** Stores and returns those of `deliveries` that no earlier or concurrent call has stored. */
 async function storeNewDeliveries(
@@ -50,7 +34,8 @@ async function storeNewDeliveries(
 
 /**
  * Sends `payload` to every device of `userIds` that has not had its `eventId`. A failed send is
- * stored for `retryPushDeliveries` and does not reject.
+ * stored for `retryPushDeliveries` and does not reject. A job must repeat an interrupted call; where
+ * there is none, use `runTransactionWithPushes`.
  */
 export async function notifyUsers(
   context: ServerContext,

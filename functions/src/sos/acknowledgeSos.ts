@@ -5,7 +5,7 @@ import { createSosAckPush } from '../../../domain/sos/sosMessages';
 import { createSosAck } from '../../../domain/sos/sosRecipients';
 import type { CallRequest, ServerContext } from '../core/context';
 import { requireUser } from '../core/users';
-import { notifyUsers } from '../push/notifyUsers';
+import { runTransactionWithPushes } from '../push/runTransactionWithPushes';
 import { getAlertCollection, getEntryReference } from './sosDocuments';
 
 /** Records that a recipient has seen the alert. A repeat keeps the first acknowledgment. */
@@ -15,30 +15,32 @@ export async function acknowledgeSos(
 ): Promise<void> {
   const { firestore } = context;
   const alertReference = getAlertCollection(firestore).doc(alertId);
-  const [user, alertSnapshot, entrySnapshot, positionSnapshot] = await Promise.all([
+  const entryReference = getEntryReference(firestore, userId, alertId);
+  // The alert is read outside the transaction, whose lock would delay the sender's updates.
+  const [user, alertSnapshot, positionSnapshot] = await Promise.all([
     requireUser(firestore, userId),
     alertReference.get(),
-    getEntryReference(firestore, userId, alertId).get(),
     firestore.doc(`positions/${userId}`).get(),
   ]);
   const alert = alertSnapshot.data();
-  if (alert === undefined || !entrySnapshot.exists) {
-    throw new RefusalError('not-recipient', 'This SOS is no longer available.');
-  }
-  if (entrySnapshot.get('ackAt') !== null) {
-    return;
-  }
-
-  const memberSnapshot = await firestore.doc(`crews/${alert.senderId}/members/${userId}`).get();
   const position = (positionSnapshot.data() as Position) ?? null;
-  const crewMember = (memberSnapshot.data() as CrewMember) ?? null;
-  const ack = createSosAck(alert, { user, position, crewMember }, now);
-  await firestore
-    .batch()
-    .set(alertReference.collection('acks').doc(userId), ack)
-    .update(entrySnapshot.ref, { ackAt: now })
-    .commit();
-  if (alert.state === 'active') {
-    await notifyUsers(context, [alert.senderId], createSosAckPush(alert, ack), now);
-  }
+
+  await runTransactionWithPushes(context, now, async (transaction, queuePushes) => {
+    const entrySnapshot = await transaction.get(entryReference);
+    if (alert === undefined || !entrySnapshot.exists) {
+      throw new RefusalError('not-recipient', 'This SOS is no longer available.');
+    }
+    if (entrySnapshot.get('ackAt') !== null) {
+      return;
+    }
+    const memberSnapshot = await firestore.doc(`crews/${alert.senderId}/members/${userId}`).get();
+    const crewMember = (memberSnapshot.data() as CrewMember) ?? null;
+    const ack = createSosAck(alert, { user, position, crewMember }, now);
+
+    transaction.set(alertReference.collection('acks').doc(userId), ack);
+    transaction.update(entryReference, { ackAt: now });
+    if (alert.state === 'active') {
+      queuePushes([{ userIds: [alert.senderId], payload: createSosAckPush(alert, ack) }]);
+    }
+  });
 }
