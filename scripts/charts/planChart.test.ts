@@ -40,7 +40,7 @@ it('shows the overview cell outside the detailed one', async () => {
   ]);
 });
 
-it("leaves out the overview cell's buoy inside the detailed cell", async () => {
+it("omits the overview cell's buoy inside the detailed cell", async () => {
   const scene = await loadCenterScene(buildCell([buildFeature('BOYLAT')], OVERVIEW), buildCell([]));
 
   expect(scene.markers).toEqual([]);

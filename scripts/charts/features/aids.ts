@@ -1,7 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
-import type { BuoyShape, ChartAid, DaymarkShape } from '../../../domain/charts/chartFeatures';
-import type { S57Feature } from '../source/s57';
+import type {
+  AidColor,
+  BuoyShape,
+  ChartAid,
+  DaymarkShape,
+} from '../../../domain/charts/chartFeatures';
+import type { ObjectClass, S57Attributes, S57Feature } from '../source/s57';
+import { normalizeAidName, parseAidNumber } from './aidNames';
 import type { ChartPoint } from './chartContent';
 import { filterByClass, findSymbolPoint } from './featureGeometry';
 import { describeLight, getColors } from './lights';
@@ -14,6 +20,9 @@ const MIN_MINOR_AID_ZOOM = 13;
 const MIN_MAJOR_LIGHT_RANGE_NM = 10;
 
 const VERTICAL_STRIPES_PATTERN = '2';
+const BORDER_PATTERN = '6';
+const EXTINGUISHED_STATUS = '11';
+const MOORING_BUOY_CATEGORY = 7;
 
 /** By `BOYSHP`. */
 const BUOY_SHAPES: Record<number, BuoyShape | undefined> = {
@@ -46,33 +55,57 @@ const FOG_SIGNALS: Record<number, string | undefined> = {
   10: 'Horn',
 };
 
-/** Cells hold the number only at the end of the name: "Raccoon Strait Lighted Buoy 1". */
-function parseAidNumber(name: string): string | null {
-  return /(?:Buoy|Light|[Bb]eacon) ?([A-Z\d]{1,5})(?: \(.*\))?$/.exec(name)?.[1] ?? null;
+/** Structures that are aids only when they carry a light: lighthouses, moorings and platforms. */
+const LIGHT_SUPPORT_CLASSES: ObjectClass[] = ['LNDMRK', 'MORFAC', 'OFSPLF'];
+
+function isAidPart({ objectClass, attributes }: S57Feature): boolean {
+  if (objectClass === 'LIGHTS') {
+    return !attributes.STATUS?.includes(EXTINGUISHED_STATUS);
+  }
+  return (
+    /^(BOY|BCN|DAYMAR|FOGSIG)/.test(objectClass) || LIGHT_SUPPORT_CLASSES.includes(objectClass)
+  );
+}
+
+/** A daymark lists the colour of its border first, and usually repeats it for its face. */
+function listPaintColors(paint: S57Attributes): AidColor[] {
+  const { COLPAT = [] } = paint;
+  const hasBorderAroundPattern = COLPAT.includes(BORDER_PATTERN) && COLPAT.length > 1;
+  const colors = getColors(paint).slice(hasBorderAroundPattern ? 1 : 0);
+  return colors.filter((color, index) => color !== colors[index - 1]);
 }
 
 /** Combines the structure, daymark, lights and fog signal at one position. */
 function describeAid(parts: S57Feature[]): ChartAid | null {
-  const buoy = parts.find(({ objectClass }) => objectClass.startsWith('BOY'))?.attributes;
+  const lights = filterByClass(parts, 'LIGHTS').map(({ attributes }) => attributes);
+  const supports = lights.length > 0 ? filterByClass(parts, ...LIGHT_SUPPORT_CLASSES) : [];
+  const mooringBuoy = supports.find(
+    ({ attributes }) => attributes.CATMOR === MOORING_BUOY_CATEGORY,
+  );
+  const buoy = (parts.find(({ objectClass }) => objectClass.startsWith('BOY')) ?? mooringBuoy)
+    ?.attributes;
   const beacon = parts.find(({ objectClass }) => objectClass.startsWith('BCN'))?.attributes;
   const daymark = filterByClass(parts, 'DAYMAR').at(0)?.attributes;
   const fogSignal = filterByClass(parts, 'FOGSIG').at(0)?.attributes;
-  const lights = filterByClass(parts, 'LIGHTS').map(({ attributes }) => attributes);
   const body = buoy ?? daymark ?? beacon;
   if (!body && lights.length === 0) {
     return null;
   }
   const paint = [body, beacon].find(part => part && getColors(part).length > 0) ?? {};
-  const name = (buoy ?? beacon ?? daymark ?? lights[0]).OBJNAM?.trim() ?? null;
+  const namedPart = [buoy, beacon, daymark, ...lights, supports.at(0)?.attributes].find(
+    part => part?.OBJNAM,
+  );
+  const name = namedPart?.OBJNAM ? normalizeAidName(namedPart.OBJNAM) : null;
+  const isLateral = filterByClass(parts, 'BOYLAT', 'BCNLAT').length > 0;
   const fixedStructure = body ? 'beacon' : 'light';
   return {
     kind: 'aid',
     structure: buoy ? 'buoy' : fixedStructure,
     shape: (buoy ? BUOY_SHAPES[buoy.BOYSHP ?? 0] : DAYMARK_SHAPES[daymark?.TOPSHP ?? 0]) ?? null,
-    colors: getColors(paint),
+    colors: listPaintColors(paint),
     hasVerticalStripes: paint.COLPAT?.includes(VERTICAL_STRIPES_PATTERN) ?? false,
     name,
-    number: name && parseAidNumber(name),
+    number: name && parseAidNumber(name, isLateral),
     light: describeLight(lights),
     fogSignal: FOG_SIGNALS[fogSignal?.CATFOG ?? 0] ?? null,
   };
@@ -92,9 +125,7 @@ function rankAid(aid: ChartAid, parts: S57Feature[]): Pick<ChartPoint, 'rank' | 
 }
 
 export function extractAids(features: S57Feature[]): ChartPoint[] {
-  const aidParts = features.filter(({ objectClass }) =>
-    /^(BOY|BCN|LIGHTS|DAYMAR|FOGSIG)/.test(objectClass),
-  );
+  const aidParts = features.filter(isAidPart);
   const partsByPosition = groupBy(aidParts, ({ geometry }) => JSON.stringify(geometry));
   return Object.values(partsByPosition).flatMap(parts => {
     const feature = describeAid(parts);

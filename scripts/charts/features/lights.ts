@@ -50,15 +50,19 @@ export function getColors({ COLOUR = [] }: S57Attributes): AidColor[] {
   return compact(COLOUR.map(code => COLORS[code]));
 }
 
-/** Uses the notation of US charts, which leave out a group of one and the colour white. */
+/**
+ * Uses the notation of US charts, which omit a group of one, the colour white, and the period of a
+ * continuous quick light.
+ */
 function formatCharacteristic(light: S57Attributes, colors: AidColor[]): string {
   const { LITCHR = 0, SIGGRP = '', SIGPER } = light;
   const group = ['()', '(1)'].includes(SIGGRP) ? '' : SIGGRP;
+  const rhythm = `${RHYTHMS[LITCHR] ?? 'Lt'}${group}`;
   const colorText = colors.map(color => COLOR_ABBREVIATIONS[color]).join('');
   return compact([
-    `${RHYTHMS[LITCHR] ?? 'Lt'}${group}`,
+    rhythm,
     colorText !== 'W' && colorText,
-    SIGPER && `${SIGPER}s`,
+    rhythm !== 'Q' && SIGPER && `${SIGPER}s`,
   ]).join(' ');
 }
 

@@ -17,7 +17,7 @@ import type { S57Cell } from './s57';
 
 const OBJECT_CLASSES_BY_CODE = invert(OBJECT_CLASS_CODES);
 
-/** GDAL reports a damaged record on stderr and continues, which would leave features out. */
+/** GDAL reports a damaged record on stderr and continues, which would omit features. */
 const gdalErrors: string[] = [];
 
 function loadGdal(): Promise<Gdal> {

@@ -30,9 +30,12 @@ export const OBJECT_CLASS_CODES = {
   LAKARE: 69,
   LNDARE: 71,
   LNDRGN: 73,
+  LNDMRK: 74,
   LIGHTS: 75,
   LOKBSN: 79,
+  MORFAC: 84,
   OBSTRN: 86,
+  OFSPLF: 87,
   PONTON: 95,
   PRCARE: 96,
   RESARE: 112,
@@ -54,23 +57,23 @@ export type ObjectClass = keyof typeof OBJECT_CLASS_CODES;
 export interface S57Attributes {
   BOYSHP?: number;
   CATCOV?: number;
+  CATFOG?: number;
   CATHAF?: string[];
-  CATLAM?: number;
+  CATMOR?: number;
   CATOBS?: number;
   CATREA?: string[];
   CATWRK?: number;
   COLOUR?: string[];
   COLPAT?: string[];
   DRVAL1?: number;
-  DRVAL2?: number;
   INFORM?: string;
   LITCHR?: number;
   OBJNAM?: string;
   ORIENT?: number;
   RESTRN?: string[];
-  CATFOG?: number;
   SIGGRP?: string;
   SIGPER?: number;
+  STATUS?: string[];
   TOPSHP?: number;
   VALNMR?: number;
   VALSOU?: number;

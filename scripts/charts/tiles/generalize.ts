@@ -68,7 +68,7 @@ export function simplifyOutward(region: Region, tolerance: number): Region {
   return uniteRegions(rings.map(ring => simplify(closeRing(ring), tolerance, true)));
 }
 
-/** Converts a cell's content to the tile units of `zoom`. At its `maxZoom` nothing is left out. */
+/** Converts a cell's content to the tile units of `zoom`. At its `maxZoom` nothing is omitted. */
 export function generalizeContent(
   content: ChartContent,
   zoom: number,

@@ -21,8 +21,8 @@ const SPACINGS: Record<ChartPointFeature['kind'], { overview: number; harbor: nu
 const OFFSHORE_KINDS: ChartPointFeature['kind'][] = ['hazard', 'sounding'];
 
 /**
- * Keeps the points of each kind in order of rank, leaving out those near a kept one, so the
- * shallowest sounding stays. Hazards and soundings inside `shore` are left out too.
+ * Keeps the points of each kind in order of rank, omitting those near a kept one, so the
+ * shallowest sounding stays. Hazards and soundings inside `shore` are omitted too.
  */
 export function thinPoints(points: ChartPoint[], zoom: number, shore: Region): ChartPoint[] {
   return Object.values(groupBy(points, ({ feature }) => feature.kind)).flatMap(group => {
