@@ -13,6 +13,7 @@ import {
 import { requireUser } from '../../functions/src/core/users';
 import { buildSubscription, PERIOD_END } from '../support/billingBuilders';
 import { NOW } from '../support/builders';
+import { sendConcurrentCalls } from '../support/concurrentCalls';
 import { setUpServerContext, storeUser } from '../support/serverContext';
 
 jest.mock('firebase-functions/logger');
@@ -114,9 +115,9 @@ describe('ownership', () => {
   it('grants one of two accounts that submit a purchase concurrently', async () => {
     setStorePurchase({}, { accountToken: null });
 
-    const results = await Promise.allSettled([submitProof(), submitProof('other')]);
+    const outcomes = await sendConcurrentCalls(['owner', 'other'], submitProof);
 
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    expect(outcomes).toEqual(['accepted', 'purchase-owned']);
   });
 
   it('moves a purchase to the account that paid for it', async () => {

@@ -14,6 +14,7 @@ import {
 } from '../../functions/src/crew/redeemInviteCode';
 import { removeCrewMember } from '../../functions/src/crew/removeCrewMember';
 import { buildUser, LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
+import { sendConcurrentCalls } from '../support/concurrentCalls';
 import { setUpServerContext, storeUser } from '../support/serverContext';
 
 const context = setUpServerContext();
@@ -209,8 +210,9 @@ describe('the free limit under simultaneous joins', () => {
       await redeemCode(userId, await createCode('owner'));
     }
 
-    await Promise.allSettled(userIds.map(userId => acceptInvite(userId, 'owner')));
+    const outcomes = await sendConcurrentCalls(userIds, userId => acceptInvite(userId, 'owner'));
 
+    expect(outcomes).toEqual(['accepted', 'accepted', 'crew-full', 'crew-full']);
     expect(await countActiveMembers('owner')).toBe(2);
   });
 
@@ -219,8 +221,9 @@ describe('the free limit under simultaneous joins', () => {
       await redeemCode('joiner', await createCode(userId));
     }
 
-    await Promise.allSettled(userIds.map(userId => acceptInvite('joiner', userId)));
+    const outcomes = await sendConcurrentCalls(userIds, userId => acceptInvite('joiner', userId));
 
+    expect(outcomes).toEqual(['accepted', 'accepted', PLUS_REQUIRED, PLUS_REQUIRED]);
     expect(await countActiveMembers('joiner')).toBe(2);
   });
 });

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { retryPushDeliveries } from '../../functions/src/push/pushJobs';
 import { syncSos } from '../../functions/src/sos/syncSos';
 import { LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
+import { sendConcurrentCalls } from '../support/concurrentCalls';
 import { storeUser } from '../support/serverContext';
 import { buildSosRequest, SOS_FIX } from '../support/sosBuilders';
 import { RESOLVED_PUSH_TITLE, setUpSosServer, SOS_PUSH_TITLE } from '../support/sosServer';
@@ -66,7 +67,7 @@ describe('a public SOS', () => {
   it('notifies once when two copies of the request overlap', async () => {
     await storeBoater('boater', 1);
 
-    await Promise.all([sendRequest(), sendRequest()]);
+    await sendConcurrentCalls([{}, {}], sendRequest);
 
     expect(listPushTitles('boater')).toEqual([SOS_PUSH_TITLE]);
   });
@@ -185,6 +186,15 @@ describe('a new alert id', () => {
     await sendRequest({ alertId: 'newer' });
 
     expect(await getAlert()).toMatchObject({ state: 'expired', supersededBy: 'newer' });
+  });
+
+  it('leaves one alert active when the requests of two devices overlap', async () => {
+    const alertIds = ['phone', 'tablet'];
+
+    await sendConcurrentCalls(alertIds, alertId => sendRequest({ alertId }));
+
+    const alerts = await Promise.all(alertIds.map(alertId => getAlert(alertId)));
+    expect(alerts.map(alert => alert?.state).sort()).toEqual(['active', 'expired']);
   });
 
   it('stays active when the first request of a replaced alert arrives late', async () => {

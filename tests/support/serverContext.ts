@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
-
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { EMULATOR_ENVIRONMENT } from '../../dev/emulators';
 import { createFakePushSender } from '../../dev/fakes/fakePushSender';
@@ -9,31 +7,11 @@ import type { User } from '../../domain/user/user';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildPushDevice, buildUser } from './builders';
 
-/**
- * The SDK retries a transaction that Firestore reports as aborted or expired. The emulator words the
- * same failure differently when a contended transaction runs a query, so this marks it as aborted.
- */
-function retryClosedTransactions(firestore: Firestore) {
-  const runTransaction = firestore.runTransaction.bind(firestore);
-  firestore.runTransaction = (update, options) =>
-    runTransaction(async transaction => {
-      try {
-        return await update(transaction);
-      } catch (error) {
-        if (error.details === 'Transaction is invalid or closed.') {
-          error.code = GrpcStatus.ABORTED;
-        }
-        throw error;
-      }
-    }, options);
-}
-
 /** Returns a context on the test file's own emulator project, which is emptied after each test. */
 export function setUpServerContext() {
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
   const context = { ...getEmulatorAdmin(projectId), pushSender: createFakePushSender() };
   const documentsUrl = `http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  retryClosedTransactions(context.firestore);
 
   afterEach(async () => {
     context.pushSender.sentMessages.length = 0;
