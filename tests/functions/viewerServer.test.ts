@@ -2,6 +2,11 @@ import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { range } from 'es-toolkit';
+import pMap from 'p-map';
+
+import { MAX_POLLS_PER_MINUTE } from '../../functions/src/shareLinks/viewerServer';
+import { NOW } from '../support/builders';
 import { setUpServerContext } from '../support/serverContext';
 import { LINK_TOKEN } from '../support/shareLinkBuilders';
 import { startViewerServer } from '../support/viewerServer';
@@ -72,3 +77,34 @@ it.each(['', '/', '/live/', '/live.', '/li'])(
     expect(response.url).toBe(getPageUrl());
   },
 );
+
+describe('at the rate limit of one address', () => {
+  const limitedAddress = '203.0.113.1';
+
+  /** The malformed token needs no Firestore read. */
+  function pollFrom(addresses) {
+    return fetchFromPage('../malformed/updates', { headers: { 'X-Forwarded-For': addresses } });
+  }
+
+  beforeAll(async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(NOW);
+    await pMap(range(MAX_POLLS_PER_MINUTE), () => pollFrom(limitedAddress), { concurrency: 4 });
+  });
+  afterAll(() => jest.restoreAllMocks());
+
+  it('returns 429 for its next poll', async () => {
+    expect((await pollFrom(limitedAddress)).status).toBe(429);
+  });
+
+  it('names the delay in Retry-After', async () => {
+    expect((await pollFrom(limitedAddress)).headers.get('retry-after')).toBe('60');
+  });
+
+  it('answers another address', async () => {
+    expect((await pollFrom('203.0.113.2')).status).toBe(200);
+  });
+
+  it('counts a client that prepends the address separately', async () => {
+    expect((await pollFrom(`${limitedAddress}, 203.0.113.2`)).status).toBe(200);
+  });
+});

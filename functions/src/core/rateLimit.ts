@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { formatDuration } from '../../../domain/format/time';
 import { RefusalError } from '../../../domain/refusal';
+import { SECOND_MS } from '../../../domain/time';
 
 export interface RateLimit {
   /** Document id under `users/{uid}/rateLimits`. */
@@ -10,6 +11,12 @@ export interface RateLimit {
   windowMs: number;
   /** First sentence of the refusal shown to the user. */
   message: string;
+}
+
+/** `message` is the refusal's first sentence. */
+export function createRateLimitRefusal(message: string, retryDelayMs: number): RefusalError {
+  const retryDelay = formatDuration(Math.max(retryDelayMs, SECOND_MS));
+  return new RefusalError('rate-limited', `${message} Try again in ${retryDelay}.`);
 }
 
 /** Records one attempt, or refuses when `limit.maxAttempts` fall within the sliding window. */
@@ -24,8 +31,7 @@ export async function consumeRateLimit(
     const storedTimes: number[] = (await transaction.get(reference)).get('attemptTimes') ?? [];
     const attemptTimes = storedTimes.filter(time => now - time < limit.windowMs);
     if (attemptTimes.length >= limit.maxAttempts) {
-      const retryDelay = formatDuration(attemptTimes[0] + limit.windowMs - now);
-      throw new RefusalError('rate-limited', `${limit.message} Try again in ${retryDelay}.`);
+      throw createRateLimitRefusal(limit.message, attemptTimes[0] + limit.windowMs - now);
     }
     transaction.set(reference, { attemptTimes: [...attemptTimes, now] });
   });

@@ -1,35 +1,20 @@
-import { once } from 'es-toolkit';
 import type { CallableOptions } from 'firebase-functions/https';
 
 import { lookUpPlaceNameEndpoint, searchPlacesEndpoint } from '../../../domain/places/place';
-import { createPlaceSearch } from '../../../domain/places/placeSearch';
-import { createReverseLookup } from '../../../domain/places/reverseLookup';
 import { createCallable } from '../core/callable';
-import type { ServerContext, ServerFeature } from '../core/context';
+import type { ServerFeature } from '../core/context';
+import { MAX_RATE_LIMITED_INSTANCES } from '../core/instanceRateLimit';
 import type { PlacesDependencies } from './dependencies';
+import { createPlacesContext, lookUpPlaceName, searchPlaces } from './placeHandlers';
 
-const OPTIONS: CallableOptions = { memory: '512MiB' };
+const OPTIONS: CallableOptions = { memory: '512MiB', maxInstances: MAX_RATE_LIMITED_INSTANCES };
 
-export function createPlacesFeature(context: ServerContext & PlacesDependencies): ServerFeature {
-  // Every function loads this module, so each index is built by the first call that needs it.
-  const getGazetteer = once(context.loadGazetteer);
-  const getPlaceSearch = once(() => createPlaceSearch(getGazetteer()));
-  const getReverseLookup = once(() => createReverseLookup(getGazetteer()));
-
+export function createPlacesFeature(dependencies: PlacesDependencies): ServerFeature {
+  const context = createPlacesContext(dependencies);
   return {
     functions: {
-      ...createCallable(
-        context,
-        searchPlacesEndpoint,
-        async (_context, { input }) => ({ places: getPlaceSearch()(input) }),
-        OPTIONS,
-      ),
-      ...createCallable(
-        context,
-        lookUpPlaceNameEndpoint,
-        async (_context, { input }) => ({ name: getReverseLookup()(input) }),
-        OPTIONS,
-      ),
+      ...createCallable(context, searchPlacesEndpoint, searchPlaces, OPTIONS),
+      ...createCallable(context, lookUpPlaceNameEndpoint, lookUpPlaceName, OPTIONS),
     },
     jobs: [],
   };

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/shareLinks/shareLink';
 import { createCallable } from '../core/callable';
 import type { ServerFeature } from '../core/context';
+import { MAX_RATE_LIMITED_INSTANCES } from '../core/instanceRateLimit';
 import { createShareLink } from './createShareLink';
 import type { ShareLinksContext } from './dependencies';
 import { deleteExpiredShareLinks } from './linkStore';
@@ -18,7 +19,10 @@ export function createShareLinksFeature(context: ShareLinksContext): ServerFeatu
     functions: {
       ...createCallable(context, createShareLinkEndpoint, createShareLink),
       ...createCallable(context, revokeShareLinkEndpoint, revokeShareLink),
-      [VIEWER_FUNCTION_NAME]: onRequest(createViewerServer(context)),
+      [VIEWER_FUNCTION_NAME]: onRequest(
+        { maxInstances: MAX_RATE_LIMITED_INSTANCES },
+        createViewerServer(context),
+      ),
     },
     jobs: [
       {

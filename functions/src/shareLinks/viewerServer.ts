@@ -5,6 +5,7 @@ import express, { type Express } from 'express';
 import { z } from 'zod';
 
 import { LINK_ENDED_MESSAGE } from '../../../domain/shareLinks/shareLink';
+import { createAddressRateLimit } from '../core/addressRateLimit';
 import type { ShareLinksContext } from './dependencies';
 import { buildLinkUrl } from './linkUrl';
 import { readViewerUpdate } from './readViewerUpdate';
@@ -26,6 +27,9 @@ const PRIVACY_HEADERS = {
 };
 const NO_STORE_HEADERS = { 'Cache-Control': 'no-store' };
 
+/** Enough for 50 open pages behind one IP address. */
+export const MAX_POLLS_PER_MINUTE = 600;
+
 const cursorSchema = z.record(z.string(), z.coerce.number().int().nonnegative());
 
 /** The page uses relative URLs, because the function's path prefix differs on the emulator. */
@@ -43,6 +47,7 @@ export function createViewerServer(context: ShareLinksContext): Express {
   server.get('/:token/live', (_request, response) => {
     response.set(NO_STORE_HEADERS).sendFile('index.html', { root: viewerDirectory });
   });
+  server.use('/:token/updates', createAddressRateLimit(MAX_POLLS_PER_MINUTE));
   server.get('/:token/updates', async ({ params: { token }, query }, response) => {
     response.set(NO_STORE_HEADERS);
     const cursor = cursorSchema.safeParse(query).data;

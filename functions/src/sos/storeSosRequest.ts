@@ -9,8 +9,31 @@ import {
   resolveSosAlert,
   supersedeSosAlert,
 } from '../../../domain/sos/sosTransitions';
+import { MINUTE_MS } from '../../../domain/time';
 import type { User } from '../../../domain/user/user';
 import { getAlertCollection } from './sosDocuments';
+
+/** Only a script reaches this: the 3-second hold allows a person at most 20. */
+export const MAX_NEW_ALERTS_PER_MINUTE = 30;
+
+/** Counts stored alerts, not attempts, so that retries never use up the limit. */
+async function assertWithinAlertRate(
+  firestore: Firestore,
+  transaction: Transaction,
+  senderId: string,
+  now: number,
+): Promise<void> {
+  const recentAlerts = await transaction.get(
+    getAlertCollection(firestore)
+      .where('senderId', '==', senderId)
+      .where('createdAt', '>', now - MINUTE_MS)
+      .limit(MAX_NEW_ALERTS_PER_MINUTE)
+      .select(),
+  );
+  if (recentAlerts.size === MAX_NEW_ALERTS_PER_MINUTE) {
+    throw new RefusalError('rate-limited', 'This account sent too many SOS alerts in one minute.');
+  }
+}
 
 /** Returns the new state of the sender's earlier alerts, which the unknown id of `request` ends. */
 async function endEarlierAlerts(
@@ -50,7 +73,10 @@ export function storeSosRequest(
   return firestore.runTransaction(async transaction => {
     const storedAlert = (await transaction.get(alerts.doc(request.alertId))).data();
     if (storedAlert === undefined) {
-      const earlierAlerts = await endEarlierAlerts(firestore, transaction, sender, request, now);
+      const [earlierAlerts] = await Promise.all([
+        endEarlierAlerts(firestore, transaction, sender, request, now),
+        request.state === 'active' && assertWithinAlertRate(firestore, transaction, sender.id, now),
+      ]);
       const newAlert = createSosAlert(sender, request, now);
       for (const alert of [...earlierAlerts, newAlert]) {
         transaction.set(alerts.doc(alert.id), alert);
