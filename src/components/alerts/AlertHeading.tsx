@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAlertSubtitle } from '../../../domain/alerts/alertText';
@@ -12,10 +12,9 @@ import { getAlertIcon, SEVERITY_TONES } from './alertAppearance';
 
 interface AlertHeadingProps {
   alert: SafetyAlert;
-  trailing?: ReactNode;
 }
 
-export function AlertHeading({ alert, trailing }: AlertHeadingProps): ReactElement {
+export function AlertHeading({ alert }: AlertHeadingProps): ReactElement {
   const now = useAlertClock();
   const subtitle = useAppSelector(state => formatAlertSubtitle(alert, selectLatestFix(state), now));
   return (
@@ -25,7 +24,6 @@ export function AlertHeading({ alert, trailing }: AlertHeadingProps): ReactEleme
         tone={SEVERITY_TONES[alert.severity]}
         title={alert.title}
         subtitle={subtitle}
-        trailing={trailing}
       />
     </View>
   );

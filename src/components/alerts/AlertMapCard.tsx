@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
+import { formatAlertSubtitle } from '../../../domain/alerts/alertText';
+import { useAlertClock } from '../../hooks/useAlertClock';
 import { useSafetyAlert } from '../../hooks/useSafetyAlert';
-import { AppText, Button, SheetPanel } from '../common';
-import { CardCloseButton } from '../map/CardCloseButton';
-import { AlertHeading } from './AlertHeading';
+import { useAppSelector } from '../../store/hooks';
+import { selectLatestFix } from '../../store/slices/locationSlice';
+import { sizes } from '../../theme';
+import { AppText, Button, IconTile, SheetPanel } from '../common';
+import { MapCardHeader } from '../map/MapCardHeader';
+import { getAlertIcon, SEVERITY_TONES } from './alertAppearance';
 import { AlertSourceLabel } from './AlertSourceLabel';
 
 interface AlertMapCardProps {
@@ -15,6 +20,8 @@ interface AlertMapCardProps {
 
 export function AlertMapCard({ alertId, onClose }: AlertMapCardProps): ReactElement | null {
   const navigation = useNavigation();
+  const now = useAlertClock();
+  const fix = useAppSelector(selectLatestFix);
   const alert = useSafetyAlert(alertId);
 
   useEffect(() => {
@@ -27,15 +34,31 @@ export function AlertMapCard({ alertId, onClose }: AlertMapCardProps): ReactElem
     return null;
   }
   return (
-    <SheetPanel hasBottomInset={false} onClose={onClose}>
-      <AlertHeading alert={alert} trailing={<CardCloseButton onPress={onClose} />} />
+    <SheetPanel
+      hasBottomInset={false}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Details"
+          variant="tonal"
+          onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
+        />
+      }
+    >
+      <MapCardHeader
+        leading={
+          <IconTile
+            icon={getAlertIcon(alert)}
+            tone={SEVERITY_TONES[alert.severity]}
+            size={sizes.control}
+          />
+        }
+        title={alert.title}
+        subtitle={formatAlertSubtitle(alert, fix, now)}
+        onClose={onClose}
+      />
       {alert.summary !== '' && <AppText numberOfLines={3}>{alert.summary}</AppText>}
       <AlertSourceLabel alert={alert} />
-      <Button
-        label="Details"
-        variant="tonal"
-        onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-      />
     </SheetPanel>
   );
 }

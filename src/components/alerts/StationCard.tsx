@@ -11,8 +11,9 @@ import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppSelector } from '../../store/hooks';
 import { selectKnownObservations } from '../../store/slices/alertsSelectors';
 import { selectLatestFix } from '../../store/slices/locationSlice';
-import { AppText, Divider, ListRow, SheetPanel, StatStrip } from '../common';
-import { CardCloseButton } from '../map/CardCloseButton';
+import { sizes } from '../../theme';
+import { AppText, Divider, IconTile, SheetPanel, StatStrip } from '../common';
+import { MapCardHeader } from '../map/MapCardHeader';
 
 interface StationCardProps {
   stationId: string;
@@ -38,11 +39,11 @@ export function StationCard({ stationId, onClose }: StationCardProps): ReactElem
   }
   return (
     <SheetPanel hasBottomInset={false} onClose={onClose}>
-      <ListRow
-        icon="sensors"
+      <MapCardHeader
+        leading={<IconTile icon="sensors" size={sizes.control} />}
         title={`Station ${stationId}`}
         subtitle={formatPositionAndAge(fix, observation, observation.observedAt, now)}
-        trailing={<CardCloseButton onPress={onClose} />}
+        onClose={onClose}
       />
       <StatStrip
         stats={[

@@ -43,8 +43,26 @@ export function BoatCard({ userId, onClose }: BoatCardProps): ReactElement | nul
   const distance = ownFix
     ? formatDistance(calculateDistanceM(ownFix, position))
     : UNKNOWN_MEASUREMENT;
+  const actions = (
+    <ButtonRow>
+      <Button
+        label={isFollowing ? 'Unfollow' : 'Follow'}
+        icon={isFollowing ? 'near-me-disabled' : 'near-me'}
+        variant={isFollowing ? 'outline' : 'primary'}
+        onPress={() => dispatch(followTargetChanged(isFollowing ? null : { type: 'boat', userId }))}
+      />
+      {member && (
+        <Button
+          label="Sharing"
+          icon="tune"
+          variant="tonal"
+          onPress={() => navigation.navigate('WhoCanSeeMe')}
+        />
+      )}
+    </ButtonRow>
+  );
   return (
-    <SheetPanel hasBottomInset={false} onClose={onClose}>
+    <SheetPanel footer={actions} hasBottomInset={false} onClose={onClose}>
       <BoatCardHeader position={position} member={member} onClose={onClose} />
       <StatStrip
         stats={[
@@ -53,24 +71,6 @@ export function BoatCard({ userId, onClose }: BoatCardProps): ReactElement | nul
           { label: 'Away', ...distance },
         ]}
       />
-      <ButtonRow>
-        <Button
-          label={isFollowing ? 'Unfollow' : 'Follow'}
-          icon={isFollowing ? 'near-me-disabled' : 'near-me'}
-          variant={isFollowing ? 'outline' : 'primary'}
-          onPress={() =>
-            dispatch(followTargetChanged(isFollowing ? null : { type: 'boat', userId }))
-          }
-        />
-        {member && (
-          <Button
-            label="Sharing"
-            icon="tune"
-            variant="tonal"
-            onPress={() => navigation.navigate('WhoCanSeeMe')}
-          />
-        )}
-      </ButtonRow>
     </SheetPanel>
   );
 }

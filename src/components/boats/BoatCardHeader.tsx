@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +8,9 @@ import { formatAge } from '../../../domain/format/time';
 import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
 import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText, Avatar, Badge, BoatPhoto } from '../common';
-import { CardCloseButton } from '../map/CardCloseButton';
-
-const AVATAR_SIZE = 56;
+import { MapCardHeader } from '../map/MapCardHeader';
 
 interface BoatCardHeaderProps {
   position: Position;
@@ -23,37 +22,44 @@ interface BoatCardHeaderProps {
 export function BoatCardHeader({ position, member, onClose }: BoatCardHeaderProps): ReactElement {
   const now = useNow();
   const { userId, displayName, boatName, recordedAt } = position;
-  const age = preventLineBreaks(formatAge(recordedAt, now));
+  const ageText = preventLineBreaks(`updated ${formatAge(recordedAt, now)}`);
+  const ageColor = isPositionStale(position, now) ? 'onWarningContainer' : 'textSecondary';
   return (
-    <View style={styles.header}>
-      <View>
-        <Avatar userId={userId} displayName={displayName} size={AVATAR_SIZE} />
-        <BoatPhoto url={member?.boatPhotoUrl ?? null} boatName={boatName} style={styles.photo} />
-      </View>
-      <View style={styles.text}>
-        <View style={styles.nameRow}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.name}>
-            {displayName}
-          </AppText>
-          <Badge label={member ? 'Crew' : 'Nearby'} tone={member ? 'primary' : 'neutral'} />
+    <MapCardHeader
+      leading={
+        <View style={styles.identity}>
+          <View>
+            <Avatar userId={userId} displayName={displayName} size={sizes.control} />
+            <BoatPhoto
+              url={member?.boatPhotoUrl ?? null}
+              boatName={boatName}
+              style={styles.photo}
+            />
+          </View>
+          {member && (
+            <View style={styles.badge}>
+              <Badge label="Crew" />
+            </View>
+          )}
         </View>
-        <AppText
-          variant="detail"
-          color={isPositionStale(position, now) ? 'onWarningContainer' : 'textSecondary'}
-        >
-          {boatName === null ? `Updated ${age}` : `${boatName} · updated ${age}`}
-        </AppText>
-      </View>
-      <CardCloseButton onPress={onClose} />
-    </View>
+      }
+      title={displayName}
+      subtitle={
+        <>
+          {boatName !== null && `${boatName} · `}
+          <AppText variant="detail" color={ageColor}>
+            {boatName === null ? upperFirst(ageText) : ageText}
+          </AppText>
+        </>
+      }
+      onClose={onClose}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { alignItems: 'center' },
   // Covers the avatar, which shows when the photo cannot be loaded.
-  photo: { position: 'absolute', width: AVATAR_SIZE, height: AVATAR_SIZE },
-  text: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  photo: { position: 'absolute', width: sizes.control, height: sizes.control },
+  badge: { marginTop: -spacing.md },
 });

@@ -6,12 +6,12 @@ import {
   formatSpeed,
   joinMeasurement,
 } from '../../../domain/format/measurements';
-import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
+import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
 import { useAppSelector } from '../../store/hooks';
 import { selectOwnFix } from '../../store/slices/boatsSlice';
-import { Avatar, ListRow } from '../common';
+import { AppText, Avatar, ListRow } from '../common';
 
 interface BoatListRowProps {
   position: Position;
@@ -22,16 +22,25 @@ interface BoatListRowProps {
 export function BoatListRow({ position, now, onSelect }: BoatListRowProps): ReactElement {
   const ownFix = useAppSelector(selectOwnFix);
   const { userId, displayName, speedMph, recordedAt } = position;
+  const isStale = isPositionStale(position, now);
   const details = compact([
     ownFix && formatRelativePosition(ownFix, position),
     joinMeasurement(formatSpeed(speedMph)),
-    preventLineBreaks(formatAge(recordedAt, now)),
   ]);
   return (
     <ListRow
       leading={<Avatar userId={userId} displayName={displayName} size={40} />}
       title={displayName}
       subtitle={details.join(' · ')}
+      trailing={
+        <AppText
+          variant="caption"
+          color={isStale ? 'onWarningContainer' : 'textSecondary'}
+          isBold={isStale}
+        >
+          {formatAge(recordedAt, now)}
+        </AppText>
+      }
       onPress={() => onSelect(userId)}
     />
   );

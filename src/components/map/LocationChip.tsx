@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatDuration } from '../../../domain/format/time';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { enablePermission } from '../../store/slices/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
 import { selectIsLocationDenied } from '../../store/slices/locationSlice';
 import { MapChip } from './MapChip';
 import { useOwnFix } from './useOwnFix';
@@ -10,21 +9,13 @@ import { useOwnFix } from './useOwnFix';
 /** Android reports the permission as granted while the system's Location switch is off. */
 const NO_FIX_HINT = 'Check that Location is on';
 
-/** Says why the user's own boat is missing from the map, or out of date. */
+/** Says that the fix is missing or out of date although the location permission is granted. */
 export function LocationChip(): ReactElement | null {
-  const dispatch = useAppDispatch();
   const isDenied = useAppSelector(selectIsLocationDenied);
   const { fix, isCurrent, now } = useOwnFix();
 
   if (isDenied) {
-    return (
-      <MapChip
-        tone="warning"
-        icon="my-location"
-        label="Turn on location"
-        onPress={() => dispatch(enablePermission('location'))}
-      />
-    );
+    return null;
   }
   if (fix === null) {
     return <MapChip icon="location-searching" label="Waiting for GPS…" hint={NO_FIX_HINT} />;

@@ -21,6 +21,7 @@ import { getBaseMapProps } from './baseMapStyle';
 import { MapCredits } from './MapCredits';
 import { convertToCoordinates } from './mapGeometry';
 import { MetersPerPointContext } from './MetersPerPointContext';
+import { ScaleBar } from './ScaleBar';
 import { SeamarkTiles } from './SeamarkTiles';
 import { useMapCamera, type MarineMapHandle } from './useMapCamera';
 import { useSettledViewport } from './useSettledViewport';
@@ -33,6 +34,7 @@ export interface MapCanvasProps {
   /** Framed by the first camera. Later changes are ignored: use `ref` to move the camera. */
   initialPoints: Coordinates[];
   isInteractive?: boolean;
+  hasScaleBar?: boolean;
   onPress?: (coordinates: Coordinates) => void;
   /** Makes aids and hazards pressable. A new function identity re-renders every chart marker. */
   onChartMarkerPress?: (marker: ChartMarker) => void;
@@ -50,6 +52,7 @@ export function MapCanvas({
   frame,
   initialPoints,
   isInteractive = true,
+  hasScaleBar = false,
   onPress,
   onChartMarkerPress,
   onGestureStart,
@@ -116,7 +119,9 @@ export function MapCanvas({
         padding={frame.padding}
         isOutsideChart={isOutsideChart}
         hasSeamarkTiles={hasSeamarkTiles}
-      />
+      >
+        {hasScaleBar && <ScaleBar metersPerPoint={metersPerPoint} />}
+      </MapCredits>
     </MetersPerPointContext>
   );
 }

@@ -60,10 +60,10 @@ export function MapChip({
 
 const styles = StyleSheet.create({
   touchTarget: {
-    alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: 2,
   },
   chip: {
     flexDirection: 'row',

@@ -13,7 +13,6 @@ import { IncomingSosChips } from '../sos/IncomingSosChips';
 import { FollowChip } from './FollowChip';
 import { LocationChip } from './LocationChip';
 import { OwnStats } from './OwnStats';
-import { ScaleBar } from './ScaleBar';
 import { useIsEmergency } from './useIsEmergency';
 
 /** The height of the first row, which spans the screen. */
@@ -46,20 +45,15 @@ export function MapTopControls({
           </View>
         )}
         <IncomingSosChips isCompact={isCompact} />
-        <View style={styles.chipsRow}>
+        {!isCompact && (
           <View style={styles.chips}>
-            {!isCompact && (
-              <>
-                {!isEmergency && <VisibilityChip />}
-                {!isSosActive && <FloatPlanChip />}
-                <LocationChip />
-                <FollowChip />
-                <NearbyLimitNotice />
-              </>
-            )}
+            {!isEmergency && <VisibilityChip />}
+            {!isSosActive && <FloatPlanChip />}
+            <LocationChip />
+            <FollowChip />
+            <NearbyLimitNotice />
           </View>
-          <ScaleBar />
-        </View>
+        )}
       </View>
     </View>
   );
@@ -80,6 +74,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  chipsRow: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  chips: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

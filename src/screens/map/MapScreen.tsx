@@ -79,6 +79,7 @@ export function MapScreen(): ReactElement {
         ref={mapRef}
         initialPoints={initialPoints}
         padding={padding}
+        hasScaleBar
         onPress={closeCard}
         onChartMarkerPress={openChartCard}
         onGestureStart={() => dispatch(followTargetChanged(null))}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { AppText } from '../common';
+import { CardCloseButton } from './CardCloseButton';
+
+interface MapCardHeaderProps {
+  leading: ReactNode;
+  title: string;
+  /** A string, or nested text elements. */
+  subtitle?: ReactNode;
+  onClose: () => void;
+}
+
+export function MapCardHeader({
+  leading,
+  title,
+  subtitle,
+  onClose,
+}: MapCardHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" numberOfLines={2} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="detail" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <CardCloseButton onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
