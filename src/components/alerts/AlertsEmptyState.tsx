@@ -12,8 +12,7 @@ import { useStatusMessage } from './useStatusMessage';
 const EMPTY_TEXTS: Record<AlertFilter, { title: string; message: string }> = {
   all: {
     title: 'No alerts nearby.',
-    message:
-      'Hazards that boaters report and weather alerts appear here. Weather alerts cover US waters only.',
+    message: 'Hazard reports and weather alerts appear here. Weather covers US waters only.',
   },
   weather: { title: 'No weather alerts nearby.', message: 'Weather alerts cover US waters only.' },
   hazard_report: {
@@ -28,7 +27,7 @@ interface AlertsEmptyStateProps {
 }
 
 /** Says that there are no alerts only when that is known. */
-export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): ReactElement | null {
+export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): ReactElement {
   const dispatch = useAppDispatch();
   const statusMessage = useStatusMessage(status);
   const isLocationDenied = useAppSelector(selectIsLocationDenied);
@@ -47,7 +46,14 @@ export function AlertsEmptyState({ status, filter }: AlertsEmptyStateProps): Rea
     );
   }
   if (hasOtherCards && filter === 'all') {
-    return null;
+    return (
+      <EmptyState
+        icon="notifications-none"
+        tone="neutral"
+        title="No weather or hazard alerts."
+        message={EMPTY_TEXTS.weather.message}
+      />
+    );
   }
   return <EmptyState icon="notifications-none" {...EMPTY_TEXTS[filter]} />;
 }

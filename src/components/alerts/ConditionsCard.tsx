@@ -12,6 +12,7 @@ import {
   type Conditions,
   type WeatherObservation,
 } from '../../../domain/alerts/observation';
+import { preventLineBreaks } from '../../../domain/format/text';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppSelector } from '../../store/hooks';
 import { selectAreaCoordinates, selectKnownObservations } from '../../store/slices/alertsSelectors';
@@ -61,7 +62,7 @@ export function ConditionsCard({ status }: ConditionsCardProps): ReactElement | 
         {stations.map(station => (
           <AppText key={station.stationId} variant="caption" color="textSecondary" isCentered>
             {`${formatStationLabel(station, conditions)} · `}
-            {formatPositionAndAge(coordinates, station, station.observedAt, now)}
+            {preventLineBreaks(formatPositionAndAge(coordinates, station, station.observedAt, now))}
           </AppText>
         ))}
         {stations.length === 0 && (

@@ -55,7 +55,7 @@ export function HazardPositionField({
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary">
-        Where is it? Move the map under the pin.
+        Where is it? Tap or drag the map.
       </AppText>
       <View style={styles.map}>
         <PositionPicker key={resetCount} initialCoordinates={fix} onChange={setPosition} />

@@ -1,15 +1,26 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   HAZARD_TITLES,
   hazardTypeSchema,
   type HazardForm,
 } from '../../../domain/alerts/hazardReport';
-import { AppText, ChipGroup } from '../common';
+import { spacing } from '../../theme';
+import { AppText, type IconName } from '../common';
+import { HazardTypeOption } from './HazardTypeOption';
 
-const OPTIONS = hazardTypeSchema.options.map(value => ({ value, label: HAZARD_TITLES[value] }));
+const HAZARD_ICONS: Record<HazardForm['type'], IconName> = {
+  debris: 'scatter-plot',
+  obstruction: 'dangerous',
+  shoaling: 'water',
+  aid: 'flag',
+  fishingGear: 'phishing',
+  boatAdrift: 'sailing',
+  wildlife: 'pets',
+  other: 'warning',
+};
 
 interface HazardTypeFieldProps {
   control: Control<HazardForm>;
@@ -18,16 +29,21 @@ interface HazardTypeFieldProps {
 export function HazardTypeField({ control }: HazardTypeFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'type' });
   return (
-    <View>
+    <View style={styles.field}>
       <AppText variant="label" color="textSecondary">
         What did you see?
       </AppText>
-      <ChipGroup
-        label="Hazard type"
-        options={OPTIONS}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <View role="radiogroup" aria-label="Hazard type" style={styles.options}>
+        {hazardTypeSchema.options.map(type => (
+          <HazardTypeOption
+            key={type}
+            icon={HAZARD_ICONS[type]}
+            label={HAZARD_TITLES[type]}
+            isSelected={type === field.value}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </View>
       {fieldState.error && (
         <AppText aria-live="polite" variant="detail" color="onDangerContainer">
           {fieldState.error.message}
@@ -36,3 +52,13 @@ export function HazardTypeField({ control }: HazardTypeFieldProps): ReactElement
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
+});

@@ -21,8 +21,8 @@ export function AlertDetailScreen({ route }: RootScreenProps<'AlertDetail'>): Re
         <EmptyState
           icon="notifications-off"
           tone="neutral"
-          title="This alert is no longer listed."
-          message="It has ended, or it is not for the area that you are in now."
+          title="This alert is no longer listed"
+          message="It has ended, or you have left its area."
         >
           <Button label="See current alerts" onPress={() => openTab('Alerts')} />
         </EmptyState>

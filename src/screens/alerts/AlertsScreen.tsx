@@ -53,10 +53,12 @@ export function AlertsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <AlertsSubtitle status={status} />
-            <IncomingSosCards />
-            <OverduePlanCards />
-            {hasAlerts && statusMessage && <Notice {...statusMessage} />}
-            <ConditionsCard status={status} />
+            <View style={styles.cards}>
+              <IncomingSosCards />
+              <OverduePlanCards />
+              {hasAlerts && statusMessage && <Notice {...statusMessage} />}
+              <ConditionsCard status={status} />
+            </View>
             {hasAlerts && (
               <AlertFilterChips alerts={alerts} filter={filter} onChange={setChosenFilter} />
             )}
@@ -70,4 +72,5 @@ export function AlertsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: -spacing.xs },
+  cards: { gap: spacing.md },
 });
