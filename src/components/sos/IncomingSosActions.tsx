@@ -5,21 +5,15 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import { getSosPosition, type SosAlert } from '../../../domain/sos/sosAlert';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { acknowledgeSos, selectAckStatus } from '../../store/slices/incomingSosSlice';
+import {
+  acknowledgeSos,
+  selectAckStatus,
+  selectIsTrustedRecipient,
+} from '../../store/slices/incomingSosSlice';
 import { mapFocusRequested } from '../../store/slices/mapSlice';
-import { AppText, Button, ButtonRow } from '../common';
-
-const ACK_BUTTONS = {
-  none: { label: 'Acknowledge', variant: 'danger' },
-  pending: { label: 'Sending…', icon: 'schedule', variant: 'outline', isDisabled: true },
-  sent: {
-    label: 'Sent',
-    accessibilityLabel: 'Acknowledged',
-    icon: 'done-all',
-    variant: 'outline',
-    isDisabled: true,
-  },
-} as const;
+import { AppText, Button, ButtonRow, Notice } from '../common';
+import { AckStatus } from './AckStatus';
+import { EmergencyCallButton } from './EmergencyCallButton';
 
 interface IncomingSosActionsProps {
   alert: SosAlert;
@@ -29,10 +23,11 @@ export function IncomingSosActions({ alert }: IncomingSosActionsProps): ReactEle
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const ackStatus = useAppSelector(state => selectAckStatus(state, alert.id));
+  const isTrustedContact = useAppSelector(state => selectIsTrustedRecipient(state, alert.id));
   const position = getSosPosition(alert);
   const hints = {
     none: 'Can’t help safely? Relay it on VHF 16.',
-    pending: 'Your acknowledgment is not sent yet. Still trying.',
+    pending: 'Still trying. Relay the SOS on VHF 16.',
     sent: `Sent to ${getFirstName(alert.displayName)}. Relay the SOS on VHF 16.`,
   };
 
@@ -52,11 +47,28 @@ export function IncomingSosActions({ alert }: IncomingSosActionsProps): ReactEle
             onPress={() => showOnMap(position)}
           />
         )}
-        <Button {...ACK_BUTTONS[ackStatus]} onPress={() => dispatch(acknowledgeSos(alert.id))} />
+        {ackStatus === 'none' ? (
+          <Button
+            label="Acknowledge"
+            variant="danger"
+            onPress={() => dispatch(acknowledgeSos(alert.id))}
+          />
+        ) : (
+          <AckStatus status={ackStatus} />
+        )}
       </ButtonRow>
-      <AppText aria-live="polite" variant="detail" color="textSecondary" isCentered>
-        {hints[ackStatus]}
-      </AppText>
+      {/* A trusted contact is often ashore, with no VHF radio. */}
+      {isTrustedContact ? (
+        <Notice
+          title="Coast guard not alerted."
+          message="Call if a life may be in danger."
+          action={<EmergencyCallButton isCompact />}
+        />
+      ) : (
+        <AppText variant="detail" color="textSecondary" isCentered>
+          {hints[ackStatus]}
+        </AppText>
+      )}
     </>
   );
 }

@@ -10,7 +10,7 @@ import type { Coordinates } from '../../../domain/geo/coordinates';
 import { calculateBearingDeg, calculateDistanceM } from '../../../domain/geo/geodesy';
 import { getSosPosition, isSosPositionStale, type SosAlert } from '../../../domain/sos/sosAlert';
 import { useServerNow } from '../../hooks/useServerNow';
-import { AppText, Notice, StatStrip, type Stat } from '../common';
+import { AppText, StatStrip, type Stat } from '../common';
 import { useOwnFix } from '../map/useOwnFix';
 import { InsetBox } from './InsetBox';
 
@@ -47,7 +47,9 @@ export function IncomingSosDetails({ alert }: IncomingSosDetailsProps): ReactEle
         <StatStrip stats={createCoordinateStats(position)} valueVariant="heading" />
       )}
       {alert.state === 'active' && position && isSosPositionStale(position, now) && (
-        <Notice icon="history" message="This is their last known position. They may have moved." />
+        <AppText aria-live="polite" variant="label" color="onWarningContainer" isCentered>
+          Last known position. They may have moved.
+        </AppText>
       )}
       {(alert.note !== null || hasBothPositions) && (
         <InsetBox>

@@ -17,11 +17,11 @@ export function MaydayPosition(): ReactElement {
     return (
       <InsetBox>
         <AppText variant="subheading" isBold>
-          This phone has no position
+          [Say where you are.]
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          Read it from your chartplotter, or give your distance and direction from a landmark or
-          buoy.
+          This phone has no position. Use your chartplotter, or your distance and direction from a
+          landmark or buoy.
         </AppText>
       </InsetBox>
     );

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connectivitySlice';
 import { selectIsIncomingAlertRemoved } from '../../store/slices/incomingSosSlice';
-import { EmptyState, LoadingState } from '../common';
+import { Button, EmptyState, LoadingState, Notice } from '../common';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
 interface MissingSosStateProps {
   alertId: string;
+  onClose: () => void;
 }
 
 /** Shown when a notification opens an alert that this phone does not hold. */
-export function MissingSosState({ alertId }: MissingSosStateProps): ReactElement {
+export function MissingSosState({ alertId, onClose }: MissingSosStateProps): ReactElement {
   const isRemoved = useAppSelector(state => selectIsIncomingAlertRemoved(state, alertId));
   const isOffline = useAppSelector(selectIsOffline);
 
@@ -34,8 +35,19 @@ export function MissingSosState({ alertId }: MissingSosStateProps): ReactElement
         tone="neutral"
         title="This SOS is no longer available"
         message="Sternlight can’t tell you how it ended."
-      />
+      >
+        <Button label="Done" variant="tonal" onPress={onClose} />
+      </EmptyState>
     );
   }
-  return <LoadingState message="Loading the SOS…" />;
+  return (
+    <>
+      <LoadingState message="Loading the SOS…" />
+      <Notice
+        title="Listen on VHF 16."
+        message="Call if a life may be in danger."
+        action={<EmergencyCallButton isCompact />}
+      />
+    </>
+  );
 }

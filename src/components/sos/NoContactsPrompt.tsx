@@ -22,12 +22,12 @@ export function NoContactsPrompt({ onChoosePublic }: NoContactsPromptProps): Rea
       <AppText variant="heading" isCentered>
         {TITLE}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.message}>
         A private SOS would reach nobody. Send a public one, or choose contacts in your crew.
       </AppText>
       <ButtonRow>
         <Button label="Open Crew" variant="outline" onPress={() => openTab('Crew')} />
-        <Button label="Use public SOS" variant="danger" onPress={onChoosePublic} />
+        <Button label="Use Public" variant="danger" onPress={onChoosePublic} />
       </ButtonRow>
     </View>
   );
@@ -35,4 +35,5 @@ export function NoContactsPrompt({ onChoosePublic }: NoContactsPromptProps): Rea
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.sm, paddingVertical: spacing.sm },
+  message: { marginBottom: spacing.sm },
 });

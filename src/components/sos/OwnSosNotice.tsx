@@ -16,7 +16,7 @@ export function OwnSosNotice({ status, refusalMessage }: OwnSosNoticeProps): Rea
         tone="danger"
         icon="error-outline"
         title="Your SOS was not accepted."
-        message={`${refusalMessage} Sternlight tries again every 10 seconds.`}
+        message={`${refusalMessage} Trying again every 10 seconds.`}
       />
     );
   }

@@ -2,10 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getSosPosition } from '../../../domain/sos/sosAlert';
-import { EmptyState, Screen } from '../../components/common';
+import { Screen } from '../../components/common';
 import { IncomingSosMap } from '../../components/sos/IncomingSosMap';
 import { IncomingSosPanel } from '../../components/sos/IncomingSosPanel';
 import { MissingSosState } from '../../components/sos/MissingSosState';
+import { NoSosPosition } from '../../components/sos/NoSosPosition';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -37,7 +38,7 @@ export function IncomingSosScreen({
   if (!isLoaded) {
     return (
       <Screen title="Incoming SOS">
-        <MissingSosState alertId={alertId} />
+        <MissingSosState alertId={alertId} onClose={navigation.goBack} />
       </Screen>
     );
   }
@@ -45,16 +46,7 @@ export function IncomingSosScreen({
   return (
     <View style={styles.screen}>
       <View style={styles.mapArea}>
-        {position ? (
-          <IncomingSosMap alert={alert} position={position} />
-        ) : (
-          <EmptyState
-            icon="location-searching"
-            tone="warning"
-            title="No position"
-            message="Their phone hasn’t sent one."
-          />
-        )}
+        {position ? <IncomingSosMap alert={alert} position={position} /> : <NoSosPosition />}
       </View>
       <IncomingSosPanel alert={alert} onClose={closeScreen} />
     </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { preventLineBreaks } from '../../../domain/format/text';
 import { SOS_NOTE_MAX_LENGTH, type SosKind } from '../../../domain/sos/sosAlert';
 import { AppText, Notice, SheetScreen, TextField } from '../../components/common';
 import { EmergencyCallButton } from '../../components/sos/EmergencyCallButton';
@@ -18,7 +19,7 @@ import { sosStarted } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
 
 const AUDIENCES: Record<SosKind, string> = {
-  public: 'Everyone on Sternlight within 5 miles',
+  public: `Everyone on Sternlight within ${preventLineBreaks('5 miles')}`,
   private: 'Only your trusted contacts',
 };
 /** At a font scale of 1. With less height, the two kinds lose their descriptions. */
@@ -62,7 +63,7 @@ export function SendSosScreen({ navigation }: RootScreenProps<'SendSos'>): React
   const emergencyReminder = (
     <Notice
       title="Life in danger?"
-      message="Call the coast guard on VHF 16 or the emergency number."
+      message={`Call the coast guard on ${preventLineBreaks('VHF 16')} or the emergency number.`}
       action={<EmergencyCallButton isCompact />}
     />
   );
