@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../theme';
-import { Button, LoadingState, Notice } from '../common';
+import { radii, spacing } from '../../theme';
+import { Button, EmptyState, LoadingState } from '../common';
 
 interface TrackStatusProps {
   isLoading: boolean;
@@ -18,24 +18,29 @@ export function TrackStatus({ isLoading, errorMessage, onRetry }: TrackStatusPro
     return <LoadingState message="Loading track…" />;
   }
   return (
-    <View style={[styles.container, { paddingTop: insets.top + sizes.control }]}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top }]}>
       {errorMessage === null ? (
-        <Notice
-          tone="primary"
+        <EmptyState
           icon="gps-off"
-          title="No track."
+          tone="neutral"
+          title="No track"
           message="This trip ended before it had a GPS position."
         />
       ) : (
-        <>
-          <Notice icon="cloud-off" title="Couldn’t load the track." message={errorMessage} />
-          <Button label="Try again" variant="outline" isCompact onPress={onRetry} />
-        </>
+        <EmptyState
+          icon="cloud-off"
+          tone="warning"
+          title="Couldn’t load the track"
+          message={errorMessage}
+        >
+          <Button label="Try again" variant="tonal" onPress={onRetry} />
+        </EmptyState>
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+  // The trip's sheet overlaps the bottom edge.
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: radii.sheet },
 });
