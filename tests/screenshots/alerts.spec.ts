@@ -12,9 +12,14 @@ import {
   updatePhone,
 } from '../e2e/support';
 import { BAY } from '../support/alertBuilders';
+import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
 import { BAY_LOCK } from './locks';
+import { stallNewListeners } from './stallNewListeners';
 import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
+
+/** Outside the alerts of the weather scene. */
+const OYSTER_POINT = { lat: 37.68, lon: -122.3 };
 
 test.beforeEach(storeWeatherScene);
 test.afterEach(deleteWeatherScene);
@@ -49,6 +54,11 @@ test('map overlay and cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
 
   await pressButton(page, /^Station BERK1/);
   await captureScreen(page, 'alerts-map-station-card');
+
+  await pressButton(page, 'Close');
+  await getButton(page, 'Small Craft Advisory').press('Enter');
+  await page.getByRole('heading', { name: 'Small Craft Advisory' }).click();
+  await captureScreen(page, 'alerts-map-weather-card');
 });
 
 test('report a hazard', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -66,11 +76,26 @@ test('report a hazard', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Send report');
   await page.getByRole('radio', { name: /^Hazards/ }).click();
   await captureScreen(page, 'alerts-offline-queued');
+
+  await pressButton(page, /^Other hazard/);
+  await captureScreen(page, 'alerts-own-report');
+
+  await pressButton(page, 'Withdraw');
+  await captureScreen(page, 'alerts-withdraw');
+});
+
+test('report a hazard without a position', BAY_LOCK, async ({ createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: null });
+  await openTab(page, 'Alerts');
+  await pressButton(page, 'Report hazard');
+  await page.getByRole('radio', { name: 'Shallow water' }).click();
+  await pressButton(page, 'Send report');
+  await captureAtText(page, 'Boaters within 5 miles', 'alerts-report-no-position');
 });
 
 test('without alerts', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), {
-    gps: { lat: 37.68, lon: -122.3 },
+    gps: OYSTER_POINT,
   });
   await openTab(page, 'Alerts');
   await expect(getText(page, 'No alerts nearby.')).toBeVisible();
@@ -88,7 +113,11 @@ test('before the first check', BAY_LOCK, async ({ createBoater, openPhone }) => 
   await openTab(page, 'Alerts');
   await captureScreen(page, 'alerts-no-position');
 
-  await updatePhone(page, { network: 'offline', gps: { ...BAY, speedMph: 0, headingDeg: 0 } });
+  await stallNewListeners(page);
+  await updatePhone(page, { gps: { ...OYSTER_POINT, speedMph: 0, headingDeg: 0 } });
+  await captureAtText(page, 'Checking for alerts…', 'alerts-loading');
+
+  await updatePhone(page, { network: 'offline' });
   await expect(getText(page, 'Not checked yet.')).toBeVisible();
   await captureScreen(page, 'alerts-never-checked');
 });

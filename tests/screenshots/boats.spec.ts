@@ -15,6 +15,7 @@ import {
 import { captureScreen } from './captureScreen';
 import { createCrewScene, LONG_NAMES } from './crewScene';
 import { BAY_LOCK } from './locks';
+import { stallNewListeners } from './stallNewListeners';
 
 /** Off Hunters Point. */
 const CENTER = { lat: 37.7, lon: -122.33 };
@@ -51,6 +52,9 @@ test('boats on the map', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Close');
   await openBoatCard(page, 'Maya Reyes');
   await captureScreen(page, 'boats-crew-card');
+  await pressButton(page, 'Follow');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'boats-following');
 });
 
 test('a crowded cell, with course vectors', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -66,6 +70,16 @@ test('a crowded cell, with course vectors', BAY_LOCK, async ({ createBoater, ope
   await pressButton(page, 'Close');
   await getText(page, 'Busy area').waitFor();
   await captureScreen(page, 'boats-crowded-with-vectors');
+});
+
+test('before the first query', async ({ area, createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater(), { gps: null });
+  await pressButton(page, /^Nearby boats/);
+  await captureScreen(page, 'boats-list-no-position');
+  await stallNewListeners(page);
+  await updatePhone(page, { gps: { ...area, speedMph: 0, headingDeg: 0 } });
+  await getText(page, 'Looking for boats…').waitFor();
+  await captureScreen(page, 'boats-list-loading');
 });
 
 test('no boats nearby', async ({ createBoater, openPhone }) => {

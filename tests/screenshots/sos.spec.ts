@@ -1,3 +1,4 @@
+import type { FakeNotification } from '../../dev/fakes/fakeNotifications';
 import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { MINUTE_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
@@ -24,6 +25,7 @@ import { LAPSED_PLAN, PLUS_PLAN } from '../support/builders';
 import { captureScreen } from './captureScreen';
 import { createCrewScene, createPhotoUrl, LONG_NAMES } from './crewScene';
 import { BAY_LOCK } from './locks';
+import { stallNewListeners } from './stallNewListeners';
 import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
 /** San Pablo Strait. */
@@ -61,6 +63,7 @@ test('a public SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await storePosition(responder, RESPONDER_COORDINATES);
   await storePosition(await createBoater({ displayName: 'Ken Tanaka' }), { lat: 38, lon: -122.41 });
   const page = await openPhone(sender, { gps: SENDER_COORDINATES });
+  await getButton(page, /^Nearby boats: \d/).waitFor();
   await pressButton(page, 'SOS');
   await getField(page, 'Note').fill(NOTE);
   await captureScreen(page, 'sos-sheet');
@@ -100,7 +103,7 @@ test('an SOS that reaches nobody', BAY_LOCK, async ({ createBoater, openPhone })
   await getText(page, 'No trusted contacts yet').waitFor();
   await captureScreen(page, 'sos-sheet-no-contacts');
 
-  await pressButton(page, 'Use public SOS');
+  await pressButton(page, 'Use Public');
   await updatePhone(page, { network: 'offline' });
   await completeSosHold(page);
   await captureScreen(page, 'sos-own-undelivered');
@@ -113,6 +116,16 @@ test('an SOS that reaches nobody', BAY_LOCK, async ({ createBoater, openPhone })
   await expireAlert(sender);
   await getText(page, 'Public SOS expired').waitFor();
   await captureScreen(page, 'sos-own-expired');
+});
+
+test('a private SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
+  const [sender, contact] = await Promise.all([createBoater(PLUS_PLAN), createBoater()]);
+  await storeCrewPair(firestore, { user: sender, trustedContact: true }, { user: contact });
+  const page = await openPhone(sender, { gps: SENDER_COORDINATES });
+  await choosePrivateSos(page);
+  await completeSosHold(page);
+  await getText(page, 'Nobody has acknowledged yet').waitFor();
+  await captureScreen(page, 'sos-own-private');
 });
 
 test('a refused private SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -159,6 +172,25 @@ test('an incoming public SOS', BAY_LOCK, async ({ createBoater, openPhone }) => 
   await deleteSosData(serverContext, sender.id);
   await getText(page, 'no longer available').waitFor();
   await captureScreen(page, 'sos-incoming-unavailable');
+});
+
+test('an incoming SOS that does not load', async ({ area, createBoater, openPhone }) => {
+  const [sender, responder] = await Promise.all([createBoater(), createBoater()]);
+  const page = await openPhone(responder);
+  await getButton(page, 'Nearby boats: 0').waitFor();
+  await waitForPosition(responder);
+  await stallNewListeners(page);
+  const alert = await sendSosAs(sender, area);
+  await page.evaluate(id => {
+    const target = { type: 'incomingSos', id } as const;
+    window.simulatedPhone.fakes.notifications.pressNotification({ id, target } as FakeNotification);
+  }, alert.id);
+  await getText(page, 'Loading the SOS…').waitFor();
+  await captureScreen(page, 'sos-incoming-loading');
+
+  await updatePhone(page, { network: 'offline' });
+  await getText(page, 'Can’t load this SOS').waitFor();
+  await captureScreen(page, 'sos-incoming-not-loaded');
 });
 
 test('an incoming private SOS ashore', BAY_LOCK, async ({ createBoater, openPhone }) => {

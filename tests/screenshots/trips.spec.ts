@@ -65,7 +65,7 @@ test('trips that do not load', async ({ createBoater, openPhone }) => {
   await pressButton(page, /Gashouse Cove/);
   await captureScreen(page, 'trips-detail-loading');
   await updatePhone(page, { network: 'offline' });
-  await captureWithText(page, 'Couldn’t load the track.', 'trips-detail-offline');
+  await captureWithText(page, 'Couldn’t load the track', 'trips-detail-offline');
 });
 
 test('a free user’s first trip, out of coverage', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -117,12 +117,13 @@ test(
     await updatePhone(page, { gps: null });
     await pressButton(page, 'Start recording');
     await captureScreen(page, 'trips-background-denied');
+    await getText(page, 'Background location is off').waitFor({ state: 'hidden' });
     await openTab(page, 'Trips');
     await captureScreen(page, 'trips-under-way');
 
     await pressButton(page, 'Show on map');
     await endTrip(page);
-    await captureWithText(page, 'No track.', 'trips-detail-empty');
+    await captureWithText(page, 'No track', 'trips-detail-empty');
   },
 );
 

@@ -1,6 +1,5 @@
 import { ALERTS_PATH, OBSERVATIONS_PATH, startSampleFeedServer } from '../../dev/feeds';
 import { listQueryCells } from '../../domain/alerts/alertCells';
-import { ALERT_IMPORT_PATH } from '../../domain/alerts/alertsStatus';
 import { createHazardAlert } from '../../domain/alerts/hazardReport';
 import { MINUTE_MS } from '../../domain/time';
 import { importWeatherAlerts } from '../../functions/src/alerts/importWeatherAlerts';
@@ -37,7 +36,6 @@ export async function deleteWeatherScene() {
   const references = [
     ...[...alerts.docs, ...observations.docs].map(({ ref }) => ref),
     firestore.doc(`safetyAlerts/${HAZARD_ID}`),
-    firestore.doc(ALERT_IMPORT_PATH),
   ];
   await Promise.all(references.map(reference => reference.delete()));
 }
