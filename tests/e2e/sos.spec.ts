@@ -12,9 +12,11 @@ import {
   getLastShared,
   getText,
   listNotifications,
+  listNotificationTitles,
   offsetByMiles,
   openTab,
   pressButton,
+  pressFirstNotification,
   storePosition,
   test,
   updatePhone,
@@ -31,10 +33,6 @@ import {
 
 const UNDELIVERED_TEXT = 'Not yet delivered — use VHF 16 / call emergency services.';
 const SMALL_PHONE_ABOVE_KEYBOARD = { width: 360, height: 340 };
-
-async function listNotificationTitles(page: Page) {
-  return (await listNotifications(page)).map(({ title }) => title);
-}
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name });
@@ -203,10 +201,7 @@ test('pressing the notification opens the incoming SOS', async ({
   await pressButton(page, 'Close');
   await expect.poll(() => listNotifications(page)).toHaveLength(1);
 
-  await page.evaluate(() => {
-    const { notifications } = window.simulatedPhone.fakes;
-    notifications.pressNotification(notifications.entries.getValue()[0]);
-  });
+  await pressFirstNotification(page);
 
   await expect(getHeading(page, 'Sam Carter needs help')).toBeVisible();
 });

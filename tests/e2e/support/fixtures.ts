@@ -21,6 +21,8 @@ interface PhoneOptions {
   contextOptions?: BrowserContextOptions;
   /** Runs before the app loads, for example to install a fake clock. */
   preparePage?: (page: Page) => Promise<unknown>;
+  /** Defaults to true for a user with a profile. Pass false when `preparePage` blocks Firestore. */
+  waitsForListeners?: boolean;
 }
 
 interface Fixtures {
@@ -41,6 +43,16 @@ async function closeContext(context: BrowserContext) {
   await context.close();
 }
 
+/**
+ * The Firestore emulator can omit a write that commits while it registers a listener. The app
+ * registers its push listener last at startup, and the emulator responds once that is complete.
+ */
+function waitForStartupListeners(page: Page) {
+  return page.waitForResponse(
+    response => response.request().postData()?.includes('pushMessages') ?? false,
+  );
+}
+
 export const test = baseTest.extend<Fixtures>({
   area: ({}, provide) => provide({ lat: random(-48, -30), lon: random(-160, -90) }),
 
@@ -59,7 +71,9 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
 
-    await provide(async (user, { gps = area, permissions, contextOptions, preparePage } = {}) => {
+    await provide(async (user, options = {}) => {
+      const { gps = area, permissions, contextOptions, preparePage } = options;
+      const { waitsForListeners = user !== null && 'displayName' in user } = options;
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       const page = await context.newPage();
@@ -84,7 +98,7 @@ export const test = baseTest.extend<Fixtures>({
         [PHONE_SETTINGS_KEY, JSON.stringify(settings)],
       );
       await preparePage?.(page);
-      await page.goto('/');
+      await Promise.all([waitsForListeners && waitForStartupListeners(page), page.goto('/')]);
       await page.getByRole('main').waitFor();
       return page;
     });

@@ -11,6 +11,17 @@ export function listNotifications(page: Page) {
   return page.evaluate(() => window.simulatedPhone.fakes.notifications.entries.getValue());
 }
 
+export async function listNotificationTitles(page: Page) {
+  return (await listNotifications(page)).map(({ title }) => title);
+}
+
+export function pressFirstNotification(page: Page) {
+  return page.evaluate(() => {
+    const { notifications } = window.simulatedPhone.fakes;
+    notifications.pressNotification(notifications.entries.getValue()[0]);
+  });
+}
+
 export function getLastShared(page: Page) {
   return page.evaluate(() => window.simulatedPhone.fakes.sharing.lastShared.getValue());
 }
