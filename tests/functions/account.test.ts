@@ -12,7 +12,9 @@ import {
 import { updateProfileCopies } from '../../functions/src/account/profileCopies';
 import { setVisibility } from '../../functions/src/account/setVisibility';
 import { buildPosition, LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
+import { buildActivePlan } from '../support/floatPlanBuilders';
 import { setUpServerContext, storeUser } from '../support/serverContext';
+import { buildSosAlert } from '../support/sosBuilders';
 
 const context = { ...setUpServerContext(), ...createDevAccountDependencies() };
 const positionReference = context.firestore.doc('positions/owner');
@@ -31,6 +33,12 @@ describe('setVisibility', () => {
   }
 
   beforeEach(() => Promise.all([storeUser(context), positionReference.set(buildPosition())]));
+
+  it('applies to the profile', async () => {
+    await requestVisibility('hidden');
+
+    expect((await context.firestore.doc('users/owner').get()).get('visibility')).toBe('hidden');
+  });
 
   it('applies to the stored position', async () => {
     await requestVisibility('hidden');
@@ -63,13 +71,17 @@ describe('setVisibility', () => {
   });
 });
 
-it('copies a changed name to the stored position', async () => {
-  await storeUser(context, { displayName: 'Samantha' });
-  await positionReference.set(buildPosition());
+it.each([
+  ['positions/owner', buildPosition()],
+  ['floatPlans/plan', buildActivePlan()],
+  ['sosAlerts/alert', buildSosAlert()],
+])('copies a changed name to %s', async (path, data) => {
+  const reference = context.firestore.doc(path);
+  await Promise.all([storeUser(context, { displayName: 'Samantha' }), reference.set(data)]);
 
   await updateProfileCopies(context, 'owner');
 
-  expect((await positionReference.get()).get('displayName')).toBe('Samantha');
+  expect((await reference.get()).get('displayName')).toBe('Samantha');
 });
 
 describe('boat photo', () => {

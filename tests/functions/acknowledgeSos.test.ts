@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/time';
 import { acknowledgeSos } from '../../functions/src/sos/acknowledgeSos';
 import { NOW } from '../support/builders';
+import { sendConcurrentCalls } from '../support/concurrentCalls';
 import { setUpSosServer } from '../support/sosServer';
 
 const { context, sendRequest, storeBoater, listPushTitles } = setUpSosServer();
@@ -31,6 +32,20 @@ it('notifies the sender', async () => {
   await sendAck('recipient');
 
   expect(listPushTitles('owner')).toEqual(['Sam Carter acknowledged your SOS']);
+});
+
+it('notifies the sender once when two copies of the command overlap', async () => {
+  await sendConcurrentCalls(['recipient', 'recipient'], sendAck);
+
+  expect(listPushTitles('owner')).toEqual(['Sam Carter acknowledged your SOS']);
+});
+
+it('does not notify the sender of a resolved alert', async () => {
+  await sendRequest({ state: 'resolved' });
+
+  await sendAck('recipient');
+
+  expect(listPushTitles('owner')).toEqual([]);
 });
 
 it('keeps the first time when the command is repeated', async () => {

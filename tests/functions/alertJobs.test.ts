@@ -30,9 +30,12 @@ async function runJobOnSampleFeeds(jobName: string) {
 it.each([
   ['importWeatherAlerts', 'WEATHER_ALERTS_URL'],
   ['importWeatherObservations', 'WEATHER_OBSERVATIONS_URL'],
-])('%s names the missing setting %s', (jobName, settingName) =>
-  expect(runJob(jobName, createAlertsDependencies())).rejects.toThrow(settingName),
-);
+])('%s names the missing setting %s', async (jobName, settingName) => {
+  // A value in the developer's shell would make the job request that feed.
+  delete process.env[settingName];
+
+  await expect(runJob(jobName, createAlertsDependencies())).rejects.toThrow(settingName);
+});
 
 it('gives the Bay its two sample alerts', async () => {
   await runJobOnSampleFeeds('importWeatherAlerts');

@@ -14,7 +14,7 @@ import { requireUser } from '../../functions/src/core/users';
 import { buildSubscription, PERIOD_END } from '../support/billingBuilders';
 import { NOW } from '../support/builders';
 import { sendConcurrentCalls } from '../support/concurrentCalls';
-import { setUpServerContext, storeUser } from '../support/serverContext';
+import { exhaustRateLimit, setUpServerContext, storeUser } from '../support/serverContext';
 
 jest.mock('firebase-functions/logger');
 
@@ -67,11 +67,16 @@ beforeEach(async () => {
 });
 
 describe('verifyPurchase', () => {
-  it('stores and returns the plan', async () => {
+  const expectedPlan = { plan: 'plus', planExpiresAt: PERIOD_END + RENEWAL_MARGIN_MS };
+
+  it('returns the plan', async () => {
+    expect(await submitProof()).toMatchObject(expectedPlan);
+  });
+
+  it('stores the plan in the profile', async () => {
     const plan = await submitProof();
 
-    expect(plan).toMatchObject({ plan: 'plus', planExpiresAt: PERIOD_END + RENEWAL_MARGIN_MS });
-    expect(await requireUser(firestore, 'owner')).toMatchObject(plan);
+    expect(await requireUser(firestore, 'owner')).toMatchObject({ ...plan, ...expectedPlan });
   });
 
   it('resumes crew sharing', async () => {
@@ -95,10 +100,7 @@ describe('verifyPurchase', () => {
   });
 
   it('refuses past the rate limit without querying the store', async () => {
-    const { name, maxAttempts } = VERIFICATION_RATE_LIMIT;
-    await firestore
-      .doc(`users/owner/rateLimits/${name}`)
-      .set({ attemptTimes: Array(maxAttempts).fill(NOW) });
+    await exhaustRateLimit(context, VERIFICATION_RATE_LIMIT);
 
     await expect(submitProof()).rejects.toMatchObject({ reason: 'rate-limited' });
     expect(queryStore).not.toHaveBeenCalled();
@@ -223,12 +225,15 @@ describe('recheckPurchases', () => {
     expect(await readHasPlus(PERIOD_END + 15 * DAY_MS)).toBe(true);
   });
 
-  it('ends the plan and crew sharing within a day of a refund', async () => {
-    setStorePurchase({ state: 'ended', periodEndsAt: NOW + MINUTE_MS });
+  describe('a day after a refund', () => {
+    beforeEach(() => {
+      setStorePurchase({ state: 'ended', periodEndsAt: NOW + MINUTE_MS });
+      return recheckPurchases(context, NOW + DAY_MS);
+    });
 
-    await recheckPurchases(context, NOW + DAY_MS);
+    it('ends the plan', async () => expect(await readHasPlus(NOW + DAY_MS)).toBe(false));
 
-    expect([await readHasPlus(NOW + DAY_MS), await readIsSharing()]).toEqual([false, false]);
+    it('ends crew sharing', async () => expect(await readIsSharing()).toBe(false));
   });
 
   it('restores Plus when a failed payment is recovered', async () => {

@@ -128,7 +128,7 @@ describe('redeemInviteCode', () => {
 
   it('refuses a correct code after too many wrong guesses', async () => {
     for (const attempt of range(INVITE_CODE_RATE_LIMIT.maxAttempts)) {
-      await redeemCode('joiner', `WRONG${attempt}`).catch(() => null);
+      await expect(redeemCode('joiner', `WRONG${attempt}`)).rejects.toThrow('No crew has');
     }
 
     await expect(redeemCode('joiner', code)).rejects.toMatchObject({ reason: 'rate-limited' });
@@ -192,6 +192,12 @@ describe('a pending invite', () => {
     await createCode('owner', { shouldReplace: true });
 
     expect(await listRows()).toEqual([]);
+  });
+
+  it('is kept by the job until its code expires', async () => {
+    await deleteExpiredCrewInvites(context, EXPIRY_TIME - 1);
+
+    expect(await listRows()).toHaveLength(2);
   });
 
   it('is deleted by the job when its code expires', async () => {

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { createDevAccountDependencies } from '../../dev/functions/accountDependencies';
@@ -18,6 +19,7 @@ import { verifyPurchase } from '../../functions/src/billing/verifyPurchase';
 import { createInviteCode } from '../../functions/src/crew/createInviteCode';
 import { redeemInviteCode } from '../../functions/src/crew/redeemInviteCode';
 import { markOverdueFloatPlans } from '../../functions/src/floatPlans/markOverdueFloatPlans';
+import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
 import { createShareLink } from '../../functions/src/shareLinks/createShareLink';
 import { acknowledgeSos } from '../../functions/src/sos/acknowledgeSos';
 import { syncSos } from '../../functions/src/sos/syncSos';
@@ -31,14 +33,16 @@ import { buildTrip } from '../support/tripBuilders';
 jest.mock('firebase-functions/logger');
 
 const revokeAppleToken = jest.fn();
+const serverContext = setUpServerContext();
+const { firestore, auth } = serverContext;
 const context = {
-  ...setUpServerContext(),
+  ...serverContext,
   ...createDevAccountDependencies(),
   ...createDevBillingDependencies(),
   ...createDevShareLinksDependencies(),
+  pushSender: createFirestorePushSender(firestore),
   revokeAppleToken,
 };
-const { firestore, auth } = context;
 const APPLE_AUTHORIZATION = { authorizationCode: 'code', idToken: 'token' };
 const DELETED_USER = { id: 'deleted-uid', displayName: 'Zelda Quill', boatName: 'Xanadu' };
 const DELETED_USER_PATTERN = /deleted-uid|Zelda|Quill|Xanadu/;
@@ -159,6 +163,17 @@ it('keeps the marker while an ID token can still be valid', async () => {
 
 describe('for a user of every feature', () => {
   beforeEach(storeActiveUsers);
+
+  it('finds the user in each of their collections before the deletion', async () => {
+    const collectionIds = (await listMentioningPaths()).map(path => firestore.doc(path).parent.id);
+
+    // prettier-ignore
+    expect(uniq(collectionIds).sort()).toEqual([
+      'acks', 'boatPhotos', 'crews', 'floatPlans', 'hazardReports', 'incomingSosAlerts', 'members',
+      'positions', 'purchases', 'pushDeliveries', 'pushDevices', 'pushMessages', 'rateLimits',
+      'shareLinks', 'sosAlerts', 'trackChunks', 'trips', 'users',
+    ]);
+  });
 
   it('stops live sharing before the job runs', async () => {
     await requestDeletion();

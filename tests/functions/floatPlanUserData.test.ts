@@ -1,3 +1,4 @@
+import { removeCrewMember } from '../../functions/src/crew/removeCrewMember';
 import { removeFloatPlanContact } from '../../functions/src/floatPlans/removeContact';
 import {
   deleteFloatPlansData,
@@ -45,6 +46,18 @@ describe('removeFloatPlanContact', () => {
     expect((await readPlan()).watcherIds).toEqual(['contact']);
   });
 });
+
+it.each([
+  ['owner', 'contact'],
+  ['contact', 'owner'],
+])(
+  'ends the contact’s access when the %s removes the %s from the crew',
+  async (userId, memberId) => {
+    await removeCrewMember(context, { userId, input: { memberId }, now: NOW });
+
+    expect((await readPlan()).watcherIds).toEqual([]);
+  },
+);
 
 describe('deleteFloatPlansData', () => {
   it('deletes the user’s plans', async () => {

@@ -17,6 +17,7 @@ import { storeUser } from '../support/serverContext';
 jest.mock('firebase-functions/logger');
 
 const { context, storePlan, readPlan, listPushTitles } = setUpFloatPlanContext();
+const WARNING_TITLE = 'You’re due back at 3:00 PM PDT';
 const OVERDUE_TITLE = 'Sam Carter is overdue';
 const REMINDER_TITLE = 'Sam Carter is still overdue';
 /** Alerting this plan's contacts throws. */
@@ -30,10 +31,22 @@ async function runJobAt(...times: number[]) {
 
 beforeEach(() => storePlan(buildActivePlan()));
 
-it('warns the owner once, 15 minutes before the return time', async () => {
+it('does not warn the owner before the warning time', async () => {
+  await runJobAt(WARNING_AT - 1);
+
+  expect(listPushTitles('owner')).toEqual([]);
+});
+
+it('warns the owner 15 minutes before the return time', async () => {
+  await runJobAt(WARNING_AT);
+
+  expect(listPushTitles('owner')).toEqual([WARNING_TITLE]);
+});
+
+it('does not repeat the warning', async () => {
   await runJobAt(WARNING_AT, RETURN_AT);
 
-  expect(listPushTitles('owner')).toEqual(['You’re due back at 3:00 PM PDT']);
+  expect(listPushTitles('owner')).toEqual([WARNING_TITLE]);
 });
 
 it('does not alert a contact before the overdue time', async () => {
@@ -124,16 +137,23 @@ it('alerts about other plans when one is corrupt', async () => {
   expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE]);
 });
 
-it('repeats the warning and the alert for a changed return time', async () => {
-  await runJobAt(WARNING_AT, OVERDUE_AT);
-  await storePlan(extendPlan(await readPlan(), RETURN_AT + HOUR_MS, OVERDUE_AT));
+describe('when an overdue plan is extended and becomes overdue again', () => {
+  beforeEach(async () => {
+    await runJobAt(WARNING_AT, OVERDUE_AT);
+    await storePlan(extendPlan(await readPlan(), RETURN_AT + HOUR_MS, OVERDUE_AT));
+    await runJobAt(WARNING_AT + HOUR_MS, OVERDUE_AT + HOUR_MS);
+  });
 
-  await runJobAt(WARNING_AT + HOUR_MS, OVERDUE_AT + HOUR_MS);
+  it('warns the owner again', () => {
+    expect(listPushTitles('owner').slice(2)).toEqual([
+      'You’re due back at 4:00 PM PDT',
+      'Your float plan is overdue',
+    ]);
+  });
 
-  expect(listPushTitles('owner').slice(2)).toEqual([
-    'You’re due back at 4:00 PM PDT',
-    'Your float plan is overdue',
-  ]);
+  it('alerts the contact again', () => {
+    expect(listPushTitles('contact')).toEqual([OVERDUE_TITLE, OVERDUE_TITLE]);
+  });
 });
 
 it('keeps watching after the owner’s subscription lapses', async () => {

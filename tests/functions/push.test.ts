@@ -1,3 +1,5 @@
+import { setImmediate as waitForPendingTasks } from 'node:timers/promises';
+
 import { range } from 'es-toolkit';
 
 import { MINUTE_MS } from '../../domain/time';
@@ -43,7 +45,7 @@ describe('notifyUsers', () => {
 
     await notifyUsers(context, userIds, PAYLOAD, NOW);
 
-    expect(listSentTokens()).toHaveLength(31);
+    expect(listSentTokens()).toEqual(userIds.map(id => `${id}.phone`).sort());
   });
 
   describe('when one user has more devices than the limit', () => {
@@ -74,16 +76,13 @@ describe('notifyUsers', () => {
     expect(listSentTokens()).toEqual(['dana.phone']);
   });
 
-  it('sends to a device while the send to an earlier one is pending', async () => {
+  it('sends to a device while the send to another is pending', async () => {
     await storeUser(context, { id: 'lee' });
-    const completedTokens: string[] = [];
-    let completePendingSend: () => void;
-    async function sendPush(deviceToken: string) {
-      if (deviceToken === 'dana.phone') {
-        await new Promise<void>(resolve => (completePendingSend = resolve));
-      }
-      completedTokens.push(deviceToken);
-      completePendingSend();
+    const events: string[] = [];
+    async function sendPush() {
+      events.push('started');
+      await waitForPendingTasks();
+      events.push('completed');
     }
 
     await notifyUsers(
@@ -93,7 +92,16 @@ describe('notifyUsers', () => {
       NOW,
     );
 
-    expect(completedTokens).toEqual(['lee.phone', 'dana.phone']);
+    expect(events).toEqual(['started', 'started', 'completed', 'completed']);
+  });
+
+  it('sends to a device when the send to another fails', async () => {
+    await storeUser(context, { id: 'lee' });
+    pushSender.failingTokens.add('dana.phone');
+
+    await notifyUsers(context, ['dana', 'lee'], PAYLOAD, NOW);
+
+    expect(listSentTokens()).toEqual(['lee.phone']);
   });
 });
 
@@ -104,15 +112,22 @@ describe('a failed send', () => {
     pushSender.failingTokens.clear();
   });
 
-  it('is retried until it succeeds, and not afterwards', async () => {
+  it('is retried after a retry fails', async () => {
     pushSender.failingTokens.add('dana.phone');
     await retryPushDeliveries(context, NOW + MINUTE_MS);
     pushSender.failingTokens.clear();
 
     await retryPushDeliveries(context, NOW + 2 * MINUTE_MS);
-    await retryPushDeliveries(context, NOW + 3 * MINUTE_MS);
 
     expect(pushSender.sentMessages).toEqual([{ deviceToken: 'dana.phone', payload: PAYLOAD }]);
+  });
+
+  it('is not retried after a retry succeeds', async () => {
+    await retryPushDeliveries(context, NOW + MINUTE_MS);
+
+    await retryPushDeliveries(context, NOW + 2 * MINUTE_MS);
+
+    expect(listSentTokens()).toEqual(['dana.phone']);
   });
 
   it('is sent once by overlapping runs', async () => {

@@ -4,7 +4,10 @@ import { PLUS_REQUIRED } from '../../domain/refusal';
 import { MAX_ACTIVE_LINK_COUNT } from '../../domain/shareLinks/shareLink';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { stopAllSharing } from '../../functions/src/crew/stopAllSharing';
-import { createShareLink } from '../../functions/src/shareLinks/createShareLink';
+import {
+  createShareLink,
+  CREATION_RATE_LIMIT,
+} from '../../functions/src/shareLinks/createShareLink';
 import {
   deleteExpiredShareLinks,
   getLinksCollection,
@@ -12,7 +15,7 @@ import {
 import { revokeShareLink } from '../../functions/src/shareLinks/revokeShareLinks';
 import { deleteShareLinksData } from '../../functions/src/shareLinks/userData';
 import { LAPSED_PLAN, NOW, PLUS_PLAN } from '../support/builders';
-import { setUpServerContext, storeUser } from '../support/serverContext';
+import { exhaustRateLimit, setUpServerContext, storeUser } from '../support/serverContext';
 import { buildShareLink } from '../support/shareLinkBuilders';
 
 const context = { ...setUpServerContext(), getFunctionsBaseUrl: () => 'https://sternlight.test' };
@@ -83,6 +86,12 @@ describe('createShareLink', () => {
     await storeLinks(...range(MAX_ACTIVE_LINK_COUNT).map(index => ({ id: `link-${index}` })));
 
     await expect(createLink()).rejects.toMatchObject({ reason: 'link-limit' });
+  });
+
+  it('refuses a link beyond the rate limit', async () => {
+    await exhaustRateLimit(context, CREATION_RATE_LIMIT);
+
+    await expect(createLink()).rejects.toMatchObject({ reason: 'rate-limited' });
   });
 
   it('excludes expired links from the limit', async () => {

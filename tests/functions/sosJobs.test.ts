@@ -69,6 +69,14 @@ describe('endSosAlerts', () => {
     expect(listPushTitles('owner')).toEqual(['Your SOS has expired']);
   });
 
+  it('stops repeating the end notice a minute after the end', async () => {
+    await sendRequest({ state: 'resolved' });
+
+    await endSosAlerts(context, NOW + MINUTE_MS);
+
+    expect(await getAlert()).toMatchObject({ isEndNoticePending: false });
+  });
+
   it('sends the resolved notice to a recipient whom an overlapping fan-out added', async () => {
     await storeBoater('recipient', 20);
     await sendRequest({ state: 'resolved' });

@@ -93,7 +93,11 @@ describe('after 5 reports in an hour', () => {
 
   it('accepts a retry', () => expect(syncHazard(buildHazard())).resolves.toBeUndefined());
 
-  it('accepts a withdrawal', () => expect(syncHazard(null)).resolves.toBeUndefined());
+  it('accepts a withdrawal', async () => {
+    await syncHazard(null);
+
+    expect(await readAlert()).toBeUndefined();
+  });
 });
 
 it.each(['hazardReports', 'safetyAlerts'])('deletes only the deleted user’s %s', async path => {

@@ -5,7 +5,8 @@ import { EMULATOR_ENVIRONMENT } from '../../dev/emulators';
 import { createFakePushSender } from '../../dev/fakes/fakePushSender';
 import type { User } from '../../domain/user/user';
 import type { ServerContext } from '../../functions/src/core/context';
-import { buildPushDevice, buildUser } from './builders';
+import type { RateLimit } from '../../functions/src/core/rateLimit';
+import { buildPushDevice, buildUser, NOW } from './builders';
 
 /** Returns a context on the test file's own emulator project, which is emptied after each test. */
 export function setUpServerContext() {
@@ -32,4 +33,10 @@ export async function storeUser({ firestore }: ServerContext, overrides: Partial
     .set(firestore.doc(`users/${user.id}/pushDevices/${device.deviceToken}`), device)
     .commit();
   return user;
+}
+
+/** Stores the maximum number of attempts for the user `owner` at `NOW`. */
+export function exhaustRateLimit({ firestore }: ServerContext, { name, maxAttempts }: RateLimit) {
+  const attemptTimes = Array(maxAttempts).fill(NOW);
+  return firestore.doc(`users/owner/rateLimits/${name}`).set({ attemptTimes });
 }

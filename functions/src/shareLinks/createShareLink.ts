@@ -16,7 +16,7 @@ import type { ShareLinksContext } from './dependencies';
 import { getLinksCollection, queryUnrevokedLinks } from './linkStore';
 import { buildLinkUrl } from './linkUrl';
 
-const CREATION_RATE_LIMIT: RateLimit = {
+export const CREATION_RATE_LIMIT: RateLimit = {
   name: 'createShareLink',
   maxAttempts: 30,
   windowMs: HOUR_MS,
