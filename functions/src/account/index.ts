@@ -2,13 +2,14 @@ import { isEqual } from 'es-toolkit';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 
-import { idSchema } from '../../../domain/endpoint';
 import { deleteAccountEndpoint } from '../../../domain/user/accountDeletion';
 import { removeBoatPhotoEndpoint, setBoatPhotoEndpoint } from '../../../domain/user/boatPhoto';
 import { getPublicProfile, setVisibilityEndpoint, type User } from '../../../domain/user/user';
 import { createCallable } from '../core/callable';
 import type { ServerFeature } from '../core/context';
-import { findBoatPhoto, removeBoatPhoto, setBoatPhoto } from './boatPhoto';
+import { MAX_RATE_LIMITED_INSTANCES } from '../core/instanceRateLimit';
+import { removeBoatPhoto, setBoatPhoto } from './boatPhoto';
+import { createBoatPhotoServer } from './boatPhotoServer';
 import { deleteAccount, purgeDeletedAccounts } from './deleteAccount';
 import type { AccountContext } from './dependencies';
 import { updateProfileCopies } from './profileCopies';
@@ -33,15 +34,10 @@ export function createAccountFeature(context: AccountContext): ServerFeature {
           }
         },
       ),
-      boatPhoto: onRequest(async (request, response) => {
-        const token = idSchema.safeParse(request.query.token).data;
-        const jpeg = token && (await findBoatPhoto(context, token));
-        if (jpeg) {
-          response.type('jpeg').set('Cache-Control', 'private, max-age=86400').send(jpeg);
-        } else {
-          response.sendStatus(404);
-        }
-      }),
+      boatPhoto: onRequest(
+        { maxInstances: MAX_RATE_LIMITED_INSTANCES },
+        createBoatPhotoServer(context),
+      ),
     },
     jobs: [
       {
