@@ -11,6 +11,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type Confirmation } from '../components/common/ConfirmDialog';
+import { ModalBackground } from '../components/common/ModalBackground';
 
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
@@ -52,7 +53,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps): ReactElemen
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isCovered={pending !== null}>{children}</ModalBackground>
       {pending && <ConfirmDialog {...pending.confirmation} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );

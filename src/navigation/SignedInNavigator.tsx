@@ -9,12 +9,13 @@ import { settingsScreens } from './groups/settingsScreens';
 import { shareLinksScreens } from './groups/shareLinksScreens';
 import { sosScreens } from './groups/sosScreens';
 import { tripsScreens } from './groups/tripsScreens';
+import { renderRouteLayout } from './RouteLayout';
 import { getStackOptions, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={getStackOptions}>
+    <Stack.Navigator screenOptions={getStackOptions} screenLayout={renderRouteLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {alertsScreens}
       {billingScreens}

@@ -8,7 +8,7 @@ const SETTLE_DELAY_MS = 900;
 
 const LARGE_TEXT_SCALE = 1.3;
 
-/** A browser has no system font scale. Icons and map labels keep their size, as on a phone. */
+/** A browser has no system font scale. Icons, map labels and covered screens keep their size. */
 function scaleText(page: Page, scale: number) {
   return page.evaluate(factor => {
     const elements = [

@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 
+import { SheetContext } from '../../contexts/SheetContext';
 import { SheetScreen, type SheetScreenProps } from './SheetScreen';
 
 /**
@@ -9,7 +10,12 @@ import { SheetScreen, type SheetScreenProps } from './SheetScreen';
  * so that it never covers an incoming SOS.
  */
 export function BottomSheet(props: SheetScreenProps): ReactElement | null {
-  if (!useIsFocused()) {
+  const isFocused = useIsFocused();
+  const registerSheet = useContext(SheetContext);
+
+  useEffect(() => (isFocused ? registerSheet() : undefined), [isFocused, registerSheet]);
+
+  if (!isFocused) {
     return null;
   }
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   Pressable,
   StyleSheet,
@@ -40,13 +41,17 @@ export function Scrim({
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: 180, useNativeDriver: true }).start();
   }, [opacity]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
+      // VoiceOver's escape gesture reaches only a native ancestor of the focused element.
+      collapsable={false}
       style={[StyleSheet.absoluteFill, { paddingTop: insets.top + spacing.sm }, style]}
     >
       <Animated.View

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   DefaultTheme,
@@ -9,6 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
 import { ConfirmProvider } from '../../contexts/ConfirmContext';
+import { SheetProvider } from '../../contexts/SheetContext';
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from '../../contexts/ThemeContext';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useAppSelector } from '../../store/hooks';
@@ -44,9 +44,9 @@ export function AppShell(): ReactElement {
           <TopBarLayout bar={<SosBar />}>
             <TopBarLayout bar={isOnboarded && <OfflineBanner />}>
               <ConfirmProvider>
-                <PortalProvider>
+                <SheetProvider>
                   <RootNavigator />
-                </PortalProvider>
+                </SheetProvider>
               </ConfirmProvider>
               <ToastHost />
             </TopBarLayout>
