@@ -25,6 +25,20 @@ it('moves an alert’s marker away from a hazard at the alert’s centre', () =>
   expect(alerts[0].coordinates).not.toEqual(hazard);
 });
 
+it('keeps a station at the centre of an alert', () => {
+  const alert = buildWeatherAlert({ geometry: buildSquare(BAY, 0.05) });
+  const areas = listAlertAreas([alert], BAY_VIEWPORT, NOW);
+  const station = buildObservation({ lat: alert.lat, lon: alert.lon });
+
+  const markers = layOutWeatherMarkers(
+    { ...NO_CONTENT, areas, observations: [station] },
+    BAY_VIEWPORT,
+    NOW,
+  );
+
+  expect(markers).toMatchObject({ stations: [station], alerts: [{ alert }] });
+});
+
 it('puts an alert’s marker in the viewport when the alert’s centre is outside it', () => {
   const alert = buildWeatherAlert({ geometry: buildSquare({ ...BAY, lon: -123 }, 1) });
   const areas = listAlertAreas([alert], BAY_VIEWPORT, NOW);

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { doBoxesOverlap, type Box } from '../charts/box';
 import { CollisionGrid } from '../charts/collisionGrid';
 import type { Coordinates } from '../geo/coordinates';
 import { wrapLongitude } from '../geo/geodesy';
@@ -57,22 +58,40 @@ export function layOutWeatherMarkers(
 ): WeatherMarkers {
   const grid = new CollisionGrid();
   const markers: WeatherMarkers = { stations: [], alerts: [] };
+  const stations = observations.filter(
+    station =>
+      (station.windSpeedMps !== null || station.waveHeightM !== null) &&
+      isObservationRecent(station, now) &&
+      isInViewport(station, viewport),
+  );
 
-  function reserveBox(coordinates: Coordinates, { width, height }: MarkerSize): boolean {
+  function calculateBox(coordinates: Coordinates, { width, height }: MarkerSize): Box {
     const { x, y } = projectToWorld(coordinates, viewport.zoom);
-    return grid.reserveBox({
+    return {
       left: x - width / 2,
       top: y - height / 2,
       right: x + width / 2,
       bottom: y + height / 2,
-    });
+    };
+  }
+
+  function reserveBox(coordinates: Coordinates, size: MarkerSize): boolean {
+    return grid.reserveBox(calculateBox(coordinates, size));
+  }
+
+  const stationBoxes = stations.map(station => calculateBox(station, STATION_MARKER_SIZE));
+
+  function countCoveredStations(alertPosition: Coordinates): number {
+    const alertBox = calculateBox(alertPosition, ALERT_MARKER_SIZE);
+    return stationBoxes.filter(box => doBoxesOverlap(box, alertBox)).length;
   }
 
   hazards.forEach(hazard => reserveBox(hazard, ALERT_MARKER_SIZE));
   for (const area of areas) {
     const hasMarker = markers.alerts.some(({ alert }) => alert.eventKey === area.alert.eventKey);
     if (!hasMarker && markers.alerts.length < MAX_ALERT_MARKER_COUNT) {
-      const positions = listMarkerPositions(area, viewport);
+      // An alert's marker can move, and a station's cannot.
+      const positions = sortBy(listMarkerPositions(area, viewport), [countCoveredStations]);
       const coordinates = positions.find(point => reserveBox(point, ALERT_MARKER_SIZE));
       if (coordinates) {
         markers.alerts.push({ alert: area.alert, coordinates });
@@ -80,12 +99,6 @@ export function layOutWeatherMarkers(
     }
   }
 
-  const stations = observations.filter(
-    station =>
-      (station.windSpeedMps !== null || station.waveHeightM !== null) &&
-      isObservationRecent(station, now) &&
-      isInViewport(station, viewport),
-  );
   // Where stations crowd, the strongest wind stays visible.
   for (const station of sortBy(stations, [({ windSpeedMps }) => -(windSpeedMps ?? 0)])) {
     const isBelowLimit = markers.stations.length < MAX_STATION_MARKER_COUNT;
