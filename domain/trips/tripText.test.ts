@@ -19,8 +19,9 @@ it('names an untitled trip after its time of day', () => {
 });
 
 it.each([
-  [-500, '0:00 min'],
-  [3_599_999, '59:59 min'],
+  [-500, '0 s'],
+  [59_999, '59 s'],
+  [3_599_999, '59 min'],
   [22_080_000, '6:08 h'],
 ])('formats a duration of %d ms as %s', (durationMs, expected) => {
   expect(joinMeasurement(formatTripDuration(durationMs))).toBe(expected);

@@ -51,17 +51,16 @@ export function formatTripDistance(distanceNm: number): Measurement {
   return { value: distanceNm.toFixed(distanceNm < 1 ? 2 : 1), unit: 'nm' };
 }
 
-function padTwoDigits(value: number): string {
-  return String(Math.floor(value)).padStart(2, '0');
-}
-
-/** Examples: `12:40 min`, `6:08 h`. A negative `durationMs` gives `0:00 min`. */
+/** Examples: `40 s`, `12 min`, `6:08 h`. A negative `durationMs` gives `0 s`. */
 export function formatTripDuration(durationMs: number): Measurement {
-  const elapsedMs = Math.max(durationMs, 0);
-  const minutes = Math.floor((elapsedMs % HOUR_MS) / MINUTE_MS);
-  return elapsedMs < HOUR_MS
-    ? { value: `${minutes}:${padTwoDigits((elapsedMs % MINUTE_MS) / SECOND_MS)}`, unit: 'min' }
-    : { value: `${Math.floor(elapsedMs / HOUR_MS)}:${padTwoDigits(minutes)}`, unit: 'h' };
+  if (durationMs < MINUTE_MS) {
+    return { value: String(Math.max(Math.floor(durationMs / SECOND_MS), 0)), unit: 's' };
+  }
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutes = String(Math.floor((durationMs % HOUR_MS) / MINUTE_MS));
+  return hours === 0
+    ? { value: minutes, unit: 'min' }
+    : { value: `${hours}:${minutes.padStart(2, '0')}`, unit: 'h' };
 }
 
 /** Example: `Sun, Jun 10 · 7:54 AM`. It names the year when that is not the year of `now`. */
