@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChartMarker } from '../../../domain/charts/chartScene';
@@ -20,7 +27,7 @@ import { useChartScene } from '../chart/useChartScene';
 import { getBaseMapProps } from './baseMapStyle';
 import { MapCredits } from './MapCredits';
 import { convertToCoordinates } from './mapGeometry';
-import { MetersPerPointContext } from './MetersPerPointContext';
+import { MetersPerPointContext, roundMetersPerPoint } from './MetersPerPointContext';
 import { ScaleBar } from './ScaleBar';
 import { SeamarkTiles } from './SeamarkTiles';
 import { useMapCamera, type MarineMapHandle } from './useMapCamera';
@@ -35,6 +42,8 @@ export interface MapCanvasProps {
   initialPoints: Coordinates[];
   isInteractive?: boolean;
   hasScaleBar?: boolean;
+  /** False omits the chart's symbols, soundings and names. */
+  hasChartMarkers?: boolean;
   onPress?: (coordinates: Coordinates) => void;
   /** Makes aids and hazards pressable. A new function identity re-renders every chart marker. */
   onChartMarkerPress?: (marker: ChartMarker) => void;
@@ -53,6 +62,7 @@ export function MapCanvas({
   initialPoints,
   isInteractive = true,
   hasScaleBar = false,
+  hasChartMarkers = true,
   onPress,
   onChartMarkerPress,
   onGestureStart,
@@ -67,7 +77,11 @@ export function MapCanvas({
   const metersPerPoint = calculateMetersPerPoint(viewport);
   const mapStyle = useAppSelector(selectMapStyle);
   const palette = useChartPalette(mapStyle);
-  const scene = useChartScene(viewport);
+  const fullScene = useChartScene(viewport);
+  const scene = useMemo(
+    () => (fullScene && !hasChartMarkers ? { ...fullScene, markers: [] } : fullScene),
+    [fullScene, hasChartMarkers],
+  );
   const isOutsideChart = scene?.coverage === 'none';
   const hasSeamarkTiles = mapStyle === 'seamarks';
 
@@ -86,7 +100,7 @@ export function MapCanvas({
   }
 
   return (
-    <MetersPerPointContext value={2 ** Math.round(Math.log2(metersPerPoint))}>
+    <MetersPerPointContext value={roundMetersPerPoint(metersPerPoint)}>
       <MapView
         {...mapViewProps}
         {...getBaseMapProps(mapStyle, palette, !isOutsideChart)}
