@@ -18,9 +18,6 @@ import { BAY_LOCK } from './locks';
 import { stallNewListeners } from './stallNewListeners';
 import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
-/** Outside the alerts of the weather scene. */
-const OYSTER_POINT = { lat: 37.68, lon: -122.3 };
-
 test.beforeEach(storeWeatherScene);
 test.afterEach(deleteWeatherScene);
 
@@ -90,12 +87,12 @@ test('report a hazard without a position', BAY_LOCK, async ({ createBoater, open
   await pressButton(page, 'Report hazard');
   await page.getByRole('radio', { name: 'Shallow water' }).click();
   await pressButton(page, 'Send report');
-  await captureAtText(page, 'Boaters within 5 miles', 'alerts-report-no-position');
+  await captureScreen(page, 'alerts-report-no-position');
 });
 
 test('without alerts', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), {
-    gps: OYSTER_POINT,
+    gps: { lat: 37.68, lon: -122.3 },
   });
   await openTab(page, 'Alerts');
   await expect(getText(page, 'No alerts nearby.')).toBeVisible();
@@ -108,13 +105,13 @@ test('without alerts', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await captureScreen(page, 'alerts-offline-empty');
 });
 
-test('before the first check', BAY_LOCK, async ({ createBoater, openPhone }) => {
+test('before the first check', BAY_LOCK, async ({ area, createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: null });
   await openTab(page, 'Alerts');
   await captureScreen(page, 'alerts-no-position');
 
   await stallNewListeners(page);
-  await updatePhone(page, { gps: { ...OYSTER_POINT, speedMph: 0, headingDeg: 0 } });
+  await updatePhone(page, { gps: { ...area, speedMph: 0, headingDeg: 0 } });
   await captureAtText(page, 'Checking for alerts…', 'alerts-loading');
 
   await updatePhone(page, { network: 'offline' });

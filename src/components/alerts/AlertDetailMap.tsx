@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { listAlertPoints, type SafetyAlert } from '../../../domain/alerts/safetyAlert';
+import { calculateDistanceM } from '../../../domain/geo/geodesy';
 import { useAppSelector } from '../../store/hooks';
 import { selectAreaCoordinates } from '../../store/slices/alertsSelectors';
 import { radii } from '../../theme';
 import { MarineMap, OwnBoatMarker } from '../map';
 import { AlertMarker } from './AlertMarker';
 import { AlertOutlines } from './AlertOutlines';
+
+/** At the closest framing, a nearer boat's marker would cover the hazard's. */
+const MIN_OWN_BOAT_DISTANCE_M = 75;
 
 interface AlertDetailMapProps {
   alert: SafetyAlert;
@@ -20,6 +24,10 @@ export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
     alert,
     polygon,
   }));
+  const isAtHazard =
+    alert.outline === null &&
+    ownCoordinates !== null &&
+    calculateDistanceM(ownCoordinates, alert) < MIN_OWN_BOAT_DISTANCE_M;
   return (
     <MarineMap
       key={alert.id}
@@ -29,7 +37,7 @@ export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
     >
       <AlertOutlines areas={areas} />
       {alert.outline === null && <AlertMarker alert={alert} />}
-      <OwnBoatMarker />
+      {!isAtHazard && <OwnBoatMarker />}
     </MarineMap>
   );
 }

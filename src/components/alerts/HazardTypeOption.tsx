@@ -35,6 +35,7 @@ export function HazardTypeOption({
         color={isSelected ? 'primary' : 'textPrimary'}
         isCentered
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -44,6 +45,7 @@ export function HazardTypeOption({
 
 const styles = StyleSheet.create({
   option: { width: '25%', gap: spacing.xs },
+  label: { alignSelf: 'center', maxWidth: 84 },
   tile: {
     height: sizes.touchTarget,
     alignItems: 'center',

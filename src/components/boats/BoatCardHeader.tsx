@@ -1,9 +1,7 @@
-import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CrewMember } from '../../../domain/crew/crew';
-import { preventLineBreaks } from '../../../domain/format/text';
 import { formatAge } from '../../../domain/format/time';
 import { isPositionStale } from '../../../domain/nearby/nearby';
 import type { Position } from '../../../domain/position/position';
@@ -22,44 +20,37 @@ interface BoatCardHeaderProps {
 export function BoatCardHeader({ position, member, onClose }: BoatCardHeaderProps): ReactElement {
   const now = useNow();
   const { userId, displayName, boatName, recordedAt } = position;
-  const ageText = preventLineBreaks(`updated ${formatAge(recordedAt, now)}`);
-  const ageColor = isPositionStale(position, now) ? 'onWarningContainer' : 'textSecondary';
+  const isStale = isPositionStale(position, now);
+  const picture = (
+    <View>
+      <Avatar userId={userId} displayName={displayName} size={sizes.control} />
+      <BoatPhoto url={member?.boatPhotoUrl ?? null} boatName={boatName} style={styles.photo} />
+    </View>
+  );
   return (
-    <MapCardHeader
-      leading={
-        <View style={styles.identity}>
-          <View>
-            <Avatar userId={userId} displayName={displayName} size={sizes.control} />
-            <BoatPhoto
-              url={member?.boatPhotoUrl ?? null}
-              boatName={boatName}
-              style={styles.photo}
-            />
-          </View>
-          {member && (
-            <View style={styles.badge}>
-              <Badge label="Crew" />
-            </View>
-          )}
-        </View>
-      }
-      title={displayName}
-      subtitle={
-        <>
-          {boatName !== null && `${boatName} · `}
-          <AppText variant="detail" color={ageColor}>
-            {boatName === null ? upperFirst(ageText) : ageText}
+    <MapCardHeader leading={picture} title={displayName} onClose={onClose}>
+      <View style={styles.boatRow}>
+        {boatName !== null && (
+          <AppText variant="label" numberOfLines={1} style={styles.boatName}>
+            {boatName}
           </AppText>
-        </>
-      }
-      onClose={onClose}
-    />
+        )}
+        <Badge label={member ? 'Crew' : 'Nearby'} tone={member ? 'primary' : 'neutral'} />
+      </View>
+      <AppText
+        variant="detail"
+        color={isStale ? 'onWarningContainer' : 'textSecondary'}
+        isBold={isStale}
+      >
+        {`Updated ${formatAge(recordedAt, now)}`}
+      </AppText>
+    </MapCardHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center' },
   // Covers the avatar, which shows when the photo cannot be loaded.
   photo: { position: 'absolute', width: sizes.control, height: sizes.control },
-  badge: { marginTop: -spacing.md },
+  boatRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  boatName: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   formatRelativePosition,
@@ -37,6 +38,7 @@ export function BoatListRow({ position, now, onSelect }: BoatListRowProps): Reac
           variant="caption"
           color={isStale ? 'onWarningContainer' : 'textSecondary'}
           isBold={isStale}
+          style={styles.age}
         >
           {formatAge(recordedAt, now)}
         </AppText>
@@ -45,3 +47,7 @@ export function BoatListRow({ position, now, onSelect }: BoatListRowProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({
+  age: { maxWidth: 66, textAlign: 'right' },
+});

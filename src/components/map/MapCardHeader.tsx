@@ -8,9 +8,10 @@ import { CardCloseButton } from './CardCloseButton';
 interface MapCardHeaderProps {
   leading: ReactNode;
   title: string;
-  /** A string, or nested text elements. */
-  subtitle?: ReactNode;
+  subtitle?: string;
   onClose: () => void;
+  /** Drawn below `title` and `subtitle`. */
+  children?: ReactNode;
 }
 
 export function MapCardHeader({
@@ -18,6 +19,7 @@ export function MapCardHeader({
   title,
   subtitle,
   onClose,
+  children,
 }: MapCardHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
@@ -31,6 +33,7 @@ export function MapCardHeader({
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       <CardCloseButton onPress={onClose} />
     </View>
