@@ -141,6 +141,31 @@ describe('a chart of 800 islets, each with a buoy and a sounding', () => {
   });
 });
 
+describe('labels', () => {
+  async function loadLabels(features, zoom) {
+    const chart = await buildTestChart(buildCell(features));
+    const { markers } = await chart.loadScene(createViewport(CENTER, zoom), ALL_LAYERS);
+    return markers.map(({ label }) => label?.text);
+  }
+
+  it("keeps an aid's number where its light characteristic does not fit", async () => {
+    const buoys = [0, 24].flatMap((x, index) => [
+      buildFeature('BOYLAT', { OBJNAM: `Buoy ${index + 1}` }, buildPoint(x, 0)),
+      buildFeature('LIGHTS', { LITCHR: 2, SIGPER: 4 }, buildPoint(x, 0)),
+    ]);
+
+    expect(await loadLabels(buoys, 14.3)).toEqual(['"1"\nFl 4s', '"2"']);
+  });
+
+  it.each([
+    [3, '9 ft'],
+    [-0.4, 'Dries 2 ft'],
+    [undefined, undefined],
+  ])('labels a wreck at a depth of %s m with %j', async (VALSOU, expectedText) => {
+    expect(await loadLabels([buildFeature('WRECKS', { VALSOU })], 14)).toEqual([expectedText]);
+  });
+});
+
 it('loads a scene after a read has failed once', async () => {
   const readRange = jest.fn(await buildTestArchive(buildCell([])));
   const chart = await openChartArchive(readRange);

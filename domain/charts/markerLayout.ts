@@ -1,4 +1,4 @@
-import type { ChartPointFeature } from './chartFeatures';
+import type { ChartAid, ChartHazard, ChartPointFeature } from './chartFeatures';
 import type { ChartLabel } from './chartScene';
 import { MIN_HARBOR_ZOOM } from './tileFormat';
 
@@ -42,23 +42,37 @@ export function getSymbolSize(kind: ChartPointFeature['kind'], zoom: number): nu
   return zoom < MIN_HARBOR_ZOOM ? 14 : 20;
 }
 
-export function createLabel(feature: ChartPointFeature, zoom: number): ChartLabel | null {
+function listAidLabels({ number, light }: ChartAid, zoom: number): ChartLabel[] {
+  const numberLines = number && zoom >= MIN_HARBOR_ZOOM ? [`"${number}"`] : [];
+  const labels: ChartLabel[] = [];
+  if (light && zoom >= MIN_LIGHT_CHARACTERISTIC_ZOOM) {
+    labels.push(measureLabel([...numberLines, light.characteristic], 10));
+  }
+  if (numberLines.length > 0) {
+    labels.push(measureLabel(numberLines, 10));
+  }
+  return labels;
+}
+
+function listHazardLabels({ depthFt }: ChartHazard, zoom: number): ChartLabel[] {
+  if (depthFt === null || zoom < MIN_HARBOR_ZOOM) {
+    return [];
+  }
+  return [measureLabel([depthFt < 0 ? `Dries ${-depthFt} ft` : `${depthFt} ft`], 10)];
+}
+
+/** Returns the labels that a feature can have at `zoom`, the most detailed first. */
+export function listLabels(feature: ChartPointFeature, zoom: number): ChartLabel[] {
   switch (feature.kind) {
     case 'sounding':
-      return measureLabel([String(feature.depthFt)], 11);
+      return [measureLabel([String(feature.depthFt)], 11)];
     case 'placeName':
-      return measureLabel(wrapName(feature.name), feature.placeKind === 'town' ? 12 : 11);
-    case 'aid': {
-      const lines: string[] = [];
-      if (feature.number && zoom >= MIN_HARBOR_ZOOM) {
-        lines.push(`"${feature.number}"`);
-      }
-      if (feature.light && zoom >= MIN_LIGHT_CHARACTERISTIC_ZOOM) {
-        lines.push(feature.light.characteristic);
-      }
-      return lines.length > 0 ? measureLabel(lines, 10) : null;
-    }
+      return [measureLabel(wrapName(feature.name), feature.placeKind === 'town' ? 12 : 11)];
+    case 'aid':
+      return listAidLabels(feature, zoom);
+    case 'hazard':
+      return listHazardLabels(feature, zoom);
     default:
-      return null;
+      return [];
   }
 }

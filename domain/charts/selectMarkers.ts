@@ -4,7 +4,7 @@ import { MAX_MARKER_COUNT } from './chartScene';
 import type { ChartLayers, ChartMarker, ChartVertex } from './chartScene';
 import type { TilePoint } from './chartTile';
 import { CollisionGrid } from './collisionGrid';
-import { createLabel, getSymbolSize } from './markerLayout';
+import { getSymbolSize, listLabels } from './markerLayout';
 import { unprojectLatitude, unprojectLongitude } from './mercator';
 import { TILE_EXTENT } from './tileFormat';
 import type { PointLayerName } from './tileFormat';
@@ -22,7 +22,7 @@ const PRIMARY_KINDS: MarkerKind[] = [
   { kind: 'hazard', layer: 'hazards', maxCount: 40 },
 ];
 
-/** These also give way to the labels of the primary kinds. */
+/** These are placed after the labels of the primary kinds. */
 const SECONDARY_KINDS: MarkerKind[] = [
   { kind: 'placeName', layer: 'placeNames', maxCount: 14 },
   { kind: 'laneArrow', layer: 'traffic', maxCount: 8 },
@@ -34,7 +34,7 @@ const SECONDARY_KINDS: MarkerKind[] = [
 /** Keeps a label from colliding with its own symbol through rounding. */
 const LABEL_GAP = 0.001;
 
-/** A name that an aid is in the way of moves down or up by this many points. */
+/** Vertical offsets in points, tried in order until a name overlaps nothing. */
 const NAME_OFFSETS = [0, 12, -12, 24, -24];
 
 interface Candidate {
@@ -80,7 +80,7 @@ function locateCandidate({ visibleTile, point }: Candidate, offsetY: number): Ch
   };
 }
 
-/** Places a symbol, or the text of a feature that has none. Returns false when there is no room. */
+/** Places a symbol, or the text of a feature that has none. Returns false on an overlap. */
 function placeMarker(
   { zoom, grid, placements }: Layout,
   candidate: Candidate,
@@ -89,7 +89,7 @@ function placeMarker(
   const { visibleTile, point, x, y } = candidate;
   const feature = point.decode();
   const symbolSize = getSymbolSize(feature.kind, zoom);
-  const label = symbolSize === 0 ? createLabel(feature, zoom) : null;
+  const label = symbolSize === 0 ? listLabels(feature, zoom)[0] : null;
   const box = centerBox(x, y + offsetY, label?.width ?? symbolSize, label?.height ?? symbolSize);
   if (!grid.reserveBox(box)) {
     return false;
@@ -125,11 +125,12 @@ function placeKinds(layout: Layout, visibleTiles: VisibleTile[], kinds: MarkerKi
 
 function placeSymbolLabels({ zoom, grid, placements }: Layout): void {
   for (const { candidate, marker } of placements) {
-    const label = createLabel(marker.feature, zoom);
-    if (label) {
+    for (const label of listLabels(marker.feature, zoom)) {
       const y = candidate.y + (marker.symbolSize + label.height) / 2 + LABEL_GAP;
-      const isFree = grid.reserveBox(centerBox(candidate.x, y, label.width, label.height));
-      marker.label = isFree ? label : null;
+      if (grid.reserveBox(centerBox(candidate.x, y, label.width, label.height))) {
+        marker.label = label;
+        break;
+      }
     }
   }
 }

@@ -21,7 +21,7 @@ const AREA_KINDS: { kind: ChartSurface['kind']; layer: keyof ChartLayers }[] = [
   { kind: 'land', layer: 'land' },
 ];
 
-/** When not all lines fit, those with the lowest size times `weight` are left out. */
+/** When not all lines fit, those with the lowest size times `weight` are omitted. */
 const LINE_KINDS: { kind: ChartLineKind; layer: keyof ChartLayers; weight: number }[] = [
   { kind: 'contour', layer: 'contours', weight: 1 },
   { kind: 'coastline', layer: 'land', weight: 16 },
@@ -50,7 +50,7 @@ export function countAreaVertices(areas: ChartArea[]): number {
   );
 }
 
-/** Returns null when the areas exceed their budget: leaving one out could hide a shoal. */
+/** Returns null when the areas exceed their budget: omitting one could hide a shoal. */
 export function selectAreas(visibleTiles: VisibleTile[], layers: ChartLayers): ChartArea[] | null {
   const shapes = AREA_KINDS.filter(({ layer }) => layers[layer]).flatMap(({ kind }) =>
     visibleTiles.flatMap(visibleTile =>

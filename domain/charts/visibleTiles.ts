@@ -75,7 +75,7 @@ export async function loadVisibleTiles(
   const visibleTiles: VisibleTile[] = [];
   let addresses = listTileAddresses(viewport.bounds, tileZoom);
   for (let zoom = tileZoom; zoom >= MIN_TILE_ZOOM && addresses.length > 0; zoom--) {
-    // The first tile brings in the archive's directory, which concurrent loads would each read.
+    // The first tile caches the archive's directory, which concurrent loads would each read.
     await loadTile(wrapAddress(addresses[0]));
     const tiles = await Promise.all(addresses.map(address => loadTile(wrapAddress(address))));
     const parentAddresses: TileAddress[] = [];
