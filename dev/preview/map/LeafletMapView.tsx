@@ -68,12 +68,14 @@ export function LeafletMapView({
       doubleClickZoom: zoomEnabled,
       touchZoom: zoomEnabled,
     });
-    const camera = createPaddedCamera(map, initialCamera, mapPadding, () =>
-      reportGestureStart(camera.getRegion()),
-    );
     const reportIdle = debounce(() => reportRegion(camera.getRegion()), IDLE_DELAY_MS);
+    const camera = createPaddedCamera(map, initialCamera, mapPadding, () => {
+      reportGestureStart(camera.getRegion());
+      // A gesture at the zoom limit moves nothing, so it has no `moveend`.
+      reportIdle();
+    });
     map.on('moveend', reportIdle);
-    map.on('unload', reportIdle.cancel);
+    map.on('movestart move unload', reportIdle.cancel);
     map.on('click', ({ latlng }) => reportPress(latlng));
     props.onMapReady?.();
     return { map, camera };
