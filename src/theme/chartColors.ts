@@ -45,7 +45,7 @@ export interface ChartPalette {
 
 // prettier-ignore
 const DEPTH_BAND_COLORS = {
-  ocean: ['#D9EEFA', '#C6E4F7', '#B2D8F3', '#9CCAEE', '#83B8E6', '#69A4DC', '#609CD8', '#5893D2', '#518BCB', '#4A82C4'],
+  ocean: ['#D9EEFA', '#C6E4F7', '#B2D8F3', '#9CCAEE', '#83B8E6', '#69A4DC', '#629ED9', '#5D99D6', '#5894D3', '#5490D0'],
   oceanDark: ['#1B4168', '#183A5F', '#153356', '#122C4C', '#0F2542', '#0B1D36', '#0A1A31', '#09172C', '#081427', '#071122'],
   nautical: ['#9CCBEB', '#B4D9F2', '#CBE5F7', '#E0F0FB', '#F1F8FD', '#FFFFFF', '#FFFFFF', '#FFFFFF', '#FFFFFF', '#FFFFFF'],
   nauticalDark: ['#1D4670', '#193B60', '#14304F', '#10243C', '#0B1828', '#070D17', '#070D17', '#070D17', '#070D17', '#070D17'],
@@ -61,13 +61,13 @@ const ocean: ChartPalette = {
   contour: 'rgba(255, 255, 255, 0.32)',
   structure: '#CFCBBC',
   road: '#FFFFFF',
-  landText: '#4B5563',
-  waterText: '#12345B',
+  landText: '#1B2432',
+  waterText: '#0B2342',
   textHalo: 'rgba(255, 255, 255, 0.7)',
-  hazard: '#1E293B',
+  hazard: '#1B2432',
   hazardFill: 'rgba(255, 255, 255, 0.7)',
   restricted: '#C2410C',
-  restrictedLine: 'rgba(194, 65, 12, 0.42)',
+  restrictedLine: 'rgba(194, 65, 12, 0.6)',
   traffic: '#A21CAF',
   trafficLine: 'rgba(162, 28, 175, 0.65)',
 };
@@ -77,7 +77,7 @@ const oceanDark: ChartPalette = {
   drying: '#1F3A44',
   water: '#132A44',
   depthBands: DEPTH_BAND_COLORS.oceanDark,
-  coastline: '#46536A',
+  coastline: '#64748B',
   contour: 'rgba(125, 180, 235, 0.2)',
   structure: '#46536A',
   road: '#5B6980',
@@ -87,7 +87,7 @@ const oceanDark: ChartPalette = {
   hazard: '#CBD5E1',
   hazardFill: 'rgba(7, 17, 34, 0.7)',
   restricted: '#E8965A',
-  restrictedLine: 'rgba(232, 150, 90, 0.36)',
+  restrictedLine: 'rgba(232, 150, 90, 0.48)',
   traffic: '#D987E6',
   trafficLine: 'rgba(217, 135, 230, 0.6)',
 };
@@ -116,7 +116,7 @@ export const CHART_PALETTES = {
       contour: '#9DB9CE',
       structure: '#8A846B',
       landText: '#44403C',
-      waterText: '#3F5670',
+      waterText: '#384D66',
       hazardFill: '#CBE5F7',
     },
     dark: {
