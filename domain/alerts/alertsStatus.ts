@@ -35,6 +35,17 @@ export function isFixRecent(fix: FilteredFix, now: number): boolean {
   return now - fix.recordedAt <= MAX_FIX_AGE_MS;
 }
 
+/** Returns why weather alerts may be missing for every position, or null when none are. */
+export function findImportProblem(
+  alertImport: AlertImport | null,
+  now: number,
+): 'weatherUnavailable' | 'weatherIncomplete' | null {
+  if (alertImport === null || now - alertImport.checkedAt > MAX_IMPORT_AGE_MS) {
+    return 'weatherUnavailable';
+  }
+  return alertImport.isComplete ? null : 'weatherIncomplete';
+}
+
 export function getAlertsStatus(
   { fix, syncState, alertImport }: AlertsStatusInputs,
   now: number,
@@ -45,11 +56,5 @@ export function getAlertsStatus(
   if (syncState !== 'synced') {
     return syncState === 'loading' ? 'loading' : 'offline';
   }
-  if (alertImport === null || now - alertImport.checkedAt > MAX_IMPORT_AGE_MS) {
-    return 'weatherUnavailable';
-  }
-  if (!alertImport.isComplete) {
-    return 'weatherIncomplete';
-  }
-  return isFixRecent(fix, now) ? 'current' : 'oldPosition';
+  return findImportProblem(alertImport, now) ?? (isFixRecent(fix, now) ? 'current' : 'oldPosition');
 }

@@ -8,9 +8,15 @@ import {
   buildWeatherAlert,
 } from '../../tests/support/alertBuilders';
 import { NOW } from '../../tests/support/builders';
+import { createViewport } from '../../tests/support/chartViewports';
 import { DAY_MS } from '../time';
 import { createHazardAlert } from './hazardReport';
-import { listAlertAreas, listVisibleHazards, MAX_HAZARD_MARKER_COUNT } from './mapOverlay';
+import {
+  isViewportQueried,
+  listAlertAreas,
+  listVisibleHazards,
+  MAX_HAZARD_MARKER_COUNT,
+} from './mapOverlay';
 
 describe('listAlertAreas', () => {
   it('includes an outline that encloses the whole viewport', () => {
@@ -29,6 +35,16 @@ describe('listAlertAreas', () => {
     const alerts = [buildWeatherAlert(), buildWeatherAlert({ id: 'gale', severity: 'severe' })];
 
     expect(listAlertAreas(alerts, BAY_VIEWPORT, NOW)).toMatchObject([{ alert: { id: 'gale' } }]);
+  });
+});
+
+describe('isViewportQueried', () => {
+  it.each([
+    [13, true],
+    [7, true],
+    [5, false],
+  ])('at zoom %d returns %s', (zoom, expected) => {
+    expect(isViewportQueried({ ...createViewport(BAY, zoom).bounds, zoom })).toBe(expected);
   });
 });
 

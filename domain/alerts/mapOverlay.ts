@@ -3,11 +3,10 @@ import { uniqBy } from 'es-toolkit';
 import type { Coordinates } from '../geo/coordinates';
 import { calculateDistanceM, wrapLongitude } from '../geo/geodesy';
 import type { Viewport } from '../geo/viewport';
-import { listQueryCells } from './alertCells';
+import { listQueryCells, listStoredCells } from './alertCells';
 import { decodePolygon, type Bounds, type EncodedPolygon } from './outline';
 import { isAlertValid, sortAlerts, type SafetyAlert } from './safetyAlert';
 
-const MAX_ALERT_AREA_COUNT = 120;
 export const MAX_HAZARD_MARKER_COUNT = 40;
 
 export interface AlertArea {
@@ -43,6 +42,18 @@ export function listViewportCells(viewport: Viewport): string[] {
   return listQueryCells(center, Math.max(...cornerDistancesM));
 }
 
+/** Returns false when `viewport` extends beyond the cells that one query can cover. */
+export function isViewportQueried(viewport: Viewport): boolean {
+  const { west, south, east, north } = viewport;
+  const queryCells = listViewportCells(viewport);
+  const corners = [south, north].flatMap(lat =>
+    [west, east].map(lon => ({ lat, lon: wrapLongitude(lon) })),
+  );
+  return corners.every(corner =>
+    listStoredCells(corner, 1).some(cell => queryCells.includes(cell)),
+  );
+}
+
 /** Returns the polygons to draw. A zone under several alerts appears once, as the most severe. */
 export function listAlertAreas(
   alerts: SafetyAlert[],
@@ -56,9 +67,9 @@ export function listAlertAreas(
       polygon,
     })),
   );
-  return uniqBy(areas, ({ polygon }) => polygon.rings[0])
-    .filter(({ polygon }) => intersectsViewport(decodePolygon(polygon).bounds, viewport))
-    .slice(0, MAX_ALERT_AREA_COUNT);
+  return uniqBy(areas, ({ polygon }) => polygon.rings[0]).filter(({ polygon }) =>
+    intersectsViewport(decodePolygon(polygon).bounds, viewport),
+  );
 }
 
 /** Returns the newest valid hazard reports in `viewport`. */

@@ -1,17 +1,22 @@
 import type { FeedServer } from '../../dev/feeds/feedServer';
+import { listAlertAreas } from '../../domain/alerts/mapOverlay';
 import { findNearestConditions } from '../../domain/alerts/observation';
 import { isInAlertArea, type SafetyAlert } from '../../domain/alerts/safetyAlert';
 import type { Coordinates } from '../../domain/geo/coordinates';
+import { calculateViewport } from '../../domain/geo/viewport';
 import { fetchFeed } from '../../functions/src/alerts/feedClient';
 import { fetchAlertFeed } from '../../functions/src/alerts/fetchAlertFeed';
 import { listActiveMessages } from '../../functions/src/alerts/nwsMessage';
 import { parseObservations } from '../../functions/src/alerts/parseObservations';
 import { fetchZones } from '../../functions/src/alerts/resolveZones';
 import { createWeatherAlert } from '../../functions/src/alerts/weatherAlert';
+import { canDrawAllAlerts } from '../../src/components/alerts/outlineLayout';
 import { BAY } from '../support/alertBuilders';
 import { RECORDED_FEEDS, startRecordedFeedServer, type RecordedFeed } from './recordedFeeds';
 
 jest.mock('firebase-functions/logger');
+
+const PHONE_FRAME = { width: 430, height: 932, padding: { top: 0, right: 0, bottom: 0, left: 0 } };
 
 let server: FeedServer;
 let alerts: SafetyAlert[];
@@ -89,6 +94,17 @@ it('keeps only the continued part of a partly cancelled thunderstorm warning', a
   expect(stormAlerts.filter(({ severity }) => severity === 'severe')).toMatchObject([
     { title: 'Severe Thunderstorm Warning', description: expect.not.stringContaining('cancelled') },
   ]);
+});
+
+it.each([8, 10, 13])('draws every alert outline in a viewport at zoom %d', zoom => {
+  const incompleteViewports = alerts
+    .map(alert => calculateViewport({ center: alert, zoom }, PHONE_FRAME))
+    .filter(viewport => {
+      const areas = listAlertAreas(alerts, viewport, RECORDED_FEEDS.alerts.recordedAt);
+      return !canDrawAllAlerts(areas, viewport);
+    });
+
+  expect(incompleteViewports).toEqual([]);
 });
 
 it('parses all 801 stations', async () => {

@@ -1,12 +1,9 @@
 import { use, type ReactElement } from 'react';
 
 import type { AlertArea } from '../../../domain/alerts/mapOverlay';
-import { METERS_PER_NAUTICAL_MILE } from '../../../domain/units';
 import { MetersPerPointContext } from '../map/MetersPerPointContext';
 import { AlertRing } from './AlertRing';
-import { layOutOutlines } from './outlineLayout';
-
-const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
+import { layOutOutlines, METERS_PER_DEGREE } from './outlineLayout';
 
 interface AlertOutlinesProps {
   areas: AlertArea[];

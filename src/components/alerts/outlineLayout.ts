@@ -1,10 +1,15 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { orderBy, sumBy } from 'es-toolkit';
 
-import type { AlertArea } from '../../../domain/alerts/mapOverlay';
+import { isViewportQueried, type AlertArea } from '../../../domain/alerts/mapOverlay';
 import { decodePolygon, generalizePolygon, type Ring } from '../../../domain/alerts/outline';
 import type { AlertSeverity } from '../../../domain/alerts/safetyAlert';
+import { calculateMetersPerPoint, type Viewport } from '../../../domain/geo/viewport';
+import { METERS_PER_NAUTICAL_MILE } from '../../../domain/units';
 import { ALERT_OUTLINE_BUDGET, limitLines } from '../chart/overlayBudgets';
+import { roundMetersPerPoint } from '../map/MetersPerPointContext';
+
+export const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
 
 /** About 1 km, which is the accuracy of a warning's published vertices. */
 const MAX_TOLERANCE_DEG = 0.01;
@@ -13,6 +18,7 @@ const SEVERITY_PRIORITIES: Record<AlertSeverity, number> = { info: 0, warning: 1
 interface OutlineRing {
   key: string;
   severity: AlertSeverity;
+  isExterior: boolean;
   coordinates: Ring;
 }
 
@@ -20,6 +26,8 @@ interface OutlineLayout {
   rings: OutlineRing[];
   /** A halo is a second line, so rings have one only when twice their cost fits in the budget. */
   hasHalos: boolean;
+  /** False when the budget omits the exterior ring of an area. */
+  isComplete: boolean;
 }
 
 /** Keeps the identity of a ring while the map pans, so that its lines do not re-render. */
@@ -40,6 +48,7 @@ function listRings(areas: AlertArea[], toleranceDeg: number): OutlineRing[] {
     generalizeCachedPolygon(polygon, toleranceDeg).map((coordinates, index) => ({
       key: `${key}:${index}`,
       severity: alert.severity,
+      isExterior: index === 0,
       coordinates,
     })),
   );
@@ -55,15 +64,23 @@ export function layOutOutlines(areas: AlertArea[], minToleranceDeg: number): Out
     areas,
     [({ alert }) => SEVERITY_PRIORITIES[alert.severity], calculateExtentDeg],
     ['desc', 'desc'],
-  );
+  ).slice(0, shapeCount);
   let toleranceDeg = minToleranceDeg;
   let rings = listRings(sortedAreas, toleranceDeg);
   while (countVertices(rings) > vertexCount && toleranceDeg < MAX_TOLERANCE_DEG) {
     toleranceDeg *= 2;
     rings = listRings(sortedAreas, toleranceDeg);
   }
+  const drawnRings = limitLines(rings, ALERT_OUTLINE_BUDGET);
   return {
-    rings: limitLines(rings, ALERT_OUTLINE_BUDGET),
+    rings: drawnRings,
+    isComplete: drawnRings.filter(({ isExterior }) => isExterior).length === areas.length,
     hasHalos: 2 * rings.length <= shapeCount && 2 * countVertices(rings) <= vertexCount,
   };
+}
+
+/** Returns false when `viewport` is too wide to query, or its `areas` exceed the budget. */
+export function canDrawAllAlerts(areas: AlertArea[], viewport: Viewport): boolean {
+  const toleranceDeg = roundMetersPerPoint(calculateMetersPerPoint(viewport)) / METERS_PER_DEGREE;
+  return isViewportQueried(viewport) && layOutOutlines(areas, toleranceDeg).isComplete;
 }

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActiveIncomingSosCount } from '../../store/slices/incomingSosSlice';
 import { selectIsSosActive } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
+import { WeatherOverlayNotice } from '../alerts/WeatherOverlayNotice';
 import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
 import { IconButton } from '../common';
 import { VisibilityChip } from '../crew/VisibilityChip';
@@ -45,15 +46,18 @@ export function MapTopControls({
           </View>
         )}
         <IncomingSosChips isCompact={isCompact} />
-        {!isCompact && (
-          <View style={styles.chips}>
-            {!isEmergency && <VisibilityChip />}
-            {!isSosActive && <FloatPlanChip />}
-            <LocationChip />
-            <FollowChip />
-            <NearbyLimitNotice />
-          </View>
-        )}
+        <View style={styles.chips}>
+          {!isCompact && (
+            <>
+              {!isEmergency && <VisibilityChip />}
+              {!isSosActive && <FloatPlanChip />}
+              <LocationChip />
+              <FollowChip />
+              <NearbyLimitNotice />
+            </>
+          )}
+          {hasStatsRow && <WeatherOverlayNotice />}
+        </View>
       </View>
     </View>
   );
