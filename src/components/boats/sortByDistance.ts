@@ -2,9 +2,11 @@ import { sortBy } from 'es-toolkit';
 
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import { calculateDistanceM } from '../../../domain/geo/geodesy';
-import type { Position } from '../../../domain/position/position';
 
-/** Returns `positions` from nearest to farthest, or unchanged when `origin` is null. */
-export function sortByDistance(positions: Position[], origin: Coordinates | null): Position[] {
-  return origin ? sortBy(positions, [position => calculateDistanceM(origin, position)]) : positions;
+/** Returns `items` from nearest to farthest, or unchanged when `origin` is null. */
+export function sortByDistance<Item extends Coordinates>(
+  items: Item[],
+  origin: Coordinates | null,
+): Item[] {
+  return origin ? sortBy(items, [item => calculateDistanceM(origin, item)]) : items;
 }

@@ -6,17 +6,15 @@ import { formatLatitude, formatLongitude } from '../../../domain/format/coordina
 import { formatRelativePosition } from '../../../domain/format/measurements';
 import { preventLineBreaks } from '../../../domain/format/text';
 import type { Coordinates } from '../../../domain/geo/coordinates';
-import { useAppSelector } from '../../store/hooks';
-import { selectMapStyle, type SelectableFeature } from '../../store/slices/mapSlice';
-import { radii, sizes, spacing } from '../../theme';
+import type { SelectableFeature } from '../../store/slices/mapSlice';
+import { sizes, spacing } from '../../theme';
 import { AppText, SheetPanel } from '../common';
-import { CardCloseButton } from '../map/CardCloseButton';
+import { MapCardHeader } from '../map/MapCardHeader';
 import { useOwnFix } from '../map/useOwnFix';
 import { formatChartCredit } from './chartCredit';
-import { ChartSymbol } from './ChartSymbol';
+import { ChartSymbolTile } from './ChartSymbolTile';
 import { formatFeatureName, formatFeatureType, listFeatureFacts } from './featureText';
 import { useChartMetadata } from './useChartArchive';
-import { useChartPalette } from './useChartPalette';
 
 interface ChartFeatureCardProps {
   feature: SelectableFeature;
@@ -29,7 +27,6 @@ export function ChartFeatureCard({
   coordinates,
   onClose,
 }: ChartFeatureCardProps): ReactElement {
-  const palette = useChartPalette(useAppSelector(selectMapStyle));
   const metadata = useChartMetadata();
   const { fix, isCurrent } = useOwnFix();
   const positionParts = [formatLatitude(coordinates.lat), formatLongitude(coordinates.lon)];
@@ -41,22 +38,12 @@ export function ChartFeatureCard({
 
   return (
     <SheetPanel hasBottomInset={false} onClose={onClose}>
-      <View style={styles.header}>
-        <View style={[styles.symbol, { backgroundColor: palette.water }]}>
-          <ChartSymbol feature={feature} size={34} palette={palette} />
-        </View>
-        <View style={styles.fill}>
-          <AppText role="heading" variant="heading">
-            {formatFeatureName(feature)}
-          </AppText>
-          {feature.name !== null && (
-            <AppText variant="detail" color="textSecondary">
-              {formatFeatureType(feature)}
-            </AppText>
-          )}
-        </View>
-        <CardCloseButton onPress={onClose} />
-      </View>
+      <MapCardHeader
+        leading={<ChartSymbolTile feature={feature} size={sizes.control} />}
+        title={formatFeatureName(feature)}
+        subtitle={feature.name === null ? undefined : formatFeatureType(feature)}
+        onClose={onClose}
+      />
       {feature.kind !== 'aid' && feature.description !== null && (
         <AppText>{feature.description}</AppText>
       )}
@@ -82,14 +69,6 @@ export function ChartFeatureCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  symbol: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-  },
   facts: { gap: spacing.xs },
   fact: { flexDirection: 'row', gap: spacing.sm },
   factLabel: { minWidth: '26%' },

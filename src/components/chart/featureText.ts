@@ -34,6 +34,14 @@ export function formatFeatureName(feature: SelectableFeature): string {
   return feature.name ?? formatFeatureType(feature);
 }
 
+/** Returns what a list row adds to the feature's name. Examples: `Green can buoy`, `Depth unknown`. */
+export function formatFeatureSummary(feature: SelectableFeature): string | null {
+  if (feature.kind === 'hazard') {
+    return feature.depthFt === null ? 'Depth unknown' : formatHazardDepth(feature.depthFt);
+  }
+  return feature.name === null ? null : formatFeatureType(feature);
+}
+
 function formatHazardDepth(depthFt: number | null): string {
   if (depthFt === null) {
     return 'Unknown. Keep clear.';

@@ -62,6 +62,16 @@ export const AID_ENTRIES: LegendEntry[] = [
     }),
   },
   {
+    title: 'Special buoy',
+    subtitle: 'Marks an anchorage, cable or instrument.',
+    sample: createAid({ shape: 'pillar', colors: ['yellow'] }),
+  },
+  {
+    title: 'Regulatory buoy',
+    subtitle: 'Marks a danger, speed limit or closed area.',
+    sample: createAid({ shape: 'can', colors: ['white', 'orange'] }),
+  },
+  {
     title: 'Beacon',
     subtitle: 'Fixed on a post. A flare means it is lit.',
     sample: createAid({
@@ -79,8 +89,8 @@ export const AID_ENTRIES: LegendEntry[] = [
 ];
 
 export const HAZARD_ENTRIES: LegendEntry[] = [
-  { title: 'Wreck', subtitle: 'Tap it on the map for its depth.', sample: createHazard('wreck') },
-  { title: 'Rock', subtitle: 'Awash or under water.', sample: createHazard('rock') },
+  { title: 'Wreck', subtitle: 'Zoom in or tap it for its depth.', sample: createHazard('wreck') },
+  { title: 'Rock', subtitle: 'Under water, awash or exposed.', sample: createHazard('rock') },
   {
     title: 'Obstruction',
     subtitle: 'Piles, snags or debris.',

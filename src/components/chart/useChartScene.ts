@@ -32,13 +32,16 @@ async function loadScene(
 }
 
 /** Returns the previous scene while the next one loads, and null before the first. */
-export function useChartScene(viewport: Viewport): ChartScene | null {
+export function useChartScene(viewport: Viewport | null): ChartScene | null {
   const { chartStorage } = useServices();
   const style = useAppSelector(selectMapStyle);
   const overlays = useAppSelector(selectOverlays);
   const [scene, setScene] = useState<ChartScene | null>(null);
 
   useEffect(() => {
+    if (viewport === null) {
+      return undefined;
+    }
     let isLatestRequest = true;
     const layers = getChartLayers(style, overlays, viewport.zoom);
     void loadScene(chartStorage, viewport, layers).then(loadedScene => {

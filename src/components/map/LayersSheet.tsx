@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { overlayToggled, selectOverlays, type MapOverlay } from '../../store/slices/mapSlice';
-import { spacing } from '../../theme';
 import { formatChartCredit } from '../chart/chartCredit';
 import { useChartMetadata } from '../chart/useChartArchive';
 import {
   AppText,
   BottomSheet,
   Button,
+  ButtonRow,
   IconTile,
   SectionLabel,
   SwitchRow,
@@ -28,10 +28,15 @@ const OVERLAY_OPTIONS: { overlay: MapOverlay; title: string; icon: IconName }[] 
 
 interface LayersSheetProps {
   onLayout: ViewProps['onLayout'];
+  onOpenMarkerList: () => void;
   onClose: () => void;
 }
 
-export function LayersSheet({ onLayout, onClose }: LayersSheetProps): ReactElement {
+export function LayersSheet({
+  onLayout,
+  onOpenMarkerList,
+  onClose,
+}: LayersSheetProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const overlays = useAppSelector(selectOverlays);
@@ -52,22 +57,18 @@ export function LayersSheet({ onLayout, onClose }: LayersSheetProps): ReactEleme
           />
         ))}
       </View>
-      <View style={styles.footer}>
-        <AppText variant="caption" color="textSecondary" style={styles.credit}>
-          {formatChartCredit(metadata)}
-        </AppText>
+      <ButtonRow>
+        <Button label="List markers" variant="tonal" isCompact onPress={onOpenMarkerList} />
         <Button
           label="Legend"
           variant="tonal"
           isCompact
           onPress={() => navigation.navigate('MapLegend')}
         />
-      </View>
+      </ButtonRow>
+      <AppText variant="caption" color="textSecondary">
+        {formatChartCredit(metadata)}
+      </AppText>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  credit: { flex: 1 },
-});

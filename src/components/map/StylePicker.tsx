@@ -58,6 +58,7 @@ export function StylePicker(): ReactElement {
                 adjustsFontSizeToFit
                 isBold={isSelected}
                 isCentered
+                style={styles.label}
               >
                 {label}
               </AppText>
@@ -80,5 +81,7 @@ const styles = StyleSheet.create({
   option: { flex: 1, maxWidth: 96, gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderRadius: radii.card + 2 },
   thumbnail: { aspectRatio: 1, borderWidth: 1, borderRadius: radii.card - 2, overflow: 'hidden' },
+  // With large text, "Seamarks" is wider than its thumbnail.
+  label: { marginHorizontal: -spacing.sm, maxWidth: '130%' },
   badge: { position: 'absolute', top: 0, right: 0, padding: spacing.xs, borderRadius: radii.round },
 });

@@ -34,6 +34,11 @@ export function MapLegendScreen(): ReactElement {
       </Card>
       <SectionLabel>Buoys and markers</SectionLabel>
       <LegendCard entries={AID_ENTRIES} palette={palette} />
+      <Notice
+        icon="flare"
+        title="Fl R 4s flashes red every 4 seconds."
+        message="G is green, Y is yellow and no letter is white. Q is a quick flash, F is steady, Iso is equally on and off, and Oc is mostly on."
+      />
       <SectionLabel>Hazards</SectionLabel>
       <LegendCard entries={HAZARD_ENTRIES} palette={palette} />
       <SectionLabel>Marine traffic</SectionLabel>

@@ -16,6 +16,7 @@ import { LayersSheet } from '../../components/map/LayersSheet';
 import { MapBottomControls } from '../../components/map/MapBottomControls';
 import { convertToCoordinates } from '../../components/map/mapGeometry';
 import { MapTopControls, STATS_ROW_HEIGHT } from '../../components/map/MapTopControls';
+import { MarkerListSheet } from '../../components/map/MarkerListSheet';
 import { DEFAULT_CENTER, getSurroundingPoints } from '../../components/map/overviewPoints';
 import { SelectionCard } from '../../components/map/SelectionCard';
 import { SelectionRing } from '../../components/map/SelectionRing';
@@ -44,13 +45,14 @@ export function MapScreen(): ReactElement {
   const [initialPoints] = useState(() =>
     getSurroundingPoints(selectOwnFix(store.getState()) ?? DEFAULT_CENTER),
   );
-  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'layers' | 'markerList' | null>(null);
   const [cardHeight, measureCard] = useMeasuredHeight();
   const [sheetHeight, measureSheet] = useMeasuredHeight();
   const [topControlsHeight, measureTopControls] = useMeasuredHeight();
   const [bottomControlsHeight, measureBottomControls] = useMeasuredHeight();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const isCardOpen = cardHeight > 0;
+  const isLayersSheetOpen = openSheet === 'layers';
   const padding = isLayersSheetOpen
     ? { top: insets.top, bottom: Math.max(sheetHeight - tabBarHeight, 0) }
     : { top: insets.top + STATS_ROW_HEIGHT, bottom: cardHeight };
@@ -105,7 +107,7 @@ export function MapScreen(): ReactElement {
       {!isLayersSheetOpen && (
         <MapTopControls
           isCompact={isCardOpen}
-          onOpenLayers={() => setIsLayersSheetOpen(true)}
+          onOpenLayers={() => setOpenSheet('layers')}
           onLayout={measureTopControls}
         />
       )}
@@ -116,8 +118,13 @@ export function MapScreen(): ReactElement {
         )}
       </View>
       {isLayersSheetOpen && (
-        <LayersSheet onLayout={measureSheet} onClose={() => setIsLayersSheetOpen(false)} />
+        <LayersSheet
+          onLayout={measureSheet}
+          onOpenMarkerList={() => setOpenSheet('markerList')}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
+      {openSheet === 'markerList' && <MarkerListSheet onClose={() => setOpenSheet(null)} />}
     </View>
   );
 }
