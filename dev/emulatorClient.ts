@@ -23,8 +23,10 @@ export function createEmulatorClient({
 }: EmulatorClientOptions): FirebaseServices {
   const options = { projectId: DEV_PROJECT_ID, apiKey: 'emulator' };
   const firebase = createFirebaseServices(options, persistence, appName);
-  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  for (const { auth, firestore } of [firebase, firebase.nearby]) {
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(firestore, host, ports.firestore);
+  }
   connectFirestoreLiteEmulator(firebase.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return firebase;

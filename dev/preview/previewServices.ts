@@ -24,7 +24,9 @@ export function createPreviewServices(fakes: DeviceFakes): AppServices {
   setLogLevel('silent');
   const firebase = createEmulatorClient({ persistence: browserSessionPersistence });
   // The emulator keeps evaluating the listeners of a page that closed without ending them.
-  window.addEventListener('pagehide', () => terminate(firebase.firestore));
+  window.addEventListener('pagehide', () =>
+    [firebase.firestore, firebase.nearby.firestore].forEach(terminate),
+  );
   return {
     ...fakes,
     config: {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+import { onAuthStateChanged } from 'firebase/auth';
 import {
   collection,
   doc,
@@ -12,7 +14,7 @@ import {
 import { calculateNearbyCutoff, MAX_BOATS_PER_CELL } from '../../domain/nearby/nearby';
 import type { Position } from '../../domain/position/position';
 import { MINUTE_MS } from '../../domain/time';
-import { startInterval, type Unsubscribe } from '../utils/subscription';
+import { combineSubscriptions, startInterval, type Unsubscribe } from '../utils/subscription';
 import type { FirebaseServices } from './firebase';
 import { subscribeToDocument, subscribeToQuery, type Observer } from './subscriptions';
 
@@ -45,22 +47,22 @@ export function createCellQuery(firestore: Firestore, geohashCell: string, now: 
 
 /** Follows the visible, recent boats of one cell, and renews the query's fixed cutoff. */
 export function subscribeToCell(
-  { firestore }: FirebaseServices,
+  { nearby }: FirebaseServices,
   geohashCell: string,
   observer: Observer<Position[]>,
 ): Unsubscribe {
-  function openListener(): Unsubscribe {
-    return subscribeToQuery(createCellQuery(firestore, geohashCell, Date.now()), observer);
+  let closeListener = noop;
+
+  function renewListener(): void {
+    closeListener();
+    const cellQuery = createCellQuery(nearby.firestore, geohashCell, Date.now());
+    // `currentUser` is null at launch, until the main client has loaded the stored session.
+    closeListener = nearby.auth.currentUser ? subscribeToQuery(cellQuery, observer) : noop;
   }
 
-  let closeListener = openListener();
-  const stopInterval = startInterval(() => {
-    closeListener();
-    closeListener = openListener();
-  }, CELL_RESUBSCRIBE_INTERVAL_MS);
-
-  return () => {
-    stopInterval();
-    closeListener();
-  };
+  return combineSubscriptions([
+    onAuthStateChanged(nearby.auth, renewListener),
+    startInterval(renewListener, CELL_RESUBSCRIBE_INTERVAL_MS),
+    () => closeListener(),
+  ]);
 }

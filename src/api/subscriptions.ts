@@ -73,7 +73,8 @@ export function subscribeToQuery<Data>(
 }
 
 /** Reconnects every listener now. The SDK resets its backoff only on a browser's `online` event. */
-export async function reconnectListeners({ firestore }: FirebaseServices): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+export async function reconnectListeners({ firestore, nearby }: FirebaseServices): Promise<void> {
+  const clients = [firestore, nearby.firestore];
+  await Promise.all(clients.map(disableNetwork));
+  await Promise.all(clients.map(enableNetwork));
 }

@@ -7,6 +7,7 @@ import {
   pressButton,
   storePosition,
   test,
+  updatePhone,
 } from './support';
 
 test('acceptance 2: two visible users 3 miles apart see each other with name and mph', async ({
@@ -76,4 +77,35 @@ test('a nearby marker greys and then leaves without a new snapshot', async ({
 
   await page.clock.fastForward(5 * MINUTE_MS);
   await expect(marker).toBeHidden();
+});
+
+test('a boat that arrives during an outage shows when the connection returns', async ({
+  area,
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater());
+  await getButton(page, 'Nearby boats: 0').waitFor();
+  await updatePhone(page, { network: 'offline' });
+  await storePosition(await createBoater(), offsetByMiles(area, 1));
+
+  await updatePhone(page, { network: 'online' });
+
+  await expect(getButton(page, 'Nearby boats: 1')).toBeVisible();
+});
+
+test('a launch with no connection shows nearby boats once it has one', async ({
+  area,
+  createBoater,
+  openPhone,
+}) => {
+  const page = await openPhone(await createBoater());
+  await updatePhone(page, { network: 'offline' });
+  await page.reload();
+  await getButton(page, 'SOS').waitFor();
+  await storePosition(await createBoater(), offsetByMiles(area, 1));
+
+  await updatePhone(page, { network: 'online' });
+
+  await expect(getButton(page, 'Nearby boats: 1')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/accounts';
 import type { User } from '../../domain/user/user';
 import type { RootState } from '../../src/store/rootReducer';
 import type { AppStore } from '../../src/store/store';
-import { startLoopbackProxy } from './loopbackProxy';
+import { startLoopbackProxy, type LinkOptions } from './loopbackProxy';
 import { createTestRuntime } from './testRuntime';
 
 /** Longer than the Firestore SDK's longest backoff, which a benchmark's baseline waits for. */
@@ -25,10 +25,10 @@ export type EmulatorPhone = Awaited<ReturnType<typeof openEmulatorPhone>>;
  * Returns a runtime that reaches the emulators through its own proxy, signed in as `user`, who
  * comes from `createUserWithLogin`. No listener is started.
  */
-export async function openEmulatorPhone(user: User, { roundTripMs = 0 } = {}) {
+export async function openEmulatorPhone(user: User, link: LinkOptions = {}) {
   // The SDK logs each simulated outage as an error.
   setLogLevel('silent');
-  const proxy = await startLoopbackProxy({ roundTripMs });
+  const proxy = await startLoopbackProxy(link);
   const firebase = createEmulatorClient({
     persistence: inMemoryPersistence,
     appName: randomUUID(),
@@ -39,8 +39,8 @@ export async function openEmulatorPhone(user: User, { roundTripMs = 0 } = {}) {
 
   async function closePhone() {
     // The emulator fails a write that matches a listener whose connection closed before it ended.
-    await delay(2 * roundTripMs + LISTENER_CLOSE_DELAY_MS);
-    await deleteApp(firebase.auth.app);
+    await delay(2 * (link.roundTripMs ?? 0) + LISTENER_CLOSE_DELAY_MS);
+    await Promise.all([firebase.auth.app, firebase.nearby.auth.app].map(deleteApp));
     proxy.close();
   }
 

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../../dev/emulators';
+import { SECOND_MS } from '../../domain/time';
 
 /** `offline` resets connections, like airplane mode. `timeout` discards their data silently. */
 export type LinkMode = 'online' | 'offline' | 'timeout';
@@ -17,30 +18,49 @@ export interface LoopbackProxy {
   close(): void;
 }
 
-/** Starts one phone's link to the local emulators, which adds `roundTripMs` to each exchange. */
-export async function startLoopbackProxy({ roundTripMs = 0 } = {}): Promise<LoopbackProxy> {
+export interface LinkOptions {
+  roundTripMs?: number;
+  /** The bandwidth of each connection in each direction. */
+  bytesPerSecond?: number;
+}
+
+/** Starts one phone's link to the local emulators. */
+export async function startLoopbackProxy({
+  roundTripMs = 0,
+  bytesPerSecond = Infinity,
+}: LinkOptions = {}): Promise<LoopbackProxy> {
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   let currentMode: LinkMode = 'online';
   let byteCount = 0;
 
   function forwardData(source: Socket, destination: Socket): void {
+    let lastTransmission = Promise.resolve();
+
+    /** Calls `onArrival` when the earlier data and `dataLength` more bytes have crossed the link. */
+    function transmitData(dataLength: number, onArrival: () => void): void {
+      lastTransmission = lastTransmission.then(async () => {
+        await delay((dataLength / bytesPerSecond) * SECOND_MS);
+        setTimeout(onArrival, roundTripMs / 2);
+      });
+    }
+
     sockets.add(source);
     source.setNoDelay();
     // Every error is followed by `close`.
     source.on('error', noop);
     source.on('data', data =>
-      setTimeout(() => {
+      transmitData(data.length, () => {
         if (currentMode === 'online' && destination.writable) {
           byteCount += data.length;
           destination.write(data);
         }
-      }, roundTripMs / 2),
+      }),
     );
     source.on('close', () => {
       sockets.delete(source);
       if (currentMode === 'online') {
-        setTimeout(() => destination.end(), roundTripMs / 2);
+        transmitData(0, () => destination.end());
       }
     });
   }

@@ -32,7 +32,7 @@ export function startAuthListener({ store, services }: AppRuntime): Unsubscribe 
   return subscribeToAccount(services.firebase, handleAccountChange);
 }
 
-/** All listeners share one stream, so this listener's state also reports the others'. */
+/** This listener's state also reports that of the others on the main stream. */
 export function startProfileListener({ store, services, userId }: ListenerContext): Unsubscribe {
   return subscribeToUser(services.firebase, userId, {
     onData: user => {

@@ -69,7 +69,7 @@ export const alertsSlice = createSlice({
       { payload }: PayloadAction<{ alertImport: AlertImport | null; now: number }>,
     ) {
       state.alertImport = payload.alertImport;
-      // All listeners share one stream, so this snapshot also confirms unchanged alerts.
+      // The alert listeners share one stream, so this snapshot also confirms unchanged alerts.
       if (state.syncState === 'synced') {
         state.syncedAt = payload.now;
       }
