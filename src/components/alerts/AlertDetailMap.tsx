@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectAreaCoordinates } from '../../store/slices/alertsSelectors';
 import { radii } from '../../theme';
 import { MarineMap, OwnBoatMarker } from '../map';
+import { useOwnFix } from '../map/useOwnFix';
 import { AlertMarker } from './AlertMarker';
 import { AlertOutlines } from './AlertOutlines';
 
@@ -19,6 +20,7 @@ interface AlertDetailMapProps {
 
 export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
   const ownCoordinates = useAppSelector(selectAreaCoordinates);
+  const { fix } = useOwnFix();
   const areas = (alert.outline ?? []).map((polygon, index) => ({
     key: String(index),
     alert,
@@ -26,8 +28,8 @@ export function AlertDetailMap({ alert }: AlertDetailMapProps): ReactElement {
   }));
   const isAtHazard =
     alert.outline === null &&
-    ownCoordinates !== null &&
-    calculateDistanceM(ownCoordinates, alert) < MIN_OWN_BOAT_DISTANCE_M;
+    fix !== null &&
+    calculateDistanceM(fix, alert) < MIN_OWN_BOAT_DISTANCE_M;
   return (
     <MarineMap
       key={alert.id}
