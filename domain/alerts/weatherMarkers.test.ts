@@ -64,6 +64,19 @@ it('keeps the stronger wind of two overlapping stations', () => {
   expect(stations).toEqual([windyStation]);
 });
 
+it('keeps the selected station when a stronger wind overlaps it', () => {
+  const station = buildObservation();
+  const observations = [station, buildObservation({ stationId: 'WINDY', windSpeedMps: 15 })];
+
+  const { stations } = layOutWeatherMarkers(
+    { ...NO_CONTENT, observations, selectedStationId: station.stationId },
+    BAY_VIEWPORT,
+    NOW,
+  );
+
+  expect(stations).toEqual([station]);
+});
+
 it('omits a station without wind or waves', () => {
   const station = buildObservation({ windSpeedMps: null, waterTemperatureC: 12 });
 

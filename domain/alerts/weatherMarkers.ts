@@ -31,6 +31,8 @@ interface OverlayContent {
   observations: WeatherObservation[];
   /** The hazard markers that are already on the map. */
   hazards: Coordinates[];
+  /** The station whose card is open. No other marker displaces it. */
+  selectedStationId?: string;
 }
 
 interface WeatherMarkers {
@@ -52,7 +54,7 @@ function listMarkerPositions({ alert, polygon }: AlertArea, viewport: Viewport):
 
 /** Lays out one marker per weather event, then stations with wind or waves, without overlaps. */
 export function layOutWeatherMarkers(
-  { areas, observations, hazards }: OverlayContent,
+  { areas, observations, hazards, selectedStationId }: OverlayContent,
   viewport: Viewport,
   now: number,
 ): WeatherMarkers {
@@ -86,6 +88,10 @@ export function layOutWeatherMarkers(
     return stationBoxes.filter(box => doBoxesOverlap(box, alertBox)).length;
   }
 
+  const selectedStation = stations.find(({ stationId }) => stationId === selectedStationId);
+  if (selectedStation && reserveBox(selectedStation, STATION_MARKER_SIZE)) {
+    markers.stations.push(selectedStation);
+  }
   hazards.forEach(hazard => reserveBox(hazard, ALERT_MARKER_SIZE));
   for (const area of areas) {
     const hasMarker = markers.alerts.some(({ alert }) => alert.eventKey === area.alert.eventKey);
