@@ -70,7 +70,7 @@ test('a public SOS', BAY_LOCK, async ({ createBoater, openPhone }) => {
 
   await getHoldButton(page).hover();
   await page.mouse.down();
-  await page.waitForTimeout(1200);
+  await getText(page, /^[12]\s*Keep holding$/).waitFor();
   await page.screenshot({ path: 'screenshots/sos-sheet-holding.light.430.png' });
   await getText(page, 'Nobody has acknowledged yet').waitFor();
   await page.mouse.up();

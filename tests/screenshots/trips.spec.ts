@@ -127,6 +127,13 @@ test(
   },
 );
 
+test('a trip without the location permission', BAY_LOCK, async ({ createBoater, openPhone }) => {
+  const page = await openPhone(await createBoater(), { permissions: { location: 'blocked' } });
+
+  await pressButton(page, 'Start trip');
+  await captureWithText(page, 'needs your location to record', 'trips-start-location-denied');
+});
+
 test('a trip on another device', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const user = await createBoater();
   const trip = buildTrip({ userId: user.id, startedAt: Date.now() - 2 * HOUR_MS });

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText } from '../common';
-import { CardCloseButton } from './CardCloseButton';
+import { AppText, IconButton } from '../common';
 
 interface MapCardHeaderProps {
   leading: ReactNode;
@@ -35,7 +34,7 @@ export function MapCardHeader({
         )}
         {children}
       </View>
-      <CardCloseButton onPress={onClose} />
+      <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
     </View>
   );
 }
@@ -43,4 +42,6 @@ export function MapCardHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  // Aligns the icon with the card's padding.
+  closeButton: { marginHorizontal: -spacing.md },
 });

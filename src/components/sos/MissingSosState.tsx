@@ -22,7 +22,7 @@ export function MissingSosState({ alertId, onClose }: MissingSosStateProps): Rea
         icon="cloud-off"
         tone="warning"
         title="Can’t load this SOS"
-        message="It opens as soon as you have a signal. Until then, listen on VHF 16."
+        message="Listen on VHF 16. The SOS opens as soon as you have a signal."
       >
         <EmergencyCallButton />
       </EmptyState>

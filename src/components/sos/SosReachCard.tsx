@@ -42,7 +42,8 @@ export function SosReachCard({ alert }: SosReachCardProps): ReactElement {
   const hasRecipients = Boolean(inRangeCount || contactCount);
   const stats = compact([
     kind === 'public' && createCountStat('Boaters in range', inRangeCount),
-    includesContacts && createCountStat('Trusted contacts', contactCount),
+    includesContacts &&
+      createCountStat(contactCount === 1 ? 'Trusted contact' : 'Trusted contacts', contactCount),
     createCountStat('Acknowledged', acks.length),
   ]);
 

@@ -32,7 +32,7 @@ export function EmergencyGuidanceScreen({
           <ListRow
             icon="my-location"
             title="Turn on location"
-            subtitle="Fills in your position and lets you send an SOS"
+            subtitle="For your position and the SOS button"
             onPress={() => dispatch(enablePermission('location'))}
           />
         )}

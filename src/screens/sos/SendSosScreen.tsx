@@ -19,7 +19,7 @@ import { sosStarted } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
 
 const AUDIENCES: Record<SosKind, string> = {
-  public: `Everyone on Sternlight within ${preventLineBreaks('5 miles')}`,
+  public: `Sternlight users ${preventLineBreaks('within 5 miles')}`,
   private: 'Only your trusted contacts',
 };
 /** At a font scale of 1. With less height, the two kinds lose their descriptions. */
