@@ -5,6 +5,7 @@ import {
   type DocumentReference,
   type FirestoreError,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 
 import { SECOND_MS } from '../../domain/time';
@@ -61,13 +62,21 @@ export function subscribeToQuery<Data>(
   query: Query,
   { onData, onStale }: Observer<Data[]>,
 ): Unsubscribe {
+  let isFirstSnapshot = true;
+
+  function handleSnapshot({ metadata, docs, empty }: QuerySnapshot): void {
+    // Even online, a query starts with the matching documents that other listeners have cached.
+    const isLoading = isFirstSnapshot && !empty;
+    isFirstSnapshot = false;
+    if (!metadata.fromCache) {
+      onData(docs.map(snapshot => snapshot.data() as Data));
+    } else if (!isLoading) {
+      onStale?.();
+    }
+  }
+
   return subscribeWithRetry(
-    onError =>
-      onSnapshot(query, LISTEN_OPTIONS, {
-        next: ({ metadata, docs }) =>
-          metadata.fromCache ? onStale?.() : onData(docs.map(snapshot => snapshot.data() as Data)),
-        error: onError,
-      }),
+    onError => onSnapshot(query, LISTEN_OPTIONS, { next: handleSnapshot, error: onError }),
     onStale,
   );
 }
