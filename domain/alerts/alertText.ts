@@ -1,7 +1,11 @@
 import { formatRelativePosition } from '../format/measurements';
 import { formatAge, formatClockTime } from '../format/time';
 import type { Coordinates } from '../geo/coordinates';
+import { calculateDistanceM } from '../geo/geodesy';
 import type { AlertSeverity, SafetyAlert } from './safetyAlert';
+
+/** Nearer than this, a bearing is only the rounding of a reported position. */
+const MIN_BEARING_DISTANCE_M = 15;
 
 const SEVERITY_LABELS: Record<AlertSeverity, string> = {
   info: 'Notice',
@@ -22,7 +26,12 @@ export function formatPositionAndAge(
   now: number,
 ): string {
   const age = formatAge(timestamp, now);
-  return ownCoordinates ? `${formatRelativePosition(ownCoordinates, target)} · ${age}` : age;
+  if (ownCoordinates === null) {
+    return age;
+  }
+  return calculateDistanceM(ownCoordinates, target) < MIN_BEARING_DISTANCE_M
+    ? `At your position · ${age}`
+    : `${formatRelativePosition(ownCoordinates, target)} · ${age}`;
 }
 
 /** Examples: `Severe · until 10:15 AM`, `0.8 mi NE · 25 min ago`. */
