@@ -1,18 +1,34 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveMembers } from '../../store/slices/crewSlice';
-import { Avatar, Card, Divider, ListRow } from '../common';
+import { Avatar, ListRow, VirtualizedCardList } from '../common';
 import { CrewLoadState } from './CrewLoadState';
 import { ShareLocationSwitch } from './ShareLocationSwitch';
 
-export function CrewSharingList(): ReactElement {
+interface CrewSharingListProps {
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/** A sharing switch for each member. `header` and `footer` scroll with the list. */
+export function CrewSharingList({ header, footer }: CrewSharingListProps): ReactElement {
   const openTab = useOpenTab();
   const members = useAppSelector(selectActiveMembers);
   return (
-    <Card isList>
-      {members.length === 0 && (
+    <VirtualizedCardList
+      header={header}
+      items={members}
+      getKey={member => member.userId}
+      renderRow={member => (
+        <ShareLocationSwitch
+          member={member}
+          title={member.displayName}
+          leading={<Avatar userId={member.userId} displayName={member.displayName} size={40} />}
+        />
+      )}
+      emptyRow={
         <CrewLoadState>
           <ListRow
             icon="person-add"
@@ -21,17 +37,8 @@ export function CrewSharingList(): ReactElement {
             onPress={() => openTab('Crew')}
           />
         </CrewLoadState>
-      )}
-      {members.map((member, index) => (
-        <Fragment key={member.userId}>
-          {index > 0 && <Divider />}
-          <ShareLocationSwitch
-            member={member}
-            title={member.displayName}
-            leading={<Avatar userId={member.userId} displayName={member.displayName} size={40} />}
-          />
-        </Fragment>
-      ))}
-    </Card>
+      }
+      footer={footer}
+    />
   );
 }

@@ -52,7 +52,7 @@ export function ShareLocationSwitch({
         leading={leading}
         accessibilityLabel={`Share my location with ${member.displayName}`}
         isOn={isOn}
-        isDisabled={!isOn && !hasLocationPermission}
+        isDisabled={hasPlus && !isOn && !hasLocationPermission}
         onChange={handleChange}
       />
       {isDurationSheetOpen && (

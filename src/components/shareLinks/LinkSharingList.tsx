@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Card, Divider, ListRow } from '../common';
+import { CardList, ListRow } from '../common';
 import { LinkRow } from './LinkRow';
 import { LinksLoadState } from './LinksLoadState';
 import { useActiveLinks } from './useActiveLinks';
@@ -11,7 +11,7 @@ export function LinkSharingList(): ReactElement {
   const navigation = useNavigation();
   const { links, now } = useActiveLinks();
   return (
-    <Card isList>
+    <CardList>
       {links.length === 0 && (
         <LinksLoadState>
           <ListRow
@@ -22,12 +22,9 @@ export function LinkSharingList(): ReactElement {
           />
         </LinksLoadState>
       )}
-      {links.map((link, index) => (
-        <Fragment key={link.id}>
-          {index > 0 && <Divider />}
-          <LinkRow link={link} now={now} />
-        </Fragment>
+      {links.map(link => (
+        <LinkRow key={link.id} link={link} now={now} />
       ))}
-    </Card>
+    </CardList>
   );
 }

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
+import { DAY_MS } from '../../../domain/time';
 import { buildCrewMember, buildUser, LAPSED_PLAN } from '../../../tests/support/builders';
 import { buildActivePlan } from '../../../tests/support/floatPlanBuilders';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
 import { membersListenerFailed, membersReceived } from '../../store/slices/crewSlice';
+import { permissionsChecked } from '../../store/slices/deviceSlice';
 import { watchedPlansReceived } from '../../store/slices/floatPlansSlice';
 import { CrewScreen } from './CrewScreen';
 
@@ -44,4 +47,28 @@ it('shows an overdue plan on the card of its owner', async () => {
   renderScreen(<CrewScreen />, runtime);
 
   expect(screen.getByRole('button', { name: /Maya is overdue/ })).toBeOnTheScreen();
+});
+
+it('mounts only the first rows of 200 pending invites', async () => {
+  const runtime = await createTestRuntime();
+  const invites = range(200).map(index => ({
+    ...buildCrewMember({ userId: `invitee${index}`, status: 'invited' }),
+    inviterId: runtime.userId,
+    inviteExpiresAt: Date.now() + DAY_MS,
+  }));
+  runtime.store.dispatch(membersReceived(invites));
+
+  renderScreen(<CrewScreen />, runtime);
+
+  expect(screen.getAllByText('Hasn’t accepted yet').length).toBeLessThan(20);
+});
+
+it('keeps the locked sharing switch pressable while location is denied', async () => {
+  const runtime = await createTestRuntime();
+  runtime.store.dispatch(membersReceived([buildCrewMember()]));
+  runtime.store.dispatch(permissionsChecked({ location: 'blocked' }));
+
+  renderScreen(<CrewScreen />, runtime);
+
+  expect(screen.getByRole('switch', { name: /^Share my location/ })).toBeEnabled();
 });

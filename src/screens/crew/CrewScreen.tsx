@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { FREE_CREW_LIMIT } from '../../../domain/crew/crew';
-import {
-  Button,
-  EmptyState,
-  LockedFeatureCard,
-  Screen,
-  screenContentStyle,
-} from '../../components/common';
+import { isInvite, isReceivedInvite } from '../../../domain/crew/crew';
+import { Button, EmptyState, Screen, screenContentStyle } from '../../components/common';
+import { CrewListFooter } from '../../components/crew/CrewListFooter';
 import { CrewLoadState } from '../../components/crew/CrewLoadState';
 import { InviteSheet } from '../../components/crew/InviteSheet';
 import { LocationOffNotice } from '../../components/crew/LocationOffNotice';
 import { MemberCard } from '../../components/crew/MemberCard';
-import { PendingInvites } from '../../components/crew/PendingInvites';
+import { PendingInviteItem } from '../../components/crew/PendingInviteItem';
 import { PendingRemovalNotice } from '../../components/crew/PendingRemovalNotice';
 import { useCanAddMember } from '../../components/crew/useCanAddMember';
 import { useUnexpiredInvites } from '../../components/crew/useUnexpiredInvites';
@@ -28,6 +24,7 @@ export function CrewScreen(): ReactElement {
   const navigation = useNavigation();
   const members = useAppSelector(selectActiveMembers);
   const invites = useUnexpiredInvites();
+  const [receivedInvites, sentInvites] = partition(invites, isReceivedInvite);
   const removedMembers = useAppSelector(selectPendingRemovals);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const hasPlus = useHasPlus();
@@ -63,9 +60,15 @@ export function CrewScreen(): ReactElement {
       }
     >
       <FlatList
-        data={members}
+        data={[...members, ...receivedInvites, ...sentInvites]}
         keyExtractor={member => member.userId}
-        renderItem={({ item }) => <MemberCard member={item} />}
+        renderItem={({ item, index }) =>
+          isInvite(item) ? (
+            <PendingInviteItem invite={item} isFirst={index === members.length} />
+          ) : (
+            <MemberCard member={item} />
+          )
+        }
         contentContainerStyle={screenContentStyle}
         ListHeaderComponentStyle={styles.section}
         ListHeaderComponent={
@@ -90,18 +93,7 @@ export function CrewScreen(): ReactElement {
           )
         }
         ListFooterComponentStyle={styles.section}
-        ListFooterComponent={
-          <>
-            {!canAddMember && (
-              <LockedFeatureCard
-                feature="crewSize"
-                title="Your crew is full"
-                subtitle={`A free crew holds ${FREE_CREW_LIMIT} people.`}
-              />
-            )}
-            <PendingInvites />
-          </>
-        }
+        ListFooterComponent={<CrewListFooter />}
       />
       {isInviteSheetOpen && <InviteSheet onClose={() => setIsInviteSheetOpen(false)} />}
     </Screen>

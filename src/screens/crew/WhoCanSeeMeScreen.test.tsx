@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
-import { buildUser, PLUS_PLAN } from '../../../tests/support/builders';
+import { buildCrewMember, buildUser, PLUS_PLAN } from '../../../tests/support/builders';
 import { buildActivePlan } from '../../../tests/support/floatPlanBuilders';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { createTestRuntime } from '../../../tests/support/testRuntime';
@@ -45,4 +46,12 @@ it('says that "Stop all sharing" leaves an open float plan running', async () =>
   await userEvent.press(screen.getByRole('button', { name: 'Stop all sharing' }));
 
   expect(screen.getByText(/Your float plan stays active/)).toBeOnTheScreen();
+});
+
+it('mounts only the first rows of a crew of 200', async () => {
+  const members = range(200).map(index => buildCrewMember({ userId: `member${index}` }));
+
+  await renderAfterActions([membersReceived(members)]);
+
+  expect(screen.getAllByRole('switch').length).toBeLessThan(20);
 });

@@ -38,6 +38,7 @@ export function WhoCanSeeMeScreen(): ReactElement {
   return (
     <Screen
       title="Who can see me"
+      isScrollable={false}
       footer={
         // Never disabled: another device may have started sharing since this phone last synced.
         <Button
@@ -48,13 +49,25 @@ export function WhoCanSeeMeScreen(): ReactElement {
         />
       }
     >
-      <SharingSummaryNotice />
-      <SectionLabel>Nearby boaters</SectionLabel>
-      <VisibilityOptions value={visibility} onChange={value => dispatch(changeVisibility(value))} />
-      <SectionLabel>Crew</SectionLabel>
-      <CrewSharingList />
-      <SectionLabel>Trip links</SectionLabel>
-      <LinkSharingList />
+      <CrewSharingList
+        header={
+          <>
+            <SharingSummaryNotice />
+            <SectionLabel>Nearby boaters</SectionLabel>
+            <VisibilityOptions
+              value={visibility}
+              onChange={value => dispatch(changeVisibility(value))}
+            />
+            <SectionLabel>Crew</SectionLabel>
+          </>
+        }
+        footer={
+          <>
+            <SectionLabel>Trip links</SectionLabel>
+            <LinkSharingList />
+          </>
+        }
+      />
     </Screen>
   );
 }

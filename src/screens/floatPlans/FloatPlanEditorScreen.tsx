@@ -5,14 +5,14 @@ import {
   Button,
   ButtonRow,
   Card,
-  Divider,
+  CardList,
   ErrorNotice,
   FormField,
   Notice,
   Screen,
   SectionLabel,
 } from '../../components/common';
-import { ContactsField } from '../../components/floatPlans/editor/ContactsField';
+import { ContactsList } from '../../components/floatPlans/editor/ContactsList';
 import { PassengersField } from '../../components/floatPlans/editor/PassengersField';
 import { RescueDetailsFields } from '../../components/floatPlans/editor/RescueDetailsFields';
 import { ReturnTimeField } from '../../components/floatPlans/editor/ReturnTimeField';
@@ -58,6 +58,7 @@ export function FloatPlanEditorScreen({
   return (
     <Screen
       title={isNewPlan ? 'New float plan' : 'Edit float plan'}
+      isScrollable={false}
       footer={
         <>
           <ErrorNotice message={errorMessage} />
@@ -81,37 +82,45 @@ export function FloatPlanEditorScreen({
         </>
       }
     >
-      {isOffline && (
-        <Notice
-          icon="cloud-off"
-          title="No signal."
-          message="You can fill this in now and save it when you have one."
-        />
-      )}
-      <SectionLabel>Trip</SectionLabel>
-      <Card isList>
-        <RoutePointField control={control} name="departure" onPress={openPlaceSearch} />
-        <Divider />
-        <RoutePointField control={control} name="destination" onPress={openPlaceSearch} />
-        <Divider />
-        <ReturnTimeField control={control} />
-      </Card>
-      <SectionLabel>Alert if I’m overdue</SectionLabel>
-      <ContactsField control={control} />
-      <Card>
-        <FormField
-          control={control}
-          name="skipperPhone"
-          label="Your phone (optional)"
-          hint="Contacts call you first if you’re overdue."
-          inputMode="tel"
-          autoComplete="tel"
-        />
-      </Card>
-      <SectionLabel>Passengers</SectionLabel>
-      <PassengersField control={control} />
-      <SectionLabel>Boat (optional)</SectionLabel>
-      <RescueDetailsFields control={control} />
+      <ContactsList
+        control={control}
+        header={
+          <>
+            {isOffline && errorMessage === null && (
+              <Notice
+                icon="cloud-off"
+                title="No signal."
+                message="You can fill this in now and save it when you have one."
+              />
+            )}
+            <SectionLabel>Trip</SectionLabel>
+            <CardList>
+              <RoutePointField control={control} name="departure" onPress={openPlaceSearch} />
+              <RoutePointField control={control} name="destination" onPress={openPlaceSearch} />
+              <ReturnTimeField control={control} />
+            </CardList>
+            <SectionLabel>Alert if I’m overdue</SectionLabel>
+          </>
+        }
+        footer={
+          <>
+            <Card>
+              <FormField
+                control={control}
+                name="skipperPhone"
+                label="Your phone (optional)"
+                hint="Contacts call you first if you’re overdue."
+                inputMode="tel"
+                autoComplete="tel"
+              />
+            </Card>
+            <SectionLabel>Passengers</SectionLabel>
+            <PassengersField control={control} />
+            <SectionLabel>Boat (optional)</SectionLabel>
+            <RescueDetailsFields control={control} />
+          </>
+        }
+      />
     </Screen>
   );
 }
