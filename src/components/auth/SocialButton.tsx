@@ -1,11 +1,9 @@
 import { MaterialIcons } from '@react-native-vector-icons/material-icons/static';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { SocialProvider } from '../../services/socialSignIn';
-import { radii, sizes, spacing } from '../../theme';
-import { AppText, Touchable } from '../common';
+import { AppText, borderedButtonStyle, Touchable } from '../common';
 import { GoogleLogo } from './GoogleLogo';
 
 export const PROVIDER_NAMES: Record<SocialProvider, string> = { apple: 'Apple', google: 'Google' };
@@ -35,7 +33,7 @@ export function SocialButton({ provider, isDisabled, onPress }: SocialButtonProp
     <Touchable
       disabled={isDisabled}
       onPress={() => onPress(provider)}
-      style={[styles.button, { backgroundColor: fill, borderColor: border }]}
+      style={[borderedButtonStyle, { backgroundColor: fill, borderColor: border }]}
     >
       {provider === 'google' ? (
         <GoogleLogo />
@@ -48,15 +46,3 @@ export function SocialButton({ provider, isDisabled, onPress }: SocialButtonProp
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.control,
-  },
-});

@@ -89,3 +89,6 @@ const styles = StyleSheet.create({
   bordered: { borderWidth: 1 },
   label: { flexShrink: 1 },
 });
+
+/** For a button whose colours do not come from the theme. */
+export const borderedButtonStyle = [styles.button, styles.bordered];
