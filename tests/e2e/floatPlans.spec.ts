@@ -16,7 +16,7 @@ import {
   getLastOpenedUrl,
   getLastShared,
   getText,
-  listNotifications,
+  listNotificationTitles,
   pressButton,
   serverContext,
   test,
@@ -28,10 +28,6 @@ import { endTrip, startTrip } from './support/trips';
 
 let owner: User;
 let contact: User;
-
-async function listNotificationTitles(page: Page) {
-  return (await listNotifications(page)).map(({ title }) => title);
-}
 
 async function listPlanStates() {
   const { docs } = await firestore.collection('floatPlans').where('userId', '==', owner.id).get();

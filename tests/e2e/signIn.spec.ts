@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/accounts';
 import {
   createLogin,
@@ -14,6 +16,23 @@ import {
   waitForPosition,
 } from './support';
 import { fillCredentials, FRESH_INSTALL } from './support/onboarding';
+
+function waitForFixes(page: Page, fixCount: number) {
+  return page.evaluate(
+    expectedCount =>
+      new Promise<void>(resolve => {
+        let receivedCount = 0;
+        const unsubscribe = window.simulatedPhone.fakes.location.watchFixes(() => {
+          receivedCount++;
+          if (receivedCount === expectedCount) {
+            unsubscribe();
+            resolve();
+          }
+        });
+      }),
+    fixCount,
+  );
+}
 
 test('acceptance 1: a new user passes the safety notice and profile to an empty crew', async ({
   openPhone,
@@ -46,8 +65,7 @@ test('uploads no position before the user has chosen a visibility', async ({ ope
   await pressButton(page, 'Continue');
   await expect(getText(page, 'Who can see you?')).toBeVisible();
 
-  // The simulated receiver emits one fix a second.
-  await page.waitForTimeout(3000);
+  await waitForFixes(page, 3);
 
   expect((await firestore.doc(`positions/${id}`).get()).exists).toBe(false);
 });

@@ -58,6 +58,7 @@ test('onboarding', async ({ openPhone }) => {
 test('profile that cannot be loaded', async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater(), {
     preparePage: newPage => newPage.route(/:8080\//, route => route.abort()),
+    waitsForListeners: false,
   });
   await expect(getText(page, 'Can’t load your profile')).toBeVisible();
   await captureScreen(page, 'onboarding-offline');
