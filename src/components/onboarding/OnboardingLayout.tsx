@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { BrandScreen, Icon, IconButton, type IconName } from '../common';
 
 interface OnboardingLayoutProps {
@@ -25,7 +25,7 @@ export function OnboardingLayout({
         onBack && <IconButton icon="arrow-back" label="Back" color="onBrand" onPress={onBack} />
       }
       illustration={
-        <View style={styles.halo}>
+        <View style={[styles.halo, styles.outerHalo]}>
           <View style={styles.halo}>
             <Icon name={icon} size={32} color="onBrand" />
           </View>
@@ -37,4 +37,5 @@ export function OnboardingLayout({
 
 const styles = StyleSheet.create({
   halo: { padding: 11, borderRadius: radii.round, backgroundColor: 'rgba(255, 255, 255, 0.12)' },
+  outerHalo: { marginBottom: spacing.sm },
 });

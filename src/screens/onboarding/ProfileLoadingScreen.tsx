@@ -16,7 +16,7 @@ export function ProfileLoadingScreen(): ReactElement {
           icon="cloud-off"
           tone="warning"
           title="Can’t load your profile"
-          message="Sternlight keeps trying while you find a signal. In an emergency, use VHF 16 or call."
+          message="Sternlight keeps trying while you find a signal. In an emergency, use VHF 16 or call for help."
         >
           <EmergencyCallButton />
           <Button label="Sign out" variant="text" onPress={() => dispatch(signOutUser())} />
