@@ -72,7 +72,9 @@ body {
   padding: 18px 16px 16px;
   border-radius: var(--sheet-radius) var(--sheet-radius) 0 0;
   background: var(--surface);
-  box-shadow: var(--floating-shadow);
+  box-shadow:
+    0 -1px 0 var(--outline),
+    var(--floating-shadow);
 }
 .boat-heading {
   display: flex;

@@ -30,4 +30,11 @@ describe.each([
   it.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 4.5', (text, background) => {
     expect(calculateContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
+
+  it.each(['surface', 'background'])(
+    'gives a control on %s a contrast of at least 3',
+    background => {
+      expect(calculateContrast(colors.control, colors[background])).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

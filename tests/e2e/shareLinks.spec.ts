@@ -82,7 +82,7 @@ test('ages use server time when the browser clock is 2 hours ahead', async ({
 
   await openLiveLink(page, await createBoater(), area);
 
-  await expect(getText(page, /updated \d+ s ago/)).toBeVisible();
+  await expect(getText(page, /updated \d+\ss\sago/)).toBeVisible();
 });
 
 test('an open page ends at expiry without a connection', async ({ area, createBoater, page }) => {

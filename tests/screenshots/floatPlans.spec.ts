@@ -73,10 +73,11 @@ test('editor and place picker', BAY_LOCK, async ({ createBoater, openPhone }) =>
   await pressButton(page, 'Activate');
   await captureAtText(page, 'Activate this plan?', 'floatPlans-activation');
 
+  await pressButton(page, 'Not yet');
   await updatePhone(page, { network: 'offline' });
-  await pressButton(page, 'Activate');
-  await expect(getText(page, /Can’t reach Sternlight. Check/)).toBeVisible();
   await captureAtText(page, /You can fill this in now/, 'floatPlans-editor-offline');
+  await pressButton(page, 'Save');
+  await captureAtText(page, /Can’t reach Sternlight. Check/, 'floatPlans-editor-save-failed');
   await pressButton(page, /Destination$/);
   await getField(page, 'Place or coordinates').fill('tiburon');
   await captureAtText(page, 'Search needs a signal', 'floatPlans-search-offline');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatBearing, formatSpeed } from '../../domain/format/measurements';
+import { preventLineBreaks } from '../../domain/format/text';
 import { formatAge } from '../../domain/format/time';
 import { isPositionStale } from '../../domain/nearby/nearby';
 import type { FilteredFix } from '../../domain/position/position';
@@ -28,7 +29,7 @@ export function BoatPanel({
   isReconnecting,
 }: BoatPanelProps): ReactElement {
   const isStale = isPositionStale(position, now);
-  const age = formatAge(position.recordedAt, now);
+  const age = preventLineBreaks(formatAge(position.recordedAt, now));
   return (
     <section className="boat-panel" aria-label="Boat">
       <div className="boat-heading">

@@ -23,7 +23,7 @@ export function AuthLayout({ heading, onBack, children }: AuthLayoutProps): Reac
       {!isNetworkConnected && (
         <Notice
           title="No signal."
-          message="Try again when you have one. In an emergency, use VHF 16 or call."
+          message="Try again when you have one. In an emergency, use VHF 16 or call for help."
           action={<EmergencyCallButton isCompact />}
         />
       )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { signInWith } from '../../api/authApi';
 import { useServices } from '../../contexts/ServicesContext';
@@ -6,7 +7,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SocialProvider } from '../../services/socialSignIn';
 import { useAppDispatch } from '../../store/hooks';
 import { appleNameReceived } from '../../store/slices/sessionSlice';
-import { AppText, ErrorNotice } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Divider, ErrorNotice } from '../common';
 import { SocialButton } from './SocialButton';
 
 export function SocialSignInButtons(): ReactElement {
@@ -26,12 +28,25 @@ export function SocialSignInButtons(): ReactElement {
 
   return (
     <>
-      <AppText variant="detail" color="textSecondary" isCentered>
-        or
-      </AppText>
+      <View style={styles.separator}>
+        <View style={styles.rule}>
+          <Divider />
+        </View>
+        <AppText variant="detail" color="textSecondary">
+          or
+        </AppText>
+        <View style={styles.rule}>
+          <Divider />
+        </View>
+      </View>
       <ErrorNotice message={errorMessage} />
       <SocialButton provider="apple" isDisabled={isPending} onPress={runAction} />
       <SocialButton provider="google" isDisabled={isPending} onPress={runAction} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rule: { flex: 1 },
+});

@@ -17,14 +17,7 @@ interface BenefitRowProps {
 export function BenefitRow({ benefit, isHighlighted, isUnlocked }: BenefitRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      style={
-        isHighlighted && [
-          styles.highlight,
-          { borderColor: colors.primary, backgroundColor: colors.background },
-        ]
-      }
-    >
+    <View style={isHighlighted && [styles.highlight, { borderColor: colors.primary }]}>
       <ListRow
         icon={benefit.icon}
         title={benefit.title}
@@ -38,7 +31,7 @@ export function BenefitRow({ benefit, isHighlighted, isUnlocked }: BenefitRowPro
 const styles = StyleSheet.create({
   highlight: {
     marginHorizontal: -(spacing.sm + HIGHLIGHT_BORDER_WIDTH),
-    marginBottom: spacing.xs,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderWidth: HIGHLIGHT_BORDER_WIDTH,
     borderRadius: radii.card,

@@ -79,5 +79,12 @@ export function PurchasePanel({ userId, isLapsed }: PurchasePanelProps): ReactEl
 
 const styles = StyleSheet.create({
   offer: { gap: spacing.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // The outer links' padding extends into the footer's, so that large text fits on one line.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -spacing.lg,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -39,7 +39,7 @@ const BENEFITS: Benefit[] = [
     features: ['shareLinks'],
     icon: 'link',
     title: 'Trip links',
-    description: 'Anyone can follow, no account needed',
+    description: 'Anyone can follow in a browser',
   },
   {
     features: ['boatPhoto'],

@@ -51,8 +51,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.xs,
     paddingHorizontal: 20,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.md,
     borderTopWidth: 1,
   },
 });

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
+const CELL_PADDING = spacing.md / 2;
+
 interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** Lays buttons out side by side with equal widths. */
+/** Lays two buttons out with equal widths, or stacks them when a label needs over half the row. */
 export function ButtonRow({ children }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
@@ -17,6 +19,6 @@ export function ButtonRow({ children }: ButtonRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: CELL_PADDING },
 });

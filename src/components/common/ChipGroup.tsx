@@ -11,6 +11,8 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Widens the chips to fill the row. */
+  isStretched?: boolean;
 }
 
 /** A single choice among short options, such as list filters. */
@@ -19,6 +21,7 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
+  isStretched = false,
 }: ChipGroupProps<Value>): ReactElement {
   const { colors } = useTheme();
   const selectedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
@@ -33,7 +36,7 @@ export function ChipGroup<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isStretched && styles.stretched]}
           >
             <View style={[styles.chip, isSelected ? selectedColors : defaultColors]}>
               <AppText variant="label" color={isSelected ? 'onPrimary' : 'textPrimary'}>
@@ -50,5 +53,12 @@ export function ChipGroup<Value>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radii.round, borderWidth: 1 },
+  stretched: { flexGrow: 1 },
+  chip: {
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radii.round,
+    borderWidth: 1,
+  },
 });

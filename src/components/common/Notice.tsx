@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { radii, spacing, TONE_COLORS, type Tone } from '../../theme';
+import { radii, shadows, spacing, TONE_COLORS, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,6 +13,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ReactNode;
+  /** Adds the border and shadow that separate it from the content below it. */
+  isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,12 +24,21 @@ export function Notice({
   tone = 'warning',
   icon,
   action,
+  isFloating = false,
   style,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { container, content } = TONE_COLORS[tone];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }, style]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        { backgroundColor: colors[container] },
+        isFloating && [styles.floating, { borderColor: colors[content] }],
+        style,
+      ]}
+    >
       {icon && <Icon name={icon} size={20} color={content} />}
       <AppText variant="detail" color={content} style={styles.text}>
         {title !== undefined && (
@@ -48,5 +59,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  floating: { borderWidth: 1, ...shadows.floating },
   text: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 import { radii, shadows, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -56,6 +57,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const paddingBottom = hasBottomInset ? insets.bottom : 0;
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [viewportHeight, handleViewportLayout] = useMeasuredHeight();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > viewportHeight;
   const dragGesture = usePanGesture({
     enabled: onClose !== undefined,
     activeOffsetY: 8,
@@ -96,12 +100,18 @@ export function SheetPanel({
         bounces={false}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        onLayout={handleViewportLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
       >
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+      {Boolean(footer) && (
+        <View style={[styles.footer, isOverflowing && { borderColor: colors.outline }]}>
+          {footer}
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -129,4 +139,12 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
 });

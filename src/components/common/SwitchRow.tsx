@@ -47,12 +47,7 @@ export function SwitchRow({
       <ListRow
         {...rowProps}
         trailing={
-          <View
-            style={[
-              styles.track,
-              { backgroundColor: isOn ? colors.primary : colors.outlineStrong },
-            ]}
-          >
+          <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.control }]}>
             <Animated.View
               style={[
                 styles.thumb,

@@ -27,7 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.outlineStrong;
+  const validBorderColor = isFocused ? colors.primary : colors.control;
   const borderColor = errorMessage ? colors.onDangerContainer : validBorderColor;
   const helperText = errorMessage ?? hint;
 
@@ -38,7 +38,13 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <View style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
+      <View
+        style={[
+          styles.box,
+          { borderColor, backgroundColor: colors.surface },
+          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={helperText}
@@ -65,6 +71,7 @@ export function TextField({
           aria-live="polite"
           variant="detail"
           color={errorMessage ? 'onDangerContainer' : 'textSecondary'}
+          style={styles.helperText}
         >
           {helperText}
         </AppText>
@@ -83,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     fontSize: 16,
   },
+  helperText: { marginBottom: spacing.xs },
   multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectLatestToast } from '../../store/slices/toastSlice';
-import { shadows, spacing, type Tone } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
 
@@ -16,9 +16,7 @@ function renderToast(tone: Tone, icon: IconName, message = ''): ReactElement {
   return (
     // A toast covers the header's buttons, so a press dismisses it.
     <Pressable accessible={false} tabIndex={-1} onPress={() => Toast.hide()} style={styles.toast}>
-      {message !== '' && (
-        <Notice tone={tone} icon={icon} message={message} style={shadows.floating} />
-      )}
+      {message !== '' && <Notice tone={tone} icon={icon} message={message} isFloating />}
     </Pressable>
   );
 }

@@ -13,11 +13,13 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button role with the app's pressed and disabled states. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  // A busy control shows a spinner, which must keep its contrast.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

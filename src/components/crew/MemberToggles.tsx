@@ -16,7 +16,7 @@ function describeTrust(
     return 'Pending · not confirmed yet';
   }
   if (!hasPlus) {
-    return 'For a private SOS, with Plus';
+    return 'Private SOS needs Plus';
   }
   return trustedContact ? 'Gets your private SOS' : 'Won’t get your private SOS';
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Inviter } from '../../../domain/crew/endpoints';
 import { acceptCrewInvite } from '../../api/crewApi';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { removeCrewMember } from '../../store/thunks/crewThunks';
+import { spacing } from '../../theme';
 import { Avatar, Button, ButtonRow, Card, ErrorNotice, ListRow } from '../common';
 import { useJoinAction } from './useJoinAction';
 
@@ -32,7 +34,7 @@ export function ReceivedInviteCard({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         leading={<Avatar userId={userId} displayName={displayName} />}
         title={`Join ${displayName}’s crew?`}
@@ -51,3 +53,7 @@ export function ReceivedInviteCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+});

@@ -36,11 +36,7 @@ export function ShareDurationSheet({ member, onClose }: ShareDurationSheetProps)
             key={hours}
             icon="schedule"
             title={formatCount(hours, 'hour')}
-            trailing={
-              <AppText variant="detail" color="textSecondary">
-                {`Until ${formatClockTime(now + hours * HOUR_MS, now)}`}
-              </AppText>
-            }
+            subtitle={`Until ${formatClockTime(now + hours * HOUR_MS, now)}`}
             onPress={() => selectDuration(hours)}
           />
         ))}

@@ -18,7 +18,7 @@ function describeVisibility(
     return { icon: 'schedule', label: 'Sharing change pending' };
   }
   if (!hasLocationPermission) {
-    return { icon: 'location-off', label: 'Location off · not sharing' };
+    return { icon: 'location-off', label: 'Not sharing' };
   }
   const { icon, title } = VISIBILITY_DETAILS[visibility];
   const labelParts = compact([

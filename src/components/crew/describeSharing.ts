@@ -17,7 +17,7 @@ export function describeSharing(
     return member.shareLocation ? 'Pending · not confirmed yet' : 'Pending · may still see you';
   }
   if (!isShareToggleOn(member, now)) {
-    return hasPlus ? 'Off' : 'Needs Sternlight Plus';
+    return hasPlus ? 'Off' : 'Sharing needs Plus';
   }
   if (!hasPlus) {
     return 'Paused until you renew Plus';

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../common';
+import { useHasPlus } from '../../hooks/useHasPlus';
+import { Badge, ListRow } from '../common';
 import { usePlanHeadlines } from './usePlanHeadlines';
 
 /** The Trips tab's row for float plans. It takes the look of the most urgent open plan. */
 export function FloatPlanEntry(): ReactElement {
   const navigation = useNavigation();
+  const hasPlus = useHasPlus();
   const headlines = usePlanHeadlines();
   const mostUrgent = headlines.at(0);
   return (
@@ -19,6 +21,7 @@ export function FloatPlanEntry(): ReactElement {
       }
       icon={mostUrgent?.icon ?? 'schedule'}
       tone={mostUrgent?.tone}
+      trailing={hasPlus || mostUrgent ? undefined : <Badge label="Plus" />}
       onPress={() => navigation.navigate('FloatPlans')}
     />
   );

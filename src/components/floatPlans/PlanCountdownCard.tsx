@@ -5,7 +5,7 @@ import type { FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import { calculateProgress } from '../../../domain/floatPlans/status';
 import { formatCountdown } from '../../../domain/floatPlans/statusText';
 import { formatZonedTime } from '../../../domain/floatPlans/zonedTime';
-import { useTheme } from '../../contexts/ThemeContext';
+import { LIGHT_THEME, ThemeContext, useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { AppText, Card } from '../common';
 
@@ -33,7 +33,8 @@ export function PlanCountdownCard({
         <AppText variant="detail" color={secondaryColor} style={styles.returnTime}>
           {`Due back at ${formatZonedTime(plan.expectedReturnAt, plan.timeZone, now)}`}
         </AppText>
-        {badge}
+        {/* The card has the same fill in both themes, and a dark badge would merge with it. */}
+        <ThemeContext value={LIGHT_THEME}>{badge}</ThemeContext>
       </View>
       <AppText
         variant="display"
@@ -64,8 +65,14 @@ export function PlanCountdownCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  returnTime: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  returnTime: { flexShrink: 1 },
   countdown: { fontSize: 38, lineHeight: 46 },
   track: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { isClosed, type FloatPlan } from '../../../domain/floatPlans/floatPlan';
 import { getPlanStatus } from '../../../domain/floatPlans/status';
 import { formatRoute } from '../../../domain/floatPlans/summary';
 import { formatZonedDate, formatZonedTime } from '../../../domain/floatPlans/zonedTime';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasPendingChange } from '../../store/slices/floatPlansSlice';
 import { selectUserId } from '../../store/slices/sessionSlice';
@@ -20,6 +21,7 @@ interface PlanListItemProps {
 
 export function PlanListItem({ plan, now }: PlanListItemProps): ReactElement {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const isOwnPlan = useAppSelector(selectUserId) === plan.userId;
   const hasPendingChange = useAppSelector(state => selectHasPendingChange(state, plan.id));
   const { label, icon, tone } = hasPendingChange
@@ -31,7 +33,10 @@ export function PlanListItem({ plan, now }: PlanListItemProps): ReactElement {
 
   return (
     <Touchable onPress={() => navigation.navigate('FloatPlanDetail', { planId: plan.id })}>
-      <Card isList>
+      <Card
+        isList
+        style={plan.state === 'overdue' && [styles.overdueCard, { borderLeftColor: colors.danger }]}
+      >
         {isOwnPlan ? (
           <ListRow
             icon={icon}
@@ -59,6 +64,7 @@ export function PlanListItem({ plan, now }: PlanListItemProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  overdueCard: { borderLeftWidth: 4, paddingLeft: spacing.md },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ export function useConfirmActivation(): (details: FloatPlanDetails) => Promise<b
   return details =>
     requestConfirmation({
       title: 'Activate this plan?',
-      message: `${formatWatchTerms(details, members, Date.now())}\n\nYour contacts can see the plan now. If it becomes overdue they also get your last position, even if you don’t share your location with them.`,
+      message: `${formatWatchTerms(details, members, Date.now())}\n\nYour contacts will see the plan. If you’re overdue, they also get your last position, even if you don’t share your location with them.`,
       confirmLabel: 'Activate',
       cancelLabel: 'Not yet',
     });

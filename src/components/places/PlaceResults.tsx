@@ -9,7 +9,16 @@ import { formatCoordinates } from '../../../domain/format/coordinates';
 import { useAppSelector } from '../../store/hooks';
 import { useSearchPlacesQuery } from '../../store/placeQueries';
 import { selectLatestFix } from '../../store/slices/locationSlice';
-import { AppText, Button, Card, EmptyState, ListRow, LoadingState, Notice } from '../common';
+import {
+  AppText,
+  Button,
+  Card,
+  CardList,
+  EmptyState,
+  ListRow,
+  LoadingState,
+  Notice,
+} from '../common';
 import { PlaceRow } from './PlaceRow';
 
 const DEBOUNCE_MS = 300;
@@ -69,7 +78,7 @@ export function PlaceResults({
   if (hasResults) {
     return (
       <>
-        <Card isList>
+        <CardList>
           {places.map(place => (
             <PlaceRow
               key={`${place.name}:${place.kind}:${place.lat}:${place.lon}`}
@@ -78,7 +87,7 @@ export function PlaceResults({
               onPress={() => onSelectPlace(place)}
             />
           ))}
-        </Card>
+        </CardList>
         <AppText variant="caption" color="textSecondary" isCentered>
           Names from NOAA charts and GeoNames (CC BY 4.0)
         </AppText>

@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useHasPlus } from '../../hooks/useHasPlus';
 import { useAppSelector } from '../../store/hooks';
 import { selectPermissions } from '../../store/slices/deviceSlice';
-import { Card, ListRow } from '../common';
+import { CardList, ListRow } from '../common';
 import { PermissionRow } from './PermissionRow';
 
 const BACKGROUND_SUBTITLES = {
@@ -18,7 +18,7 @@ export function PermissionsCard(): ReactElement {
   const { backgroundLocation = 'requestable' } = useAppSelector(selectPermissions);
   const hasPlus = useHasPlus();
   return (
-    <Card isList>
+    <CardList>
       <PermissionRow
         name="location"
         icon="my-location"
@@ -39,6 +39,6 @@ export function PermissionsCard(): ReactElement {
           onPress={backgroundLocation === 'blocked' ? () => permissions.openSettings() : undefined}
         />
       )}
-    </Card>
+    </CardList>
   );
 }

@@ -24,7 +24,7 @@ export function ProfileFields({ form }: ProfileFieldsProps): ReactElement {
         control={form.control}
         name="boatName"
         label="Boat name (optional)"
-        hint="Filled into your Mayday script."
+        hint="Used in your Mayday call."
         autoComplete="off"
         autoCapitalize="words"
         enterKeyHint="done"

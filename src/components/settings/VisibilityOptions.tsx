@@ -19,7 +19,7 @@ export const VISIBILITY_DETAILS: Record<
   hidden: {
     icon: 'visibility-off',
     title: 'Hidden',
-    subtitle: 'Crew only, and unnamed if you answer a stranger’s SOS.',
+    subtitle: 'Like Crew only, and you answer a stranger’s SOS anonymously.',
   },
 };
 

@@ -21,7 +21,7 @@ export function JoinCrewScreen({ navigation }: RootScreenProps<'JoinCrew'>): Rea
       )}
       <Notice
         icon="lock"
-        tone="primary"
+        tone="neutral"
         message="Joining doesn’t share your location. You choose that for each person."
       />
     </Screen>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card, Icon, ListRow, Screen, type IconName } from '../../components/common';
+import { CardList, Icon, ListRow, Screen, type IconName } from '../../components/common';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
 const CREDITS: { icon: IconName; title: string; subtitle: string; url: string }[] = [
@@ -53,7 +53,7 @@ export function DataCreditsScreen(): ReactElement {
   const openLink = useOpenLink();
   return (
     <Screen title="Data credits">
-      <Card isList>
+      <CardList>
         {CREDITS.map(({ url, ...rowProps }) => (
           <ListRow
             key={url}
@@ -62,7 +62,7 @@ export function DataCreditsScreen(): ReactElement {
             onPress={() => openLink(url)}
           />
         ))}
-      </Card>
+      </CardList>
     </Screen>
   );
 }

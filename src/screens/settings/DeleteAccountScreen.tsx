@@ -95,6 +95,7 @@ export function DeleteAccountScreen(): ReactElement | null {
       </Card>
       {hasPlus && (
         <Notice
+          icon="credit-card"
           title="Your subscription keeps renewing."
           message="Cancel it in the App Store or Google Play."
         />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { Visibility } from '../../../domain/user/user';
 import {
-  Card,
+  CardList,
   ChipGroup,
   LegalLinks,
   ListRow,
@@ -27,6 +28,12 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ] as const;
 
+const VISIBILITY_SUMMARIES: Record<Visibility, string> = {
+  visible: 'Visible to nearby boaters',
+  crew: 'Crew only',
+  hidden: 'Hidden from nearby boaters',
+};
+
 export function SettingsScreen(): ReactElement | null {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -40,37 +47,38 @@ export function SettingsScreen(): ReactElement | null {
 
   const visibilityText = pendingVisibility
     ? `Changing to ${VISIBILITY_DETAILS[pendingVisibility].title}, not confirmed yet`
-    : VISIBILITY_DETAILS[user.visibility].title;
+    : VISIBILITY_SUMMARIES[user.visibility];
 
   return (
     <Screen title="Settings" isTab>
       <ProfileCard user={user} />
 
       <SectionLabel>Privacy</SectionLabel>
-      <Card isList>
+      <CardList>
         <ListRow
           icon={VISIBILITY_DETAILS[user.visibility].icon}
           title="Who can see me"
           subtitle={visibilityText}
           onPress={() => navigation.navigate('WhoCanSeeMe')}
         />
-      </Card>
+      </CardList>
 
       <SectionLabel>Theme</SectionLabel>
-      <Card isList>
+      <CardList>
         <ChipGroup
           label="Theme"
           options={THEME_OPTIONS}
           value={theme}
+          isStretched
           onChange={value => dispatch(themeChanged(value))}
         />
-      </Card>
+      </CardList>
 
       <SectionLabel>Permissions</SectionLabel>
       <PermissionsCard />
 
       <SectionLabel>About</SectionLabel>
-      <Card isList>
+      <CardList>
         <ListRow
           icon="support"
           title="Safety notice"
@@ -81,10 +89,10 @@ export function SettingsScreen(): ReactElement | null {
           title="Data credits"
           onPress={() => navigation.navigate('DataCredits')}
         />
-      </Card>
+      </CardList>
 
       <SectionLabel>Account</SectionLabel>
-      <Card isList>
+      <CardList>
         <ListRow
           icon="alternate-email"
           tone="neutral"
@@ -97,7 +105,7 @@ export function SettingsScreen(): ReactElement | null {
           title="Delete account"
           onPress={() => navigation.navigate('DeleteAccount')}
         />
-      </Card>
+      </CardList>
       <SignOutButton />
       <LegalLinks />
     </Screen>

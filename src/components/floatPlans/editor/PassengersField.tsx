@@ -28,7 +28,7 @@ export function PassengersField({ control }: PassengersFieldProps): ReactElement
             autoCorrect={false}
             trailing={
               <IconButton
-                icon="close"
+                icon="person-remove"
                 color="textSecondary"
                 label={`Remove passenger ${index + 1}`}
                 onPress={() => remove(index)}
