@@ -25,6 +25,8 @@ export function PlanRouteMap({ plan }: PlanRouteMapProps): ReactElement {
       key={points.map(({ lat, lon }) => `${lat},${lon}`).join()}
       initialPoints={points}
       isInteractive={false}
+      // Place names and buoys help a contact to describe a last position to rescuers.
+      hasChartMarkers={plan.lastPosition !== null}
       style={[styles.map, plan.lastPosition && styles.tallMap]}
     >
       <MapLine
