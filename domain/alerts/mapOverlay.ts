@@ -15,7 +15,7 @@ export interface AlertArea {
   polygon: EncodedPolygon;
 }
 
-function getViewportCenter({ west, south, east, north }: Viewport): Coordinates {
+export function getViewportCenter({ west, south, east, north }: Viewport): Coordinates {
   return { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
 }
 

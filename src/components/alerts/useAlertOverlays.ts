@@ -8,7 +8,7 @@ import { layOutWeatherMarkers } from '../../../domain/alerts/weatherMarkers';
 import { useAlertClock } from '../../hooks/useAlertClock';
 import { useAppSelector } from '../../store/hooks';
 import { selectKnownAlerts, selectKnownObservations } from '../../store/slices/alertsSelectors';
-import { selectMapViewport, selectOverlays } from '../../store/slices/mapSlice';
+import { selectMapSelection, selectMapViewport, selectOverlays } from '../../store/slices/mapSlice';
 
 interface AlertOverlays {
   areas: AlertArea[];
@@ -23,12 +23,17 @@ export function useAlertOverlays(): AlertOverlays {
   const overlays = useAppSelector(selectOverlays);
   const alerts = useAppSelector(selectKnownAlerts);
   const observations = useAppSelector(selectKnownObservations);
+  const selectedStationId = useAppSelector(selectMapSelection)?.id;
 
   const hazards = viewport && overlays.hazards ? listVisibleHazards(alerts, viewport, now) : [];
   if (viewport === null || !overlays.weather) {
     return { areas: [], weatherMarkers: { alerts: [], stations: [] }, hazards };
   }
   const areas = listAlertAreas(alerts, viewport, now);
-  const weatherMarkers = layOutWeatherMarkers({ areas, observations, hazards }, viewport, now);
+  const weatherMarkers = layOutWeatherMarkers(
+    { areas, observations, hazards, selectedStationId },
+    viewport,
+    now,
+  );
   return { areas, weatherMarkers, hazards };
 }

@@ -15,6 +15,6 @@ export const LINE_STYLES: Record<ChartLineKind, LineStyle> = {
   restrictedArea: { color: 'restrictedLine', width: 1, isDashed: true },
   foulArea: { color: 'hazard', width: 0.8, isDashed: true },
   trafficLane: { color: 'trafficLine', width: 1.5, isDashed: false },
-  ferryRoute: { color: 'waterText', width: 1, isDashed: true },
+  ferryRoute: { color: 'traffic', width: 1.2, isDashed: true },
   anchorage: { color: 'trafficLine', width: 1, isDashed: true },
 };

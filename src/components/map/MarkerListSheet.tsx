@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getViewportCenter } from '../../../domain/alerts/mapOverlay';
+import { getTileZoom } from '../../../domain/charts/loadScene';
+import { MIN_HARBOR_ZOOM } from '../../../domain/charts/tileFormat';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  mapFocusRequested,
   mapSelectionChanged,
   selectMapViewport,
   type MapSelection,
@@ -10,7 +14,7 @@ import {
 import { useAlertOverlays } from '../alerts/useAlertOverlays';
 import { sortByDistance } from '../boats/sortByDistance';
 import { useChartScene } from '../chart/useChartScene';
-import { AppText, BottomSheet, ListRow, SectionLabel } from '../common';
+import { AppText, BottomSheet, Button, ListRow, SectionLabel } from '../common';
 import { createAlertRows, createChartRows, createStationRows } from './markerListRows';
 import { useOwnFix } from './useOwnFix';
 
@@ -27,7 +31,8 @@ export function MarkerListSheet({ onClose }: MarkerListSheetProps): ReactElement
   const { fix, isCurrent, now } = useOwnFix();
   // The first fix is kept, so that the rows do not reorder while they are being read.
   const [origin] = useState(isCurrent ? fix : null);
-  const chartMarkers = useChartScene(useAppSelector(selectMapViewport))?.markers ?? [];
+  const viewport = useAppSelector(selectMapViewport);
+  const chartMarkers = useChartScene(viewport)?.markers ?? [];
   const { weatherMarkers, hazards } = useAlertOverlays();
   const weatherAlerts = weatherMarkers.alerts.map(({ alert }) => alert);
 
@@ -51,8 +56,17 @@ export function MarkerListSheet({ onClose }: MarkerListSheetProps): ReactElement
   return (
     <BottomSheet title="On the map" onClose={onClose}>
       <AppText variant="detail" color="textSecondary">
-        Only what the map shows now. Zoom in or turn on overlays for more.
+        Only what shows at this zoom, with your overlays. Other hazards may be closer.
       </AppText>
+      {viewport && getTileZoom(viewport.zoom) < MIN_HARBOR_ZOOM && (
+        <Button
+          label="Zoom in for more"
+          icon="zoom-in"
+          variant="tonal"
+          isCompact
+          onPress={() => dispatch(mapFocusRequested([getViewportCenter(viewport)]))}
+        />
+      )}
       {sections.map(({ title, rows }) => (
         <View key={title}>
           <SectionLabel>{title}</SectionLabel>

@@ -36,6 +36,7 @@ export function MapLegendScreen(): ReactElement {
       <LegendCard entries={AID_ENTRIES} palette={palette} />
       <Notice
         icon="flare"
+        tone="primary"
         title="Fl R 4s flashes red every 4 seconds."
         message="G is green, Y is yellow and no letter is white. Q is a quick flash, F is steady, Iso is equally on and off, and Oc is mostly on."
       />

@@ -81,7 +81,7 @@ export function MapScreen(): ReactElement {
         ref={mapRef}
         initialPoints={initialPoints}
         padding={padding}
-        hasScaleBar
+        hasScaleBar={!isCardOpen}
         onPress={closeCard}
         onChartMarkerPress={openChartCard}
         onGestureStart={() => dispatch(followTargetChanged(null))}
