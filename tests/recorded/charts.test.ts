@@ -116,6 +116,14 @@ it.each([
   ]);
 });
 
+it('names the lighthouse at the entrance of Chicago Harbor', async () => {
+  const viewport = createViewport({ lat: 41.889, lon: -87.591 }, 14);
+
+  const { markers } = await chartsByState.IL.archive.loadScene(viewport, ALL_LAYERS);
+
+  expect(markers.map(({ feature }) => feature.name)).toContain('Chicago Harbor Light');
+});
+
 describe.each(HARBORS)('the harbor in $state', harbor => {
   let samples;
 

@@ -4,6 +4,7 @@ import { storeCrewPair } from '../../dev/seed/storeCrewPair';
 import { MINUTE_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
 import {
+  expect,
   firestore,
   getButton,
   getText,
@@ -14,10 +15,13 @@ import {
   waitForPosition,
 } from '../e2e/support';
 import { PLUS_PLAN } from '../support/builders';
+import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
 import { BAY_LOCK } from './locks';
+import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
-const CAMERA_SETTLE_DELAY_MS = 1200;
+/** Enough for four zoom levels, the most that one wheel event gives. */
+const ZOOM_OUT_WHEEL_DELTA = 3000;
 const OFF_ALCATRAZ = { lat: 37.8345, lon: -122.4305, speedMph: 6.2, headingDeg: 48 };
 const CREW_BOATS = {
   'Maya Reyes': { lat: 37.853, lon: -122.399, speedMph: 7.4, headingDeg: 330 },
@@ -51,12 +55,19 @@ async function pressLayerControl(page: Page, role: 'radio' | 'switch', name: str
   await pressButton(page, 'Close');
 }
 
-async function zoomInOnOwnBoat(page: Page) {
+/** Returns once the scale bar has changed, which is after the camera has stopped. */
+async function zoomOnOwnBoat(page: Page, direction: 'in' | 'out') {
+  const scaleBar = page.getByRole('img', { name: /^Map scale/ });
   const ownBoat = page.getByRole('img', { name: 'Your boat' });
-  await ownBoat.waitFor();
-  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
-  await ownBoat.dblclick({ force: true });
-  await page.waitForTimeout(CAMERA_SETTLE_DELAY_MS);
+  await (await ownBoat.elementHandle())?.waitForElementState('stable');
+  const previousScale = await scaleBar.innerText();
+  if (direction === 'in') {
+    await ownBoat.dblclick({ force: true });
+  } else {
+    await ownBoat.hover({ force: true });
+    await page.mouse.wheel(0, ZOOM_OUT_WHEEL_DELTA);
+  }
+  await expect(scaleBar).not.toHaveText(previousScale);
 }
 
 test('map styles', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -75,7 +86,7 @@ test('map overlays', BAY_LOCK, async ({ createBoater, openPhone }) => {
     await pressLayerControl(page, 'switch', name);
   }
   await captureScreen(page, 'map-overlay-none');
-  await zoomInOnOwnBoat(page);
+  await zoomOnOwnBoat(page, 'in');
 
   const overlays = {
     depth: 'Depth',
@@ -98,6 +109,8 @@ test('style picker and legend', BAY_LOCK, async ({ createBoater, openPhone }) =>
 
   await pressButton(page, 'Legend');
   await captureScreen(page, 'map-legend');
+  await captureAtText(page, /^Fl R 4s/, 'map-legend-aids');
+  await captureAtText(page, 'Anchorage', 'map-legend-traffic');
 
   await pressButton(page, 'Back');
   await updatePhone(page, { network: 'offline' });
@@ -107,7 +120,7 @@ test('style picker and legend', BAY_LOCK, async ({ createBoater, openPhone }) =>
 
 test('chart cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'crew' }), { gps: OFF_ALCATRAZ });
-  await zoomInOnOwnBoat(page);
+  await zoomOnOwnBoat(page, 'in');
 
   await pressButton(page, /^Harding Rock.*Buoy/);
   await captureScreen(page, 'map-card-aid');
@@ -116,6 +129,34 @@ test('chart cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await getButton(page, hazardName).press('Enter');
   await page.getByRole('heading', { name: hazardName }).click();
   await captureScreen(page, 'map-card-hazard');
+});
+
+test.describe('with the weather overlay', BAY_LOCK, () => {
+  test.beforeEach(() => storeWeatherScene());
+  test.afterEach(() => deleteWeatherScene());
+
+  test('marker list and weather notices', async ({ createBoater, openPhone }) => {
+    const page = await openPhone(await createBoater({ visibility: 'crew' }), { gps: OFF_ALCATRAZ });
+    await pressLayerControl(page, 'switch', 'Weather');
+    await pressButton(page, 'Map layers');
+    await pressButton(page, 'List markers');
+    await getText(page, 'Weather stations').waitFor();
+    await captureScreen(page, 'map-marker-list');
+
+    await pressButton(page, 'Zoom in for more');
+    await getButton(page, /^Rock/).waitFor();
+    await captureScreen(page, 'map-marker-list-zoomed-in');
+
+    await pressButton(page, 'Close');
+    await zoomOnOwnBoat(page, 'out');
+    await zoomOnOwnBoat(page, 'out');
+    await getText(page, 'Zoom in to see all alerts').waitFor();
+    await captureScreen(page, 'map-weather-zoomed-out');
+
+    await updatePhone(page, { network: 'offline' });
+    await getText(page, 'Weather alerts may be missing').waitFor();
+    await captureScreen(page, 'map-weather-offline');
+  });
 });
 
 test('map before the first fix', BAY_LOCK, async ({ createBoater, openPhone }) => {
@@ -132,9 +173,8 @@ test('map with an old fix', BAY_LOCK, async ({ createBoater, openPhone }) => {
   });
   await waitForPosition(user);
   await updatePhone(page, { gps: null });
-  // A request that is in flight during the jump would time out.
-  await page.waitForTimeout(3000);
-  await page.clock.fastForward(3 * MINUTE_MS);
+  // Unlike `fastForward`, this fires no timer, so a request in flight does not time out.
+  await page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
   await getText(page, /No GPS for/).waitFor();
   await captureScreen(page, 'map-old-fix');
 });
