@@ -41,7 +41,6 @@ export function AckStatus({ status }: AckStatusProps): ReactElement {
 
 const styles = StyleSheet.create({
   status: {
-    flexGrow: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
