@@ -6,6 +6,7 @@ import { storeSampleTrip } from '../../dev/seed/seedTrips';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { User } from '../../domain/user/user';
 import {
+  expect,
   firestore,
   getButton,
   getText,
@@ -117,7 +118,7 @@ test(
     await updatePhone(page, { gps: null });
     await pressButton(page, 'Start recording');
     await captureScreen(page, 'trips-background-denied');
-    await getText(page, 'Background location is off').waitFor({ state: 'hidden' });
+    await expect(getText(page, 'Background location is off')).not.toBeInViewport();
     await openTab(page, 'Trips');
     await captureScreen(page, 'trips-under-way');
 
