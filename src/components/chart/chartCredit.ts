@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 
 import type { ChartMetadata } from '../../../domain/charts/chartArchive';
 
-export const SEAMARK_CREDIT = '© OpenSeaMap contributors';
+export const SEAMARK_CREDIT = '© OpenSeaMap';
 
 export function formatChartCredit(metadata: ChartMetadata | null): string {
   if (metadata === null) {
