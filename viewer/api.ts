@@ -5,6 +5,7 @@ import { FetchSource } from 'pmtiles';
 
 import { openChartArchive, type ChartArchive } from '../domain/charts/chartArchive';
 import type { TileAddress } from '../domain/charts/tileFormat';
+import { RefusalError } from '../domain/refusal';
 import { getCoastlineTilePath, type CoastlineTile } from '../domain/shareLinks/coastline';
 import type { TrackCursor, ViewerUpdate } from '../domain/shareLinks/viewerUpdate';
 import { SECOND_MS } from '../domain/time';
@@ -12,9 +13,13 @@ import { SECOND_MS } from '../domain/time';
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 const CHART_URL = '../assets/charts/sternlight.pmtiles';
 const HTTP_NOT_FOUND = 404;
+const HTTP_TOO_MANY_REQUESTS = 429;
 
 async function fetchJson<Body>(url: string): Promise<Body> {
   const response = await fetch(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  if (response.status === HTTP_TOO_MANY_REQUESTS) {
+    throw new RefusalError('rate-limited', 'Too many requests from your network.');
+  }
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}`);
   }

@@ -1,3 +1,4 @@
+import { RefusalError } from '../domain/refusal';
 import { HOUR_MS } from '../domain/time';
 import { NOW } from '../tests/support/builders';
 import { buildViewerUpdate } from '../tests/support/shareLinkBuilders';
@@ -51,6 +52,14 @@ it('recovers when the first poll fails', async () => {
   await runPolls(2);
 
   expect(onState.mock.calls.map(([{ status }]) => status)).toEqual(['unreachable', 'connected']);
+});
+
+it('reports the message of a refusal until a poll succeeds', async () => {
+  fetchUpdate.mockRejectedValueOnce(new RefusalError('rate-limited', 'Too many.'));
+
+  await runPolls(2);
+
+  expect(onState.mock.calls.map(([state]) => state.refusalMessage)).toEqual(['Too many.', null]);
 });
 
 it('stops polling when the link has ended', async () => {

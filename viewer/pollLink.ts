@@ -1,3 +1,4 @@
+import { isRefusal } from '../domain/refusal';
 import {
   getTrackCursor,
   mergeTracks,
@@ -16,9 +17,14 @@ export interface ActiveLinkState {
   trip: ActiveViewerUpdate;
   /** Server time minus browser time. */
   clockOffsetMs: number;
+  /** Why the server refused the latest poll. */
+  refusalMessage: string | null;
 }
 
-export type LinkState = ActiveLinkState | { status: 'loading' | 'unreachable' | 'ended' };
+export type LinkState =
+  | ActiveLinkState
+  | { status: 'unreachable'; refusalMessage: string | null }
+  | { status: 'loading' | 'ended' };
 
 /** Reports the link's state after each poll, until the server says that the link has ended. */
 export function pollLink(
@@ -31,12 +37,7 @@ export function pollLink(
 
   async function fetchState(): Promise<LinkState> {
     const knownTracks = lastActiveState?.trip.tracks ?? [];
-    const update = await fetchUpdate(getTrackCursor(knownTracks)).catch(() => null);
-    if (update === null) {
-      return lastActiveState
-        ? { ...lastActiveState, status: 'reconnecting' }
-        : { status: 'unreachable' };
-    }
+    const update = await fetchUpdate(getTrackCursor(knownTracks));
     if (update.state === 'ended') {
       return { status: 'ended' };
     }
@@ -44,12 +45,20 @@ export function pollLink(
       status: 'connected',
       trip: { ...update, tracks: mergeTracks(knownTracks, update.tracks) },
       clockOffsetMs: update.serverTime - Date.now(),
+      refusalMessage: null,
     };
     return lastActiveState;
   }
 
+  function createFailureState(error: unknown): LinkState {
+    const refusalMessage = isRefusal(error) ? error.message : null;
+    return lastActiveState
+      ? { ...lastActiveState, status: 'reconnecting', refusalMessage }
+      : { status: 'unreachable', refusalMessage };
+  }
+
   async function runPoll(): Promise<void> {
-    const state = await fetchState();
+    const state = await fetchState().catch(createFailureState);
     if (isStopped) {
       return;
     }

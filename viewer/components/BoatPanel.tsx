@@ -20,6 +20,7 @@ interface BoatPanelProps {
   /** On the server's clock. */
   now: number;
   isReconnecting: boolean;
+  refusalMessage: string | null;
 }
 
 export function BoatPanel({
@@ -27,6 +28,7 @@ export function BoatPanel({
   position,
   now,
   isReconnecting,
+  refusalMessage,
 }: BoatPanelProps): ReactElement {
   const isStale = isPositionStale(position, now);
   const age = preventLineBreaks(formatAge(position.recordedAt, now));
@@ -50,7 +52,7 @@ export function BoatPanel({
           icon="cloud-off"
           tone="neutral"
           title="Reconnecting…"
-          message="Check your connection. This is the last position you received."
+          message={`${refusalMessage ?? 'Check your connection.'} This is the last position you received.`}
         />
       )}
       {isStale && !isReconnecting && (

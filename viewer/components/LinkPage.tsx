@@ -20,7 +20,7 @@ export function LinkPage({ state }: LinkPageProps): ReactElement {
         </MessagePage>
       );
     case 'unreachable':
-      return <UnreachablePage />;
+      return <UnreachablePage refusalMessage={state.refusalMessage} />;
     case 'ended':
       return <EndedPage />;
     case 'connected':

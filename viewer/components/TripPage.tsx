@@ -19,7 +19,9 @@ interface TripPageProps {
   state: ActiveLinkState;
 }
 
-export function TripPage({ state: { status, trip, clockOffsetMs } }: TripPageProps): ReactElement {
+export function TripPage({
+  state: { status, trip, clockOffsetMs, refusalMessage },
+}: TripPageProps): ReactElement {
   const now = Math.max(trip.serverTime, useNow() + clockOffsetMs);
   const { displayName, position, tracks, expiresAt } = trip;
 
@@ -29,7 +31,7 @@ export function TripPage({ state: { status, trip, clockOffsetMs } }: TripPagePro
   }
   if (position === null) {
     return status === 'reconnecting' ? (
-      <UnreachablePage />
+      <UnreachablePage refusalMessage={refusalMessage} />
     ) : (
       <MessagePage>
         <EmptyState
@@ -58,6 +60,7 @@ export function TripPage({ state: { status, trip, clockOffsetMs } }: TripPagePro
         position={position}
         now={now}
         isReconnecting={status === 'reconnecting'}
+        refusalMessage={refusalMessage}
       />
       <MapView initialCenter={position}>
         <TripLayers position={position} tracks={tracks} />

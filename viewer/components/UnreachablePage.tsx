@@ -3,14 +3,19 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { MessagePage } from './MessagePage';
 
-export function UnreachablePage(): ReactElement {
+interface UnreachablePageProps {
+  refusalMessage: string | null;
+}
+
+export function UnreachablePage({ refusalMessage }: UnreachablePageProps): ReactElement {
+  const cause = refusalMessage ?? 'Can’t reach Sternlight. Check your connection.';
   return (
     <MessagePage>
       <EmptyState
         icon="cloud-off"
         tone="warning"
         title="Reconnecting…"
-        message="Can’t reach Sternlight. Check your connection. This page keeps trying."
+        message={`${cause} This page keeps trying.`}
       />
     </MessagePage>
   );

@@ -8,6 +8,7 @@ import { PLACE_QUERY_MIN_LENGTH, type Place } from '../../../domain/places/place
 import { formatCoordinates } from '../../../domain/format/coordinates';
 import { useAppSelector } from '../../store/hooks';
 import { useSearchPlacesQuery } from '../../store/placeQueries';
+import { selectIsOffline } from '../../store/slices/connectivitySlice';
 import { selectLatestFix } from '../../store/slices/locationSlice';
 import {
   AppText,
@@ -22,6 +23,7 @@ import {
 import { PlaceRow } from './PlaceRow';
 
 const DEBOUNCE_MS = 300;
+const ALTERNATIVES_MESSAGE = 'You can still pick on the map or type coordinates.';
 
 interface PlaceResultsProps {
   query: string;
@@ -39,17 +41,18 @@ export function PlaceResults({
   onSelectCoordinates,
 }: PlaceResultsProps): ReactElement {
   const latestFix = useAppSelector(selectLatestFix);
+  const isOffline = useAppSelector(selectIsOffline);
   const parsed = parseCoordinates(query);
   const isName = parsed.type === 'notCoordinates' && query.length >= PLACE_QUERY_MIN_LENGTH;
   const [debouncedName] = useDebounce(isName ? query : null, DEBOUNCE_MS);
   const {
     data: places = [],
     isFetching,
-    isError,
+    error,
     refetch,
   } = useSearchPlacesQuery(debouncedName === null ? skipToken : { query: debouncedName, near });
   const isSearching = isFetching || debouncedName !== query;
-  const hasResults = debouncedName !== null && !isError && places.length > 0;
+  const hasResults = debouncedName !== null && error === undefined && places.length > 0;
 
   if (parsed.type === 'valid') {
     return (
@@ -97,13 +100,13 @@ export function PlaceResults({
   if (isSearching) {
     return <LoadingState message="Searching…" />;
   }
-  if (isError) {
+  if (error !== undefined) {
     return (
       <EmptyState
-        icon="cloud-off"
+        icon={isOffline ? 'cloud-off' : 'error-outline'}
         tone="warning"
-        title="Search needs a signal"
-        message="You can still pick on the map or type coordinates."
+        title={isOffline ? 'Search needs a signal' : 'Can’t search right now'}
+        message={isOffline ? ALTERNATIVES_MESSAGE : `${error.message} ${ALTERNATIVES_MESSAGE}`}
       >
         <Button label="Try again" variant="tonal" onPress={refetch} />
       </EmptyState>
