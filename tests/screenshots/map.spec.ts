@@ -22,6 +22,8 @@ import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
 
 /** Enough for four zoom levels, the most that one wheel event gives. */
 const ZOOM_OUT_WHEEL_DELTA = 3000;
+/** Below the error at which the app warns about the phone's clock. */
+const CLOCK_OFFSET_MS = 1.5 * MINUTE_MS;
 const OFF_ALCATRAZ = { lat: 37.8345, lon: -122.4305, speedMph: 6.2, headingDeg: 48 };
 const CREW_BOATS = {
   'Maya Reyes': { lat: 37.853, lon: -122.399, speedMph: 7.4, headingDeg: 330 },
@@ -169,12 +171,12 @@ test('map with an old fix', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const user = await createBoater({ visibility: 'crew' });
   const page = await openPhone(user, {
     gps: OFF_ALCATRAZ,
-    preparePage: newPage => newPage.clock.install(),
+    preparePage: newPage => newPage.clock.install({ time: Date.now() - CLOCK_OFFSET_MS }),
   });
   await waitForPosition(user);
   await updatePhone(page, { gps: null });
   // Unlike `fastForward`, this fires no timer, so a request in flight does not time out.
-  await page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
+  await page.clock.setSystemTime(Date.now() + CLOCK_OFFSET_MS);
   await getText(page, /No GPS for/).waitFor();
   await captureScreen(page, 'map-old-fix');
 });
