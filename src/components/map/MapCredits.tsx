@@ -28,7 +28,7 @@ export function MapCredits({
   const text = compact([
     hasSeamarkTiles && SEAMARK_CREDIT,
     isOutsideChart ? 'No chart data here' : 'Not for navigation',
-  ]).join(' · ');
+  ]).join('\n');
   return (
     <View style={[styles.paddedArea, padding]}>
       {children}

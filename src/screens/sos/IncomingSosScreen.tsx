@@ -55,5 +55,5 @@ export function IncomingSosScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  mapArea: { flex: 1, minHeight: '30%' },
+  mapArea: { flex: 1, minHeight: '26%' },
 });
