@@ -2,6 +2,8 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { ModalBackground } from '../components/common/ModalBackground';
+import { renderRouteLayout } from './RouteLayout';
 import { getStackOptions, Stack } from './stack';
 
 const ROUTE_NAMES = ['Tabs', 'Upgrade', 'FloatPlans', 'SendSos'] as const;
@@ -11,7 +13,7 @@ async function openRoutes(names: (typeof ROUTE_NAMES)[number][]) {
   const navigation = createNavigationContainerRef();
   await renderAsync(
     <NavigationContainer ref={navigation}>
-      <Stack.Navigator screenOptions={getStackOptions}>
+      <Stack.Navigator screenOptions={getStackOptions} screenLayout={renderRouteLayout}>
         {ROUTE_NAMES.map(name => (
           <Stack.Screen key={name} name={name}>
             {() => null}
@@ -42,4 +44,12 @@ it('presents every route above a sheet as a contained modal', async () => {
   const presentations = await openRoutes(['SendSos', 'Upgrade', 'FloatPlans']);
 
   expect(presentations.slice(2)).toEqual(['containedModal', 'containedModal']);
+});
+
+it('hides only the route below a sheet from screen readers', async () => {
+  await openRoutes(['SendSos']);
+
+  const backgrounds = screen.UNSAFE_getAllByType(ModalBackground);
+
+  expect(backgrounds.map(({ props }) => props.isCovered)).toEqual([true, false]);
 });
