@@ -12,6 +12,7 @@ import {
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsMotionReduced } from '../../contexts/ReducedMotionContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 import { radii, shadows, spacing } from '../../theme';
@@ -56,7 +57,8 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = hasBottomInset ? insets.bottom : 0;
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const entryOffset = useIsMotionReduced() ? 0 : ENTRY_OFFSET;
+  const [translateY] = useState(() => new Animated.Value(entryOffset));
   const [viewportHeight, handleViewportLayout] = useMeasuredHeight();
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.floor(contentHeight) > viewportHeight;

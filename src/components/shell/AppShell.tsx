@@ -8,6 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
 import { ConfirmProvider } from '../../contexts/ConfirmContext';
+import { ReducedMotionProvider } from '../../contexts/ReducedMotionContext';
 import { SheetProvider } from '../../contexts/SheetContext';
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from '../../contexts/ThemeContext';
 import { RootNavigator } from '../../navigation/RootNavigator';
@@ -43,11 +44,13 @@ export function AppShell(): ReactElement {
         >
           <TopBarLayout bar={<SosBar />}>
             <TopBarLayout bar={isOnboarded && <OfflineBanner />}>
-              <ConfirmProvider>
-                <SheetProvider>
-                  <RootNavigator />
-                </SheetProvider>
-              </ConfirmProvider>
+              <ReducedMotionProvider>
+                <ConfirmProvider>
+                  <SheetProvider>
+                    <RootNavigator />
+                  </SheetProvider>
+                </ConfirmProvider>
+              </ReducedMotionProvider>
               <ToastHost />
             </TopBarLayout>
           </TopBarLayout>
