@@ -72,15 +72,22 @@ export function listAlertAreas(
   );
 }
 
+function filterHazards(alerts: SafetyAlert[], viewport: Viewport, now: number): SafetyAlert[] {
+  return alerts.filter(
+    alert =>
+      alert.source === 'hazard_report' && isAlertValid(alert, now) && isInViewport(alert, viewport),
+  );
+}
+
 /** Returns the newest valid hazard reports in `viewport`. */
 export function listVisibleHazards(
   alerts: SafetyAlert[],
   viewport: Viewport,
   now: number,
 ): SafetyAlert[] {
-  const hazards = alerts.filter(
-    alert =>
-      alert.source === 'hazard_report' && isAlertValid(alert, now) && isInViewport(alert, viewport),
-  );
-  return sortAlerts(hazards).slice(0, MAX_HAZARD_MARKER_COUNT);
+  return sortAlerts(filterHazards(alerts, viewport, now)).slice(0, MAX_HAZARD_MARKER_COUNT);
+}
+
+export function canDrawAllHazards(alerts: SafetyAlert[], viewport: Viewport, now: number): boolean {
+  return filterHazards(alerts, viewport, now).length <= MAX_HAZARD_MARKER_COUNT;
 }

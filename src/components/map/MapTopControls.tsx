@@ -5,7 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActiveIncomingSosCount } from '../../store/slices/incomingSosSlice';
 import { selectIsSosActive } from '../../store/slices/sosSlice';
 import { spacing } from '../../theme';
-import { WeatherOverlayNotice } from '../alerts/WeatherOverlayNotice';
+import { MissingAlertsNotice } from '../alerts/MissingAlertsNotice';
 import { NearbyLimitNotice } from '../boats/NearbyLimitNotice';
 import { IconButton } from '../common';
 import { VisibilityChip } from '../crew/VisibilityChip';
@@ -56,7 +56,7 @@ export function MapTopControls({
               <NearbyLimitNotice />
             </>
           )}
-          {hasStatsRow && <WeatherOverlayNotice />}
+          {hasStatsRow && <MissingAlertsNotice />}
         </View>
       </View>
     </View>

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { createHazardAlert } from '../../../domain/alerts/hazardReport';
+import { MAX_HAZARD_MARKER_COUNT } from '../../../domain/alerts/mapOverlay';
 import { HOUR_MS } from '../../../domain/time';
 import {
   BAY,
   BAY_VIEWPORT,
+  buildHazard,
   buildSquare,
   buildWeatherAlert,
 } from '../../../tests/support/alertBuilders';
@@ -15,7 +18,7 @@ import { alertImportReceived, viewportAlertsReceived } from '../../store/slices/
 import { networkChanged } from '../../store/slices/connectivitySlice';
 import { mapViewportChanged, overlayToggled } from '../../store/slices/mapSlice';
 import { ALERT_OUTLINE_BUDGET } from '../chart/overlayBudgets';
-import { WeatherOverlayNotice } from './WeatherOverlayNotice';
+import { MissingAlertsNotice } from './MissingAlertsNotice';
 
 const CONTINENT_VIEWPORT = { west: -130, east: -92, south: 5, north: 60, zoom: 4 };
 
@@ -30,6 +33,12 @@ function createAlertsAction(alertCount) {
   return viewportAlertsReceived(alerts);
 }
 
+function createHazardsAction(hazardCount) {
+  return viewportAlertsReceived(
+    range(hazardCount).map(index => createHazardAlert(`hazard-${index}`, buildHazard())),
+  );
+}
+
 async function renderNotice(...actions) {
   const runtime = await createTestRuntime();
   jest.useFakeTimers({ now: NOW });
@@ -39,7 +48,7 @@ async function renderNotice(...actions) {
     createImportAction(),
     ...actions,
   ].forEach(action => runtime.store.dispatch(action));
-  renderScreen(<WeatherOverlayNotice />, runtime);
+  renderScreen(<MissingAlertsNotice />, runtime);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -50,7 +59,13 @@ it('shows nothing while every outline is drawn', async () => {
   expect(screen.queryByText(/alerts/)).toBeNull();
 });
 
-it('shows nothing while the overlay is off', async () => {
+it('shows nothing while every hazard is drawn', async () => {
+  await renderNotice(createHazardsAction(MAX_HAZARD_MARKER_COUNT));
+
+  expect(screen.queryByText(/alerts/)).toBeNull();
+});
+
+it('shows nothing offline while the weather overlay is off', async () => {
   await renderNotice(networkChanged(false), overlayToggled({ overlay: 'weather', isOn: false }));
 
   expect(screen.queryByText(/alerts/)).toBeNull();
@@ -58,6 +73,7 @@ it('shows nothing while the overlay is off', async () => {
 
 it.each([
   ['an outline exceeds the budget', createAlertsAction(ALERT_OUTLINE_BUDGET.shapeCount + 1)],
+  ['a hazard exceeds the marker limit', createHazardsAction(MAX_HAZARD_MARKER_COUNT + 1)],
   ['the viewport is wider than one query', mapViewportChanged(CONTINENT_VIEWPORT)],
 ])('asks the user to zoom in when %s', async (_, action) => {
   await renderNotice(action);
