@@ -122,7 +122,6 @@ body {
   padding: 2px 8px;
   border-radius: 10px;
   background: var(--surface);
-  opacity: 0.92;
 }
 .marker-content {
   width: max-content;
