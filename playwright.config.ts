@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 430, height: 932 },
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
+    // A click on a sliding sheet can end outside its button.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {

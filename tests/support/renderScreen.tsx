@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
@@ -9,6 +8,7 @@ import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from '../../src/contexts/ConfirmContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
+import { SheetProvider } from '../../src/contexts/SheetContext';
 import type { AppRuntime } from '../../src/store/store';
 
 const Stack = createNativeStackNavigator();
@@ -23,11 +23,11 @@ export function renderScreen(element: ReactElement, { store, services }: AppRunt
           <SafeAreaInsetsContext value={INSETS}>
             <NavigationContainer>
               <ConfirmProvider>
-                <PortalProvider>
+                <SheetProvider>
                   <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="Test">{() => element}</Stack.Screen>
                   </Stack.Navigator>
-                </PortalProvider>
+                </SheetProvider>
               </ConfirmProvider>
             </NavigationContainer>
           </SafeAreaInsetsContext>
