@@ -17,7 +17,7 @@ import { BoatListRow } from './BoatListRow';
 import { NearbyListStatus } from './NearbyListStatus';
 import { sortByDistance } from './sortByDistance';
 
-/** The list is not virtualized. */
+/** Keeps the crew, which is listed below, a short scroll away. */
 const MAX_NEARBY_ROW_COUNT = 30;
 
 interface BoatListSheetProps {
@@ -45,24 +45,22 @@ export function BoatListSheet({ onClose }: BoatListSheetProps): ReactElement {
     );
   }
 
+  const rows = nearbyBoats.slice(0, MAX_NEARBY_ROW_COUNT).map(renderRow);
+  if (crewBoats.length > 0) {
+    rows.push(<SectionLabel key="crew">Crew</SectionLabel>, ...crewBoats.map(renderRow));
+  }
+
   return (
-    <BottomSheet title="Boats" onClose={onClose}>
-      <View style={styles.section}>
+    <BottomSheet title="Boats" rows={rows} onClose={onClose}>
+      <View style={styles.header}>
         <SectionLabel>Within 5 miles</SectionLabel>
         <NearbyListStatus />
         {isTruncated && <Notice icon="sailing" message="Busy area. Not all boats are listed." />}
-        {nearbyBoats.slice(0, MAX_NEARBY_ROW_COUNT).map(renderRow)}
       </View>
-      {crewBoats.length > 0 && (
-        <View style={styles.section}>
-          <SectionLabel>Crew</SectionLabel>
-          {crewBoats.map(renderRow)}
-        </View>
-      )}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
+  header: { gap: spacing.xs },
 });

@@ -2,9 +2,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
+  FlatList,
   ScrollView,
   StyleSheet,
   View,
+  type ScrollViewProps,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
@@ -21,9 +23,13 @@ import { IconButton } from './IconButton';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DRAG_DISTANCE = 80;
+/** Fills the tallest phone, so that the panel opens at its final height. */
+const INITIAL_ROW_COUNT = 16;
 
 export interface SheetPanelProps {
   children: ReactNode;
+  /** A virtualized list below `children`. Each element needs a `key`. */
+  rows?: ReactElement[];
   title?: string;
   /** Called by a downward drag of the handle, and by the close button beside `title`. */
   onClose?: () => void;
@@ -47,6 +53,7 @@ function animateToOrigin(translateY: Animated.Value): void {
 /** The rounded panel that slides up from the bottom. It scrolls when its parent limits its height. */
 export function SheetPanel({
   children,
+  rows,
   title,
   onClose,
   footer,
@@ -76,6 +83,16 @@ export function SheetPanel({
 
   useEffect(() => animateToOrigin(translateY), [translateY]);
 
+  const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
+  const scrollProps: ScrollViewProps = {
+    bounces: false,
+    keyboardDismissMode: 'interactive',
+    keyboardShouldPersistTaps: 'handled',
+    onLayout: handleViewportLayout,
+    onContentSizeChange: (_width, height) => setContentHeight(height),
+    style: styles.scroll,
+  };
+
   return (
     <Animated.View
       onLayout={onLayout}
@@ -98,17 +115,20 @@ export function SheetPanel({
           )}
         </View>
       </GestureDetector>
-      <ScrollView
-        bounces={false}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        onLayout={handleViewportLayout}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-        style={styles.scroll}
-        contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
-      >
-        {children}
-      </ScrollView>
+      {rows ? (
+        <FlatList
+          {...scrollProps}
+          data={rows}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          renderItem={({ item }) => <View style={styles.row}>{item}</View>}
+          ListHeaderComponent={<View style={styles.stack}>{children}</View>}
+          contentContainerStyle={contentStyle}
+        />
+      ) : (
+        <ScrollView {...scrollProps} contentContainerStyle={[contentStyle, styles.stack]}>
+          {children}
+        </ScrollView>
+      )}
       {Boolean(footer) && (
         <View style={[styles.footer, isOverflowing && { borderColor: colors.outline }]}>
           {footer}
@@ -140,7 +160,9 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  stack: { gap: spacing.md },
+  row: { paddingTop: spacing.xs },
+  content: { padding: spacing.lg, paddingTop: spacing.xs },
   contentAboveFooter: { paddingBottom: spacing.xs },
   footer: {
     gap: spacing.md,

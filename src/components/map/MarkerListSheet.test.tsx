@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { createHazardAlert } from '../../../domain/alerts/hazardReport';
 import { openChartArchive } from '../../../domain/charts/chartArchive';
@@ -29,9 +30,9 @@ const MARKERS = [
   buildChartMarker(WRECK),
 ];
 
-async function renderList() {
+async function renderList(markers = MARKERS) {
   openChartArchive.mockResolvedValue({
-    loadScene: async () => ({ ...buildChartScene(), markers: MARKERS }),
+    loadScene: async () => ({ ...buildChartScene(), markers }),
   });
   const runtime = await createTestRuntime();
   jest.useFakeTimers({ now: NOW });
@@ -74,6 +75,16 @@ it('lists the nearest buoy first', async () => {
   await renderList();
 
   expect(screen.getAllByText(/Buoy \d$/)[0]).toHaveTextContent(BUOY.name);
+});
+
+it('renders only the first rows of a long list', async () => {
+  const distantBuoys = range(100).map(index =>
+    buildChartMarker({ ...BUOY, name: `Distant Buoy ${index}` }, 37.88 + index / 1e5),
+  );
+
+  await renderList([MARKERS[1], ...distantBuoys]);
+
+  expect(screen.getAllByText(/^Distant Buoy/).length).toBeLessThan(20);
 });
 
 it('omits the stations when the weather overlay is turned off', async () => {

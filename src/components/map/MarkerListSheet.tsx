@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getViewportCenter } from '../../../domain/alerts/mapOverlay';
 import { getTileZoom } from '../../../domain/charts/loadScene';
@@ -53,8 +52,15 @@ export function MarkerListSheet({ onClose }: MarkerListSheetProps): ReactElement
     dispatch(mapSelectionChanged(selection));
   }
 
+  const listRows = sections.flatMap(({ title, rows }) => [
+    <SectionLabel key={title}>{title}</SectionLabel>,
+    ...rows.map(({ selection, ...row }) => (
+      <ListRow key={selection.id} {...row} onPress={() => openCard(selection)} />
+    )),
+  ]);
+
   return (
-    <BottomSheet title="On the map" onClose={onClose}>
+    <BottomSheet title="On the map" rows={listRows} onClose={onClose}>
       <AppText variant="detail" color="textSecondary">
         Only what shows at this zoom, with your overlays. Other hazards may be closer.
       </AppText>
@@ -67,14 +73,6 @@ export function MarkerListSheet({ onClose }: MarkerListSheetProps): ReactElement
           onPress={() => dispatch(mapFocusRequested([getViewportCenter(viewport)]))}
         />
       )}
-      {sections.map(({ title, rows }) => (
-        <View key={title}>
-          <SectionLabel>{title}</SectionLabel>
-          {rows.map(({ selection, ...row }) => (
-            <ListRow key={selection.id} {...row} onPress={() => openCard(selection)} />
-          ))}
-        </View>
-      ))}
     </BottomSheet>
   );
 }
