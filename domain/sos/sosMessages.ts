@@ -56,9 +56,13 @@ export function createSosPush(alert: SosAlert): PushPayload {
   };
 }
 
+export function createSosEndEventId(alertId: string): string {
+  return `sos-${alertId}-ended`;
+}
+
 export function createSosEndPush(alert: SosAlert): PushPayload {
   return {
-    eventId: `sos-${alert.id}-ended`,
+    eventId: createSosEndEventId(alert.id),
     channel: 'alerts',
     ...describeSosEnd(alert),
     target: { type: 'incomingSos', id: alert.id },

@@ -44,6 +44,15 @@ it('replaces the SOS notice with the resolved notice', async () => {
   expect(listShownTitles()).toEqual(['Sam Carter is safe']);
 });
 
+it('keeps the resolved notice when the SOS arrives after it', async () => {
+  const { emitMessage, listShownTitles } = await startPush();
+  await emitMessage(createSosEndPush(buildSosAlert({ state: 'resolved' })));
+
+  await emitMessage();
+
+  expect(listShownTitles()).toEqual(['Sam Carter is safe']);
+});
+
 it('does not show a message again after a restart', async () => {
   const firstLaunch = await startPush();
   await firstLaunch.emitMessage();

@@ -1,6 +1,7 @@
 import { Mutex } from 'es-toolkit';
 
 import { getNotificationId, shouldShowPush, type PushPayload } from '../../../domain/push/push';
+import { createSosEndEventId } from '../../../domain/sos/sosMessages';
 import { logWarning } from '../../utils/log';
 import { combineSubscriptions, type Unsubscribe } from '../../utils/subscription';
 import {
@@ -21,7 +22,11 @@ export function startPushListeners({ store, services }: ListenerContext): Unsubs
 
   async function showMessage(payload: PushPayload): Promise<void> {
     const { eventId, channel, title, body, target } = payload;
-    if (selectWasPushShown(store.getState(), eventId) || !shouldShowPush(payload, Date.now())) {
+    const state = store.getState();
+    // An SOS that ends during its fan-out can arrive after its own end notice.
+    const hasSosEnded =
+      target.type === 'incomingSos' && selectWasPushShown(state, createSosEndEventId(target.id));
+    if (selectWasPushShown(state, eventId) || hasSosEnded || !shouldShowPush(payload, Date.now())) {
       return;
     }
     store.dispatch(pushMessageShown(eventId));
