@@ -1,20 +1,14 @@
 import { PLUS_PLAN } from '../support/builders';
 import { expect, getField, getText, pressButton, storePosition, test } from './support';
-import { openFloatPlans } from './support/floatPlans';
+import { openFloatPlans, refusePlaceSearches } from './support/floatPlans';
 import { storeShareLink } from './support/shareLinks';
 
 test('a refused place search shows the reason', async ({ createBoater, openPhone }) => {
-  const message = 'That’s too many searches. Try again in 42 s.';
-  const error = {
-    status: 'FAILED_PRECONDITION',
-    message,
-    details: { reason: 'rate-limited', message },
-  };
   const page = await openPhone(await createBoater(PLUS_PLAN));
   await openFloatPlans(page);
   await pressButton(page, 'New float plan');
   await pressButton(page, /^Departure/);
-  await page.route('**/searchPlaces', route => route.fulfill({ status: 400, json: { error } }));
+  await refusePlaceSearches(page);
 
   await getField(page, 'Place or coordinates').fill('Tiburon');
 

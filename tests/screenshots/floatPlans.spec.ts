@@ -12,7 +12,12 @@ import {
   test,
   updatePhone,
 } from '../e2e/support';
-import { openFloatPlans, pressFloatPlanChip, storeFloatPlan } from '../e2e/support/floatPlans';
+import {
+  openFloatPlans,
+  refusePlaceSearches,
+  pressFloatPlanChip,
+  storeFloatPlan,
+} from '../e2e/support/floatPlans';
 import { buildFix, PLUS_PLAN } from '../support/builders';
 import { captureAtText } from './captureAtText';
 import { captureScreen } from './captureScreen';
@@ -81,6 +86,11 @@ test('editor and place picker', BAY_LOCK, async ({ createBoater, openPhone }) =>
   await pressButton(page, /Destination$/);
   await getField(page, 'Place or coordinates').fill('tiburon');
   await captureAtText(page, 'Search needs a signal', 'floatPlans-search-offline');
+
+  await refusePlaceSearches(page);
+  await updatePhone(page, { network: 'online' });
+  await getField(page, 'Place or coordinates').fill('sausalito');
+  await captureAtText(page, /too many searches/, 'floatPlans-search-refused');
 });
 
 test('the owner’s plans', BAY_LOCK, async ({ createBoater, openPhone }) => {

@@ -120,6 +120,9 @@ test('viewer with a stale position outside the chart', async ({ createBoater, pa
   const owner = await createBoater({ ...OWNER, ...LONG_NAMES });
   await page.goto((await storeSharedTrip(owner, VINEYARD_SOUND, 12 * MINUTE_MS)).url);
   await captureViewer(page, 'No recent position.', 'stale');
+
+  await page.route('**/updates*', route => route.fulfill({ status: 429 }));
+  await captureViewer(page, 'Too many requests from your network', 'refused');
 });
 
 test('viewer without a position', async ({ createBoater, page }) => {

@@ -39,3 +39,14 @@ export async function openFloatPlans(page: Page) {
 export function pressFloatPlanChip(page: Page) {
   return pressButton(page, /^Float plan: /);
 }
+
+/** Answers the page's place searches as the server does past its rate limit. */
+export function refusePlaceSearches(page: Page) {
+  const message = 'That’s too many searches. Try again in 42 s.';
+  const error = {
+    status: 'FAILED_PRECONDITION',
+    message,
+    details: { reason: 'rate-limited', message },
+  };
+  return page.route('**/searchPlaces', route => route.fulfill({ status: 400, json: { error } }));
+}
