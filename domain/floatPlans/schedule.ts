@@ -23,7 +23,7 @@ export function getOverdueAt({ expectedReturnAt }: ReturnTime): number {
 }
 
 /** Returns the latest of the overdue time and its hourly repeats that is not after `now`. */
-export function getLatestReminderAt(plan: ReturnTime, now: number): number {
+function getLatestReminderAt(plan: ReturnTime, now: number): number {
   return now - ((now - getOverdueAt(plan)) % REMINDER_INTERVAL_MS);
 }
 

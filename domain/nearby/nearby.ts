@@ -4,7 +4,7 @@ import { listCoveringCells } from '../geo/geohash';
 import { NEARBY_RADIUS_M, type Position } from '../position/position';
 import { MINUTE_MS } from '../time';
 
-export const STALE_POSITION_AGE_MS = 5 * MINUTE_MS;
+const STALE_POSITION_AGE_MS = 5 * MINUTE_MS;
 const NEARBY_MAX_AGE_MS = 10 * MINUTE_MS;
 /** The limit of one cell's query. A cell that reaches it is reported as crowded. */
 export const MAX_BOATS_PER_CELL = 30;

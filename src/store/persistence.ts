@@ -6,7 +6,7 @@ import { logWarning } from '../utils/log';
 import { accountCleared } from './slices/sessionSlice';
 
 /** Changing the shape of a persisted key needs a new version and a tested migration. */
-export const PERSISTED_STATE_VERSION = 1;
+const PERSISTED_STATE_VERSION = 1;
 
 /**
  * Stores `persistedKeys` of `slice` under a storage key of its own, so that a large or failing
