@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { ALERT_IMPORT_PATH } from '../../domain/alerts/alertsStatus';
 import { HOUR_MS } from '../../domain/time';
 import {
@@ -17,6 +19,13 @@ import { captureScreen } from './captureScreen';
 import { BAY_LOCK } from './locks';
 import { stallNewListeners } from './stallNewListeners';
 import { deleteWeatherScene, storeWeatherScene } from './weatherScene';
+
+/** Uses the keyboard, because a control can cover the marker. */
+async function openMarkerCard(page: Page, name: string | RegExp) {
+  await getButton(page, name).press('Enter');
+  // This removes the marker's focus ring.
+  await page.getByRole('heading', { name }).click();
+}
 
 test.beforeEach(storeWeatherScene);
 test.afterEach(deleteWeatherScene);
@@ -40,7 +49,8 @@ test('list and details', BAY_LOCK, async ({ createBoater, openPhone }) => {
 
 test('map overlay and cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   const page = await openPhone(await createBoater({ visibility: 'hidden' }), { gps: BAY });
-  await pressButton(page, 'Floating debris');
+  await page.getByRole('tab', { name: 'Alerts, 3 active' }).waitFor();
+  await openMarkerCard(page, 'Floating debris');
   await captureScreen(page, 'alerts-map-hazard-card');
 
   await pressButton(page, 'Close');
@@ -49,12 +59,11 @@ test('map overlay and cards', BAY_LOCK, async ({ createBoater, openPhone }) => {
   await pressButton(page, 'Show on map');
   await captureScreen(page, 'alerts-map-weather');
 
-  await pressButton(page, /^Station BERK1/);
+  await openMarkerCard(page, /^Station BERK1/);
   await captureScreen(page, 'alerts-map-station-card');
 
   await pressButton(page, 'Close');
-  await getButton(page, 'Small Craft Advisory').press('Enter');
-  await page.getByRole('heading', { name: 'Small Craft Advisory' }).click();
+  await openMarkerCard(page, 'Small Craft Advisory');
   await captureScreen(page, 'alerts-map-weather-card');
 });
 
