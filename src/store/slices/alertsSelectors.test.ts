@@ -57,3 +57,13 @@ it('drops an alert of the last viewport that the nearby listener no longer retur
 
   expect(selectKnownAlerts(store.getState())).toEqual([]);
 });
+
+it('keeps an alert of the viewport while the nearby listener is loading', async () => {
+  const { store } = await createTestRuntime();
+  const alert = buildWeatherAlert();
+  store.dispatch(viewportAlertsReceived([alert]));
+
+  store.dispatch(fixAccepted(buildFix()));
+
+  expect(selectKnownAlerts(store.getState())).toEqual([alert]);
+});

@@ -40,13 +40,16 @@ export const selectKnownAlerts = createSelector(
   [
     (state: RootState) => state.alerts.nearbyAlerts,
     (state: RootState) => state.alerts.viewportAlerts,
+    (state: RootState) => state.alerts.syncState === 'loading',
     selectNearbyCells,
     selectPendingHazardInputs,
   ],
-  (nearbyAlerts, viewportAlerts, nearbyCells, pendingInputs): SafetyAlert[] => {
-    // The viewport's listener stops with the map, so the nearby listener decides for its cells.
+  (nearbyAlerts, viewportAlerts, isNearbyLoading, nearbyCells, pendingInputs): SafetyAlert[] => {
+    // The viewport's listener stops with the map, so the nearby listener decides for its cells
+    // once it has responded.
     const distantAlerts = viewportAlerts.filter(
-      ({ geohashCells }) => !nearbyCells.some(cell => geohashCells.includes(cell)),
+      ({ geohashCells }) =>
+        isNearbyLoading || !nearbyCells.some(cell => geohashCells.includes(cell)),
     );
     // A hazard stays listed until its withdrawal is confirmed, because other boaters still see it.
     const pendingReports = pendingInputs.filter(({ hazard }) => hazard !== null);
