@@ -34,8 +34,8 @@ interface Fixtures {
   openPhone: (user: { id: string } | null, options?: PhoneOptions) => Promise<Page>;
 }
 
-/** Chromium logs this for every 4xx response, which includes an expected refusal. */
-const HTTP_STATUS_LOG_PREFIX = 'Failed to load resource';
+/** Chromium logs these for every 4xx response, such as a refusal, and for a vibration before a tap. */
+const BROWSER_LOG_PATTERN = /^(Failed to load resource|Blocked call to navigator\.vibrate)/;
 
 /** Leaving the page ends its Firestore listeners, which closing the context alone does not. */
 async function closeContext(context: BrowserContext) {
@@ -79,7 +79,7 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', error => consoleErrors.push(error.stack ?? error.message));
       page.on('console', message => {
-        if (message.type() === 'error' && !message.text().startsWith(HTTP_STATUS_LOG_PREFIX)) {
+        if (message.type() === 'error' && !BROWSER_LOG_PATTERN.test(message.text())) {
           consoleErrors.push(message.text());
         }
       });
