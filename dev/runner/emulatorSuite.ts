@@ -11,25 +11,22 @@ import { DEV_PROJECT_ID, EMULATOR_ENVIRONMENT, EMULATOR_PORTS } from '../emulato
 
 const LOG_PATH = path.join(GENERATED_DIRECTORY, 'emulators.log');
 const READY_MESSAGE = 'All emulators ready';
-const INSPECTOR_PORT = 9230;
 
 export const EMULATOR_SUITE_PORTS = {
   'Auth emulator': EMULATOR_PORTS.auth,
   'Firestore emulator': EMULATOR_PORTS.firestore,
   'Firestore emulator WebSocket': firebaseConfig.emulators.firestore.websocketPort,
   'Functions emulator': EMULATOR_PORTS.functions,
-  'Functions inspector': INSPECTOR_PORT,
   'emulator hub': firebaseConfig.emulators.hub.port,
 };
 
+// `--inspect-functions` would save the cold starts, but it can run a request in the wrong function.
 // prettier-ignore
 const CLI_ARGUMENTS = [
   'emulators:start',
   '--config', 'firebase.dev.json',
   '--project', DEV_PROJECT_ID,
   '--only', 'auth,firestore,functions',
-  // This runs all functions in one process. Otherwise each has its own cold start.
-  '--inspect-functions', String(INSPECTOR_PORT),
 ];
 
 /**
